@@ -2,6 +2,7 @@
 export type FileStore = {
 	/** The names in a folder, in no particular order. A missing folder is empty. */
 	list(folder: string): Promise<string[]>;
+	exists(path: string): Promise<boolean>;
 	readText(path: string): Promise<string>;
 	readBytes(path: string): Promise<Uint8Array>;
 	/** Writes a new file whole or not at all. Resolves to false, writing nothing, if the name is taken. */
@@ -10,4 +11,6 @@ export type FileStore = {
 	remove(path: string): Promise<void>;
 	/** An address that an `Image` can show. */
 	imageUri(path: string): Promise<string>;
+	/** Calls back when another browser tab creates or removes a file. Returns the way to stop. */
+	onChangeElsewhere?(listener: (path: string) => void): () => void;
 };

@@ -1,0 +1,30 @@
+import { defaultCategories } from '../categories';
+import type { Profile } from '../records';
+import type { Moment } from './action';
+import { notebookFromData, type Notebook } from './notebook';
+
+export function newNotebook(
+	{ currency, language }: Pick<Profile, 'currency' | 'language'>,
+	moment: Moment
+): Notebook {
+	return notebookFromData({
+		stamp: moment.stamp,
+		profile: {
+			id: moment.newId(),
+			displayName: '',
+			currency,
+			language,
+			createdAt: moment.stamp,
+		},
+		preferences: { appearance: 'system', remindersOn: false, eveningNudge: false },
+		backupInfo: {},
+		membership: null,
+		categories: defaultCategories(moment),
+		entries: [],
+		goals: [],
+		contributions: [],
+		pocketMoneyRules: [],
+		repeats: [],
+		importBatches: [],
+	});
+}

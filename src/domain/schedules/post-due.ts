@@ -1,0 +1,128 @@
+import type { Day } from '../calendar';
+import { presetCategory } from '../categories';
+import { linkedContribution } from '../goals/links';
+import { savedIn } from '../goals/savings';
+import { derivedId, type Id } from '../ids';
+import { sumOf } from '../money/amount';
+import { created, sequence, type Action, type Moment } from '../notebook/action';
+import type { Notebook } from '../notebook/notebook';
+import type { Contribution, Entry, PocketMoneyRule, Repeat, SaveFirst } from '../records';
+import { scheduleOf } from './pocket-money';
+import { dueDates } from './schedule';
+
+type Template = Omit<Entry, 'id' | 'date' | 'createdAt' | 'updatedAt'>;
+
+/** An id from the profile, the rule and the date is what makes a date pay once, on any device. */
+function entriesOn(
+	dates: Day[],
+	ruleId: Id,
+	template: Template,
+	notebook: Notebook,
+	moment: Moment
+): Entry[] {
+	return dates
+		.map((date) => ({
+			...created(moment, derivedId(notebook.profile.id, ruleId, date)),
+			...template,
+			date,
+		}))
+		.filter(({ id }) => !notebook.entries.has(id));
+}
+
+/** The part of one payment that "Save first" asks for. */
+export function savedFirst(rule: SaveFirst, paymentMinor: number): number {
+	return 'percent' in rule
+		? Math.floor((paymentMinor * rule.percent) / 100)
+		: Math.min(rule.amountMinor, paymentMinor);
+}
+
+function saveFirstFrom(
+	payments: Entry[],
+	{ preferences: { saveFirst }, goals, contributions: saved }: Notebook,
+	moment: Moment
+): { entries: Entry[]; contributions: Contribution[] } {
+	const goal = saveFirst && goals.get(saveFirst.goalId);
+	if (!goal || goal.archived) return { entries: payments, contributions: [] };
+
+	let missingMinor = goal.targetMinor - savedIn(saved, goal.id);
+	const contributions: Contribution[] = [];
+	const entries = payments.map((payment) => {
+		const amountMinor = Math.min(savedFirst(saveFirst, payment.amountMinor), missingMinor);
+		if (amountMinor <= 0) return payment;
+		missingMinor -= amountMinor;
+		contributions.push({ ...linkedContribution(payment, goal.id, moment), amountMinor });
+		return { ...payment, goalId: goal.id };
+	});
+	return { entries, contributions };
+}
+
+function payRule(rule: PocketMoneyRule): Action {
+	return (notebook, moment) => {
+		const schedule = scheduleOf(rule);
+		const dates = schedule ? dueDates(schedule, moment.today).dates : [];
+		if (dates.length === 0) return {};
+		const { id, amountMinor, note } = rule;
+		const categoryId = presetCategory(notebook, 'pocketMoney').id;
+		const template: Template = {
+			type: 'income',
+			amountMinor,
+			categoryId,
+			note,
+			source: 'pocketMoney',
+			shared: true,
+		};
+		const mode = rule.mode === 'oneOff' ? 'disabled' : rule.mode;
+		return {
+			put: {
+				...saveFirstFrom(
+					entriesOn(dates, id, template, notebook, moment),
+					notebook,
+					moment
+				),
+				pocketMoneyRules: [{ ...rule, mode, lastPaid: dates.at(-1) }],
+			},
+		};
+	};
+}
+
+function postRepeat(repeat: Repeat): Action {
+	return (notebook, moment) => {
+		const { dates } = dueDates(repeat, moment.today);
+		if (dates.length === 0) return {};
+		const { id, type, amountMinor, categoryId, note, shared } = repeat;
+		const goal = repeat.goalId === undefined ? undefined : notebook.goals.get(repeat.goalId);
+		const goalId = goal?.archived ? undefined : goal?.id;
+		const template: Template = {
+			type,
+			amountMinor,
+			categoryId,
+			note,
+			goalId,
+			source: 'repeat',
+			shared,
+		};
+		return {
+			put: {
+				entries: entriesOn(dates, id, template, notebook, moment),
+				repeats: [{ ...repeat, lastPaid: dates.at(-1) }],
+			},
+		};
+	};
+}
+
+function running(repeats: Notebook['repeats']): Repeat[] {
+	return repeats.all().filter(({ paused }) => !paused);
+}
+
+/** Posts the pocket money and repeating entries that have come due. */
+export const postDue: Action = (notebook, moment) =>
+	sequence(
+		...notebook.pocketMoneyRules.all().map(payRule),
+		...running(notebook.repeats).map(postRepeat)
+	)(notebook, moment);
+
+/** How many missed payments `postDue` will pass over as too old. */
+export function skippedPayments({ pocketMoneyRules, repeats }: Notebook, today: Day): number {
+	const schedules = [...pocketMoneyRules.all().map(scheduleOf), ...running(repeats)];
+	return sumOf(schedules, (schedule) => (schedule ? dueDates(schedule, today).skipped : 0));
+}
