@@ -1,0 +1,142 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { Journal, type Opened } from '@/src/db/journal';
+import { localDay } from '@/src/domain/calendar';
+import type { Id } from '@/src/domain/ids';
+import type { Action, Moment } from '@/src/domain/notebook/action';
+import { newNotebook } from '@/src/domain/notebook/new-notebook';
+import type { Notebook } from '@/src/domain/notebook/notebook';
+import { runAction, type Outcome } from '@/src/domain/notebook/run-action';
+import type { Profile } from '@/src/domain/records';
+import type { FileStore } from '@/src/services/files';
+
+export type NotebookState = Opened | { status: 'opening' };
+
+type Dependencies = { files: FileStore; newId: () => Id; now: () => Date };
+
+/** How long after a save the teen is taken to be idle. */
+const IDLE_MS = 3000;
+
+/** The action would shrink earlier withdrawals, and nobody has agreed to that yet. */
+export class ShrinksWithdrawals extends Error {
+	constructor(readonly count: number) {
+		super('The change needs confirmation');
+	}
+}
+
+/** The open notebook and the one write path. A change shows only once it is on disk. */
+export class NotebookStore {
+	readonly state: StoreApi<NotebookState> = createStore<NotebookState>(() => ({
+		status: 'opening',
+	}));
+	private readonly journal: Journal;
+	private queue: Promise<unknown> = Promise.resolve();
+	private idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+	constructor(private readonly dependencies: Dependencies) {
+		this.journal = new Journal(dependencies.files);
+	}
+
+	/** Undefined until there is an open notebook. */
+	get notebook(): Notebook | undefined {
+		const state = this.state.getState();
+		return state.status === 'ready' ? state.notebook : undefined;
+	}
+
+	/** Opens the notebook or, if it is open, reads what another tab has saved. */
+	open(): Promise<void> {
+		return this.enqueue(() => this.read());
+	}
+
+	/** Starts a notebook, unless the files already hold one. */
+	create(profile: Pick<Profile, 'currency' | 'language'>): Promise<void> {
+		return this.enqueue(async () => {
+			await this.read();
+			if (this.state.getState().status === 'empty') {
+				await this.writeWhole(newNotebook(profile, this.moment()));
+			}
+		});
+	}
+
+	/** Rejects, with nothing changed, when the write fails. */
+	commit(action: Action, { shrinkWithdrawals = false } = {}): Promise<Outcome> {
+		return this.enqueue(async () => {
+			for (;;) {
+				const outcome = this.preview(action);
+				if (outcome.notebook === outcome.before) return outcome;
+				if (outcome.shrunkWithdrawals > 0 && !shrinkWithdrawals) {
+					throw new ShrinksWithdrawals(outcome.shrunkWithdrawals);
+				}
+				if (await this.journal.append(outcome.change)) {
+					this.publish({ status: 'ready', notebook: outcome.notebook });
+					return outcome;
+				}
+				await this.read();
+			}
+		});
+	}
+
+	/** What an action would do, without saving it. */
+	preview(action: Action): Outcome {
+		if (!this.notebook) throw new Error('No notebook is open');
+		return runAction(this.notebook, action, this.moment());
+	}
+
+	/** Puts a whole notebook in place of whatever is there, after `prepare`, in one atomic step. */
+	replace(notebook: Notebook, prepare: Action = () => ({})): Promise<void> {
+		return this.enqueue(async () => {
+			if (this.state.getState().status === 'damaged') await this.journal.keepDamagedFiles();
+			const moment = this.moment(notebook.stamp);
+			await this.writeWhole({
+				...runAction(notebook, prepare, moment).notebook,
+				stamp: moment.stamp,
+			});
+		});
+	}
+
+	erase(): Promise<void> {
+		return this.enqueue(async () => {
+			await this.journal.erase();
+			this.publish({ status: 'empty' });
+		});
+	}
+
+	/** Writes a snapshot if enough has changed. A failure loses nothing: the steps are still there. */
+	tidy(): Promise<void> {
+		return this.enqueue(async () => {
+			if (this.notebook && this.journal.wantsSnapshot)
+				await this.journal.snapshot(this.notebook);
+		}).catch(() => undefined);
+	}
+
+	private moment(after = 0): Moment {
+		const now = this.dependencies.now();
+		const stamp = Math.max(now.getTime(), after + 1, (this.notebook?.stamp ?? 0) + 1);
+		return { today: localDay(now), stamp, newId: this.dependencies.newId };
+	}
+
+	private async read(): Promise<void> {
+		const known = this.notebook;
+		const opened = await (known ? this.journal.catchUp(known) : this.journal.open());
+		if (opened.status !== 'ready' || opened.notebook !== known) this.publish(opened);
+	}
+
+	private async writeWhole(notebook: Notebook): Promise<void> {
+		await this.journal.replace(notebook);
+		this.publish({ status: 'ready', notebook });
+	}
+
+	private publish(state: Opened): void {
+		this.state.setState(state, true);
+		clearTimeout(this.idleTimer);
+		if (state.status === 'ready' && this.journal.wantsSnapshot) {
+			this.idleTimer = setTimeout(() => void this.tidy(), IDLE_MS);
+		}
+	}
+
+	private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
+		const result = this.queue.then(job);
+		this.queue = result.catch(() => undefined);
+		return result;
+	}
+}
