@@ -1,0 +1,96 @@
+import { addMonths, type Day } from '@/src/domain/calendar';
+import { remembering } from '@/src/domain/imports/remembering';
+import { inSteps, type Work } from '@/src/domain/imports/work';
+import { LIMITS } from '@/src/domain/limits';
+
+import { choose } from './statement';
+import type { Question, ReadOptions, SkipReason, Statement } from './statement';
+import { CELL } from './words/cell-words';
+import { isCurrencyCode } from './words/currencies';
+
+/** A row of any format, read as far as it could be. */
+export type Draft = {
+	line: number;
+	/** What the file says, shown if the row is skipped. */
+	cells: readonly string[];
+	date: Day | undefined;
+	amountMinor: number | undefined;
+	description: string;
+	category?: string;
+	currency?: string;
+	skip?: SkipReason;
+};
+
+// A balance row is a short label. A payment's long description may mention a balance in passing.
+const LONGEST_LABEL = 45;
+
+/** Marks the drafts that can't become entries. */
+export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> {
+	const latest = addMonths(today, LIMITS.monthsAhead);
+	const statesBalance = remembering(
+		(text) => text.length <= LONGEST_LABEL && CELL.balance.foundIn(text)
+	);
+	const fault = ({ date, amountMinor, description }: Draft): SkipReason | undefined => {
+		if (statesBalance(description)) return 'balance';
+		if (date === undefined) return 'badDate';
+		if (amountMinor === undefined) return 'badAmount';
+		if (date < LIMITS.earliestDay || date > latest) return 'farDate';
+		if (amountMinor === 0) return 'zero';
+		return Math.abs(amountMinor) > LIMITS.amountMinor ? 'tooLarge' : undefined;
+	};
+	yield* inSteps(drafts, (draft) => {
+		draft.skip ??= fault(draft);
+	});
+}
+
+/** The payments' currencies: the reader's own first, then the commonest. */
+function currenciesOf(drafts: readonly Draft[], own: string | undefined): string[] {
+	const counts = new Map<string, number>();
+	for (const { currency, skip } of drafts) {
+		if (currency && !skip) counts.set(currency, (counts.get(currency) ?? 0) + 1);
+	}
+	return [...counts]
+		.sort((a, b) => Number(b[0] === own) - Number(a[0] === own) || b[1] - a[1])
+		.map(([currency]) => currency);
+}
+
+/** Sorts marked drafts into rows and skipped rows. Nothing is converted, so one currency is kept. */
+export function assemble(
+	drafts: readonly Draft[],
+	asked: (Question | undefined)[],
+	options: ReadOptions
+): Statement {
+	const questions = asked.filter((question) => question !== undefined);
+	const currencies = currenciesOf(drafts, options.currency);
+	const chosen = choose(currencies, options.answers?.currency);
+	if (currencies.length > 1) {
+		questions.push({
+			kind: 'currency',
+			options: currencies,
+			chosen,
+			example: '',
+			outcomes: [],
+		});
+	}
+
+	const statement: Statement = { rows: [], skipped: [], questions };
+	if (isCurrencyCode(chosen)) statement.currency = chosen;
+	for (const draft of drafts) {
+		const { line, date, amountMinor, description, category, currency } = draft;
+		if (!draft.skip && date && amountMinor && (!currency || currency === chosen)) {
+			statement.rows.push({ line, date, amountMinor, description, category });
+		} else {
+			const text = draft.cells.filter(Boolean).join(' · ').slice(0, LIMITS.noteLength);
+			statement.skipped.push({ line, reason: draft.skip ?? 'otherCurrency', text });
+		}
+	}
+	return statement.rows.length > 0 ? statement : { ...statement, questions: [] };
+}
+
+/** One description from a name and a memo, which often repeat each other. */
+export function joinDescription(name: string, memo: string): string {
+	if (!name || !memo) return name || memo;
+	const [a, b] = [name.toLowerCase(), memo.toLowerCase()];
+	if (a.includes(b)) return name;
+	return b.startsWith(a) || /^[\d\s]+$/.test(name) ? memo : `${name} · ${memo}`;
+}

@@ -1,0 +1,79 @@
+import { inSteps, type Work } from '@/src/domain/imports/work';
+
+import { CELL } from '../words/cell-words';
+import { isHeader, isLabels, isPayment, type Row } from './row-kinds';
+
+export type Table = {
+	/** Empty if the file has no header. */
+	header: string[];
+	/** The rows after the header, footers included. */
+	rows: Row[];
+	/** How many cells most rows have. */
+	width: number;
+};
+
+type Section = { header: string[]; key: string; rows: Row[] };
+
+/** How far down a table with no known header may start. */
+const LONGEST_PREAMBLE = 200;
+
+const filled = (cells: string[]): number => cells.filter(Boolean).length;
+
+function commonest<Value>(counted: [Value, number][]): Value | undefined {
+	const totals = new Map<Value, number>();
+	for (const [value, count] of counted) totals.set(value, (totals.get(value) ?? 0) + count);
+	return [...totals].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+function usualWidth(payments: Row[]): number {
+	return commonest(payments.map(({ cells }) => [cells.length, 1])) ?? 0;
+}
+
+/** For a file with no header, or one in words that we don't know. */
+function unnamedTable(rows: Row[]): Table | undefined {
+	const start = rows.slice(0, LONGEST_PREAMBLE);
+	const payments = start.filter(({ cells }) => isPayment(cells));
+	const width = usualWidth(payments);
+	const first = payments.find(({ cells }) => cells.length >= width - 1);
+	if (!first) return;
+	const at = rows.indexOf(first);
+	const above = rows[at - 1]?.cells ?? [];
+	const header = isLabels(above) && filled(above) > Math.max(1, width / 2) ? above : [];
+	return { header, rows: rows.slice(at), width };
+}
+
+/** Finds the table of payments among a file's titles, summaries and other tables. */
+export function* findTable(rows: Row[]): Work<Table | undefined> {
+	const sections: Section[] = [];
+	let isPending = false;
+	yield* inSteps(rows, (row, index) => {
+		if (!isHeader(row.cells)) {
+			sections.at(-1)?.rows.push(isPending ? { ...row, skip: 'pending' } : row);
+			return;
+		}
+		const title = rows[index - 1]?.cells.filter(Boolean) ?? [];
+		isPending = title.length === 1 && CELL.pending.starts(title.join(''));
+		sections.push({ header: row.cells, key: row.cells.join(' ').trim(), rows: [] });
+	});
+
+	const paymentsIn = (section: Section): Row[] =>
+		section.rows.slice(0, 12).filter(({ cells }) => isPayment(cells));
+	const used = sections.filter((section) => paymentsIn(section).length > 0);
+	const unnamed = used.length === 0 ? unnamedTable(rows) : undefined;
+	// Without a header above it, a lone dated figure is the balance in a title.
+	if (unnamed && !unnamed.rows.slice(0, 12).some(({ cells }) => isHeader(cells))) return unnamed;
+
+	const tables = used.length > 0 ? used : sections;
+	const key = commonest(tables.map((each) => [each.key, each.rows.length * each.header.length]));
+	const main = tables.find((section) => section.key === key);
+	if (!main) return;
+	return {
+		header: main.header,
+		width: usualWidth(paymentsIn(main)) || main.header.length,
+		rows: tables.flatMap((section) =>
+			section.key === key
+				? section.rows
+				: section.rows.map((row): Row => ({ ...row, skip: row.skip ?? 'otherTable' }))
+		),
+	};
+}

@@ -1,0 +1,105 @@
+import type { Columns } from '@/src/domain/imports/records';
+
+import { CELL } from '../words/cell-words';
+import { currencyInHeader } from '../words/currencies';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
+import { guessMoney, roleNamed } from './guess-money';
+import { best, type Survey } from './survey';
+
+const variety = ({ values }: Survey): number => new Set(values).size;
+
+function guessDate(surveys: Survey[]): Survey | undefined {
+	const dates = surveys.filter(({ holds }) => holds === 'dates');
+	const fullest = Math.max(...dates.map(({ values }) => values.length));
+	const score = ({ name, values }: Survey): number =>
+		Number(HEADER.date.foundIn(name)) * 2 -
+		Number(HEADER.sideDate.foundIn(name)) -
+		Number(!HEADER.date.foundIn(name) && values.every((value) => /^\d+$/.test(value))) -
+		Number(values.length < fullest * 0.6) * 4;
+	return best(dates, score) ?? surveys.find(({ name }) => HEADER.date.foundIn(name));
+}
+
+function guessStatus(words: Survey[]): Survey | undefined {
+	const isStatus = (value: string): boolean =>
+		CELL.pending.foundIn(value) || CELL.declined.foundIn(value);
+	const short = words.filter(
+		(column) => variety(column) <= 3 && variety(column) < column.values.length
+	);
+	const named = words.filter(({ name }) => TEXT_HEADER.status.foundIn(name));
+	return (
+		[...named, ...short].find(({ values }) =>
+			[...new Set(values)].some((value) => value.length < 25 && isStatus(value))
+		) ?? named[0]
+	);
+}
+
+/** The currency column that belongs to the amount rather than to a price abroad. */
+function guessCurrency(surveys: Survey[], money: Survey | undefined): Survey | undefined {
+	if (!money || currencyInHeader(money.name)) return;
+	const isOtherAmount = (column: Survey | undefined): boolean =>
+		column?.holds === 'numbers' &&
+		roleNamed(column.name) === 'amount' &&
+		!/gross|brut/i.test(column.name) &&
+		column.amounts.some((amount, row) => amount && amount.size !== money.amounts[row]?.size);
+	const distance = ({ index }: Survey): number => Math.abs(index - money.index - 0.1);
+	const own = surveys.filter(
+		(column) =>
+			column.holds === 'currencies' &&
+			!HEADER.foreign.foundIn(column.name) &&
+			column.values.length >= money.values.length &&
+			(column.index === money.index + 1 ||
+				![surveys[column.index - 1], surveys[column.index + 1]].some(isOtherAmount))
+	);
+	return best(own, (column) => -distance(column));
+}
+
+/** The columns that best say what each payment was: who first, then what for. */
+function guessDescriptions(words: Survey[], rows: number): Survey[] {
+	const weight = ({ name }: Survey): number => {
+		if (TEXT_HEADER.aside.foundIn(name)) return -1;
+		if (TEXT_HEADER.party.foundIn(name)) return 3;
+		return TEXT_HEADER.description.foundIn(name)
+			? 2.5
+			: TEXT_HEADER.note.foundIn(name)
+				? 1.5
+				: 0;
+	};
+	const ranked = words
+		.map((column) => {
+			const text = column.values.join('');
+			const letters = text.replace(/[\d\s!-@]/g, '').length;
+			const wordiness = letters / text.length;
+			const score = (2 * variety(column) + Math.min(letters / 40, rows / 2)) / rows;
+			return { column, weight: weight(column), score: score - (wordiness < 0.3 ? 3 : 0) };
+		})
+		.sort((a, b) => b.weight + b.score - a.weight - a.score);
+	const named = ranked.filter((each) => each.weight > 0);
+	return (named.length > 0 ? named : ranked.slice(0, 1)).map(({ column }) => column);
+}
+
+/** Content narrows down what each column can be, and the header's words choose among what is left. */
+export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boolean } {
+	const date = guessDate(surveys);
+	const money = guessMoney(surveys);
+	const words = surveys.filter(({ holds }) => holds === 'words');
+	const status = guessStatus(words);
+	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));
+	const [description, details] = guessDescriptions(
+		words.filter((column) => column !== status && column !== category),
+		date?.values.length || 1
+	);
+	const { amount, debit } = money.columns;
+	const directions = surveys.filter(({ holds }) => holds === 'directions');
+	const columns: Columns = {
+		...money.columns,
+		date: date?.index,
+		description: description?.index,
+		details: details?.index,
+		direction: amount === undefined ? undefined : best(directions, variety)?.index,
+		category: category?.index,
+		currency: guessCurrency(surveys, surveys[amount ?? debit ?? -1])?.index,
+		status: status?.index,
+	};
+	const found = Object.entries(columns).filter(([, index]) => index !== undefined);
+	return { columns: Object.fromEntries(found), sure: money.sure && date?.holds === 'dates' };
+}

@@ -1,0 +1,120 @@
+import type { Columns } from '@/src/domain/imports/records';
+
+import { signed } from '../amount-column';
+import { currencyInHeader } from '../words/currencies';
+import { HEADER } from '../words/header-words';
+import { confirmedBy } from './balance';
+import { best, directionNamed, type Survey } from './survey';
+
+export type MoneyGuess = {
+	columns: Pick<Columns, 'amount' | 'debit' | 'credit' | 'balance' | 'fee'>;
+	/** False if another column could as well be the amount. */
+	sure: boolean;
+};
+
+type Role = 'amount' | 'debit' | 'credit' | 'balance' | 'fee' | 'figure' | 'unknown';
+
+export function roleNamed(name: string): Role {
+	const isAmount = HEADER.amount.foundIn(name);
+	const isOut = HEADER.debit.foundIn(name);
+	const isIn = HEADER.credit.foundIn(name) || /^in\b(?! \w)/i.test(name);
+	if (HEADER.balance.foundIn(name)) return 'balance';
+	if (HEADER.fee.foundIn(name)) return /incl|after/i.test(name) ? 'amount' : 'fee';
+	if (!isAmount && HEADER.figure.foundIn(name)) return 'figure';
+	if ((isOut && isIn) || HEADER.bothWays.foundIn(name)) return 'amount';
+	if (isOut || isIn) return isOut ? 'debit' : 'credit';
+	return isAmount || currencyInHeader(name) ? 'amount' : 'unknown';
+}
+
+const valuesOf = ({ amounts }: Survey): (number | undefined)[] =>
+	amounts.map((amount) => amount && signed(amount));
+
+const usedRows = (column: Survey | undefined): number =>
+	column?.amounts.filter((amount) => amount?.size).length ?? 0;
+
+const hasMoneyMarks = ({ amounts }: Survey): boolean =>
+	amounts.some((each) => each && (each.decimalMark ?? each.doubt ?? each.sign ?? each.currency));
+
+/** Whether each row uses one of the two columns, as with money out and money in. */
+function takeTurns(a: Survey, b: Survey): boolean {
+	const both = a.amounts.some((amount, row) => amount?.size && b.amounts[row]?.size);
+	const [first, second] = [usedRows(a), usedRows(b)];
+	return !both && first > 0 && second > 0 && first + second >= a.amounts.length * 0.8;
+}
+
+function byName(candidates: Survey[]): MoneyGuess | undefined {
+	const roles = new Map(candidates.map((column) => [column, roleNamed(column.name)]));
+	const named = (role: Role): Survey[] => candidates.filter((each) => roles.get(each) === role);
+	const balance = best(named('balance'), (column) => usedRows(column) + column.index / 1000);
+	const rank = (column: Survey): number => {
+		const rows = column.amounts.length || 1;
+		const confirmed = balance ? confirmedBy(valuesOf(balance), valuesOf(column)) : 0;
+		return (
+			(8 * confirmed + 4 * usedRows(column)) / rows +
+			Number(HEADER.settled.foundIn(column.name)) +
+			Number(Boolean(currencyInHeader(column.name))) / 2 -
+			Number(HEADER.foreign.foundIn(column.name)) * 2
+		);
+	};
+	const pick = (role: Role): Survey | undefined => best(named(role), rank);
+	const partnerOf = (column: Survey | undefined): Survey | undefined =>
+		column && named('unknown').find((other) => takeTurns(column, other));
+
+	const amount = pick('amount');
+	const debit = pick('debit') ?? partnerOf(pick('credit'));
+	const credit = pick('credit') ?? partnerOf(debit);
+	const beside = { balance: balance?.index, fee: pick('fee')?.index };
+	const paired = usedRows(debit) + usedRows(credit);
+	if (amount && usedRows(amount) >= (debit && credit ? paired + 1 : paired)) {
+		return { columns: { amount: amount.index, ...beside }, sure: true };
+	}
+	if (debit && credit) {
+		return { columns: { debit: debit.index, credit: credit.index, ...beside }, sure: true };
+	}
+	const lone = debit ?? credit;
+	return lone && { columns: { amount: lone.index, ...beside }, sure: true };
+}
+
+function byContent(numbers: Survey[]): MoneyGuess {
+	const open = numbers.filter(({ name }) => roleNamed(name) !== 'figure');
+	const marked = open.filter(hasMoneyMarks);
+	const candidates = (marked.length > 0 ? marked : open).filter(usedRows).slice(0, 8);
+	const movers = candidates.filter(({ name }) => roleNamed(name) !== 'balance');
+
+	const ways = movers.flatMap((a) => [
+		...movers
+			.filter((b) => takeTurns(a, b))
+			.map((b) => ({
+				columns: { debit: a.index, credit: b.index } as MoneyGuess['columns'],
+				used: [a, b],
+				values: a.amounts.map((out, row) => (b.amounts[row]?.size ?? 0) - (out?.size ?? 0)),
+			})),
+		{ columns: { amount: a.index }, used: [a], values: valuesOf(a) },
+	]);
+	const guesses = ways.map(({ columns, used, values }) => {
+		const rest = candidates.filter((column) => !used.includes(column));
+		const balance = best(rest, (column) => confirmedBy(valuesOf(column), values));
+		const confirmed = balance ? confirmedBy(valuesOf(balance), values) : 0;
+		const isConfirmed = confirmed > 0 && confirmed * 2 >= values.length - 1;
+		const outs = values.filter((value = 0) => value < 0).length;
+		return {
+			columns: { ...columns, balance: isConfirmed ? balance?.index : undefined },
+			sure: isConfirmed || movers.length === used.length,
+			score: (isConfirmed ? 4 * confirmed : 0) + 2 * values.filter(Boolean).length + outs / 2,
+		};
+	});
+	return best(guesses, ({ score }) => score) ?? { columns: {}, sure: false };
+}
+
+/** Finds the money by the header's words or, failing that, by how the numbers behave. */
+export function guessMoney(surveys: Survey[]): MoneyGuess {
+	const numbers = surveys.filter(({ holds }) => holds === 'numbers');
+	const unused = surveys.filter(
+		({ holds, name }) =>
+			holds === 'nothing' && (directionNamed(name) || !HEADER.date.foundIn(name))
+	);
+	const named = byName([...numbers, ...unused]);
+	const { amount, debit, credit } = named?.columns ?? {};
+	const isUsed = numbers.some(({ index }) => [amount, debit, credit].includes(index));
+	return named && (isUsed || numbers.length === 0) ? named : byContent(numbers);
+}

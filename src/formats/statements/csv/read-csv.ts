@@ -1,0 +1,119 @@
+import type { Columns } from '@/src/domain/imports/records';
+import { remembering } from '@/src/domain/imports/remembering';
+import { finish, inSteps, stretch, type Work } from '@/src/domain/imports/work';
+
+import { readAmountColumns, signed } from '../amount-column';
+import { assemble, joinDescription, markUnusable, type Draft } from '../assemble';
+import { readDateColumn } from '../date-column';
+import { settleSign } from '../sign';
+import type { ReadOptions, Refusal, Statement } from '../statement';
+import { currencyInHeader, currencyNamed } from '../words/currencies';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
+import { applyFees } from './fees';
+import { findTable, type Table } from './find-table';
+import { guessColumns } from './guess-columns';
+import { readMoney } from './read-money';
+import { rowFaults } from './row-faults';
+import { splitRows } from './split-rows';
+import { surveyColumns } from './survey';
+
+export type CsvFile = Table & {
+	/** The guessed mapping. */
+	columns: Columns;
+	/** False if a person should check the guess. */
+	sure: boolean;
+	/** A cell from each column, to show what it holds. */
+	examples: string[];
+	dateColumns: number[];
+};
+
+export function* scanCsv(text: string): Work<CsvFile | Refusal> {
+	const rows = yield* stretch(0, 0.8, splitRows(text));
+	const table = yield* stretch(0.8, 1, findTable(rows));
+	if (!table) return 'notAStatement';
+	if (table.rows.length === 0) return 'noPayments';
+	const surveys = surveyColumns(table);
+	const isTrades = [TEXT_HEADER.security, TEXT_HEADER.quantity].every((words) =>
+		surveys.some(({ name, holds }) => holds !== 'nothing' && words.foundIn(name))
+	);
+	if (isTrades) return 'investment';
+	return {
+		...table,
+		...guessColumns(surveys),
+		examples: surveys.map(({ values }) => values[0] ?? ''),
+		dateColumns: surveys
+			.filter(({ holds, name }) => holds === 'dates' && HEADER.date.foundIn(name))
+			.map(({ index }) => index),
+	};
+}
+
+export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
+	const { header, rows } = file;
+	const columns = options.columns ?? file.columns;
+	const cellsAt = (index: number | undefined): string[] =>
+		index === undefined ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
+	const texts = (role: keyof Columns): string[] => cellsAt(columns[role]);
+
+	let dates = yield* stretch(0, 0.2, readDateColumn(texts('date'), options));
+	if (dates.question && file.dateColumns.length > 1) {
+		// The file's other dates are written the same way, and may settle the order.
+		dates = finish(
+			readDateColumn([columns.date, ...file.dateColumns].flatMap(cellsAt), options)
+		);
+	}
+
+	const ownCurrency = currencyInHeader(header[columns.amount ?? columns.debit ?? -1] ?? '');
+	const currencies = texts('currency').map(remembering(currencyNamed));
+	const moneyTexts = (['amount', 'debit', 'credit', 'balance', 'fee'] as const).map(texts);
+	const written = yield* stretch(
+		0.2,
+		0.5,
+		readAmountColumns(moneyTexts, ownCurrency ?? currencies.find(Boolean), options)
+	);
+	const [amount = [], debit = [], credit = [], balance = [], fee = []] = written.columns;
+	const balances = balance.map((each) => each && signed(each));
+	const table = { header, columns, texts, amount, debit, credit, balances };
+	const money = readMoney(table);
+	const fees = applyFees(money.values, fee, table, options);
+
+	const [names, details, categories] = [
+		texts('description'),
+		texts('details'),
+		texts('category'),
+	];
+	const faultOf = rowFaults(file, columns);
+	const drafts: Draft[] = [];
+	const doubted: Draft[] = [];
+	yield* stretch(
+		0.5,
+		0.7,
+		inSteps(rows, ({ line, cells, skip }, row) => {
+			const draft: Draft = {
+				line,
+				cells,
+				date: dates.days[row],
+				amountMinor: fees.values[row],
+				description: joinDescription(names[row] ?? '', details[row] ?? ''),
+				category: categories[row] || undefined,
+				currency:
+					currencies[row] ??
+					(amount[row] ?? debit[row] ?? credit[row])?.currency ??
+					ownCurrency,
+			};
+			draft.skip = skip ?? faultOf(draft);
+			if (draft.date && money.undirected?.has(row)) draft.skip ??= 'noDirection';
+			const above = drafts[drafts.length - 1];
+			const isRunOn =
+				draft.skip === 'notAPayment' &&
+				draft.description &&
+				!cells[columns.date ?? -1] &&
+				rows[row - 1]?.line === line - 1;
+			if (isRunOn && above?.date) above.description += ` ${draft.description}`;
+			else drafts.push(draft);
+			if (money.doubted?.has(row)) doubted.push(draft);
+		})
+	);
+	yield* stretch(0.7, 1, markUnusable(drafts, options.today));
+	const sign = settleSign(money.doubted ? doubted : drafts, money.form, options);
+	return assemble(drafts, [dates.question, written.question, sign, fees.question], options);
+}

@@ -1,0 +1,132 @@
+import type { Columns } from '@/src/domain/imports/records';
+import { remembering } from '@/src/domain/imports/remembering';
+
+import { signed, type AmountColumn } from '../amount-column';
+import type { Direction } from '../amount-text';
+import type { SignForm } from '../sign';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
+import { balanceMoves, confirmedBy } from './balance';
+import { roleNamed } from './guess-money';
+import { directionNamed, isBlank } from './survey';
+
+export type Amounts = (number | undefined)[];
+
+export type Money = {
+	/** Hundredths, below zero for money out as far as the file shows. */
+	values: Amounts;
+	form: SignForm;
+	/** Rows whose direction the file leaves out, though it gives the others'. */
+	undirected?: Set<number>;
+	/** If set, `form` is about these rows alone. */
+	doubted?: Set<number>;
+};
+
+/** A table's mapped columns, from top to bottom. One that isn't mapped is empty. */
+export type MoneyColumns = {
+	header: string[];
+	columns: Columns;
+	texts: (role: keyof Columns) => string[];
+	amount: AmountColumn;
+	debit: AmountColumn;
+	credit: AmountColumn;
+	balances: Amounts;
+};
+
+/** Some banks put a minus on all money out. The rarer sign in a column marks a reversal. */
+function usualSign(column: AmountColumn): number {
+	const lean = column.reduce((sum, each) => sum + (each?.size ? (each.sign ?? 1) : 0), 0);
+	return lean < 0 ? -1 : 1;
+}
+
+function fromTwoColumns({ header, columns, texts, debit, credit, balances }: MoneyColumns): Money {
+	const side = (role: 'debit' | 'credit', column: AmountColumn): ((row: number) => number) => {
+		const [cells, usual] = [texts(role), usualSign(column)];
+		return (row) => {
+			const amount = column[row];
+			if (amount) return amount.size * (amount.sign ?? 1) * usual;
+			return isBlank(cells[row] ?? '') ? 0 : NaN;
+		};
+	};
+	const [out, into] = [side('debit', debit), side('credit', credit)];
+	const values = (debit.length > 0 ? debit : credit).map((_, row) => {
+		const value = into(row) - out(row);
+		return Number.isNaN(value) || !(debit[row] ?? credit[row]) ? undefined : value;
+	});
+	const isNamed = (['debit', 'credit'] as const).some(
+		(role) => roleNamed(header[columns[role] ?? -1] ?? '') === role
+	);
+	// A card's balance rises with spending, so a balance proves little unless money mostly goes out.
+	const outs = values.filter((value = 0) => value < 0).length;
+	const isConfirmed = outs * 2 >= values.length && confirmedBy(balances, values) > 0;
+	return { values, form: isNamed || isConfirmed ? 'proven' : 'doubtful' };
+}
+
+function fromDirections({ texts, amount }: MoneyColumns): Money | undefined {
+	const [cells, named] = [texts('direction'), remembering(directionNamed)];
+	const directions = amount.map(
+		(each, row) => each && (each.direction ?? named(cells[row] ?? ''))
+	);
+	const kinds = new Set(directions.filter(Boolean));
+	if (kinds.size === 0) return;
+
+	if (amount.some((each) => each?.sign === -1)) {
+		// The signs stand, unless every one of them is the reverse of its word.
+		const agrees = amount.map(
+			(each, row) => directions[row] && directions[row] === (each?.sign ?? 1)
+		);
+		if (agrees.includes(true) === agrees.includes(false)) return;
+		const turn = agrees.includes(true) ? 1 : -1;
+		const values = amount.map((each) => each && each.size * (each.sign ?? 1) * turn);
+		return { values, form: 'proven' };
+	}
+
+	// Where only credits are marked, the rest are debits.
+	const unmarked = kinds.size === 1 ? ((kinds.has(1) ? -1 : 1) as Direction) : undefined;
+	const undirected = new Set<number>();
+	const values = amount.map((each, row) => {
+		const direction = directions[row] ?? (cells[row] ? undefined : unmarked);
+		if (each?.size && !direction) undirected.add(row);
+		return each && each.size * (direction ?? 1);
+	});
+	return { values, form: 'proven', undirected };
+}
+
+/** Gives unsigned amounts the signs that a running balance shows. It can't show the oldest one's. */
+function fromBalance(sizes: Amounts, balances: Amounts): Money | undefined {
+	const [moves = []] = balanceMoves(balances)
+		.map((all) => all.map((move, row) => (move && Math.abs(move) === sizes[row] ? move : 0)))
+		.sort((a, b) => b.filter(Boolean).length - a.filter(Boolean).length);
+	const shown = moves.filter(Boolean);
+	if (!shown.some((move) => move < 0) || shown.length * 2 < sizes.filter(Boolean).length) return;
+	const doubted = new Set(sizes.flatMap((size, row) => (size && !moves[row] ? row : [])));
+	return { values: sizes.map((size, row) => moves[row] || size), form: 'doubtful', doubted };
+}
+
+function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
+	const values = amount.map((each) => each && signed(each));
+	const signs = new Set(amount.map((each) => (each?.size ? (each.sign ?? 0) : undefined)));
+	if (!signs.has(-1)) {
+		const derived = fromBalance(values, balances);
+		if (derived) return derived;
+		// Where only some amounts have a plus, the others are the spending.
+		if (signs.has(1))
+			return {
+				values: signs.has(0)
+					? amount.map((each) => each && each.size * (each.sign ? -1 : 1))
+					: values,
+				form: signs.has(0) ? 'reversed' : 'proven',
+			};
+	}
+	const isAccount =
+		balances.length > 0 ||
+		header.some((name) => HEADER.balance.foundIn(name) || TEXT_HEADER.transfer.foundIn(name));
+	const turned = values.map((value) => value && -value);
+	const isAgainst = confirmedBy(balances, turned) > confirmedBy(balances, values);
+	return { values, form: isAccount && !isAgainst ? 'customary' : 'unknown' };
+}
+
+/** Works out each row's signed amount, however the bank shows which way the money went. */
+export function readMoney(table: MoneyColumns): Money {
+	if (table.columns.amount === undefined) return fromTwoColumns(table);
+	return fromDirections(table) ?? fromOneColumn(table);
+}

@@ -1,0 +1,31 @@
+import { readWrittenAmount } from '../amount-text';
+import { isClearlyDate } from '../date-text';
+import type { SkipReason } from '../statement';
+import { HEADER } from '../words/header-words';
+
+export type Row = { line: number; cells: string[]; skip?: SkipReason };
+
+const FIGURE = /^[-+]?\d+$|\d\D{1,5}\d/;
+const LONGEST_HEADER = 80;
+
+/** Whether the row holds only words. */
+export function isLabels(cells: string[]): boolean {
+	return cells.length > 1 && !cells.some((cell) => FIGURE.test(cell));
+}
+
+export function namesMoney(name: string): boolean {
+	return HEADER.amount.foundIn(name) || HEADER.debit.foundIn(name) || HEADER.credit.foundIn(name);
+}
+
+/** Whether the row names a column of dates and another of money. */
+export function isHeader(cells: string[]): boolean {
+	if (!isLabels(cells)) return false;
+	const names = cells.filter((cell) => cell && cell.length <= LONGEST_HEADER);
+	const date = names.findIndex((name) => HEADER.date.foundIn(name));
+	return date >= 0 && names.some((name, index) => index !== date && namesMoney(name));
+}
+
+export function isPayment(cells: string[]): boolean {
+	const date = cells.findIndex(isClearlyDate);
+	return date >= 0 && cells.some((cell, index) => index !== date && readWrittenAmount(cell));
+}

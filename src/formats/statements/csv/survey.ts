@@ -1,0 +1,76 @@
+import { readWrittenAmount, type Direction, type WrittenAmount } from '../amount-text';
+import { isClearlyDate, mayBeDate } from '../date-text';
+import { CELL } from '../words/cell-words';
+import { currencyNamed } from '../words/currencies';
+import { HEADER } from '../words/header-words';
+import type { Table } from './find-table';
+import { isPayment } from './row-kinds';
+
+/** What a sample of rows shows of one column. */
+export type Survey = {
+	index: number;
+	name: string;
+	/** The cells that aren't blank. */
+	values: string[];
+	/** One for each sampled row. */
+	amounts: (WrittenAmount | undefined)[];
+	holds: 'nothing' | 'dates' | 'numbers' | 'currencies' | 'directions' | 'words';
+};
+
+/** Rows from each end of the table. */
+const SAMPLE = 20;
+const WIDEST = 200;
+
+export function isBlank(cell: string): boolean {
+	return cell.length < 5 && /^(-*|[–—/]|n\/a|null)$/i.test(cell);
+}
+
+export function directionNamed(cell: string): Direction | undefined {
+	if (cell === '+' || cell === '-') return cell === '+' ? 1 : -1;
+	const isOut = CELL.out.is(cell) || HEADER.debit.is(cell);
+	const isIn = CELL.in.is(cell) || HEADER.credit.is(cell);
+	return isOut === isIn ? undefined : isIn ? 1 : -1;
+}
+
+function contentOf(name: string, cells: string[], values: string[]): Survey['holds'] {
+	if (cells.includes('+') && cells.every((cell) => /^[-+]?$/.test(cell))) return 'directions';
+	if (values.length === 0) return 'nothing';
+	const few = values.filter((_, index) => index % Math.ceil(values.length / 12) === 0);
+	const mostly = (test: (value: string) => unknown): boolean =>
+		few.filter(test).length * 2 > few.length;
+	if (mostly(HEADER.date.foundIn(name) ? mayBeDate : isClearlyDate)) return 'dates';
+	if (mostly(readWrittenAmount)) return 'numbers';
+	if (mostly(currencyNamed)) return 'currencies';
+	return mostly((value) => value.length < 16 && directionNamed(value)) ? 'directions' : 'words';
+}
+
+export function surveyColumns({ header, rows, width }: Table): Survey[] {
+	const own = rows.filter((row) => !row.skip).map((row) => row.cells);
+	const ends = own.length > 2 * SAMPLE ? [...own.slice(0, SAMPLE), ...own.slice(-SAMPLE)] : own;
+	const payments = ends.filter(isPayment);
+	const sample = payments.length > 0 ? payments : ends;
+	const indexes = Array.from({ length: Math.min(WIDEST, Math.max(width, header.length)) }).keys();
+
+	// A column that is seldom used, as money in may be, is sampled where it is used.
+	const columns = [...indexes];
+	for (const index of own === ends ? [] : columns) {
+		if (sample.some((cells) => cells[index])) continue;
+		const used = own.find((cells) => cells[index]);
+		if (used && isPayment(used)) sample.push(used);
+	}
+
+	return columns.map((index) => {
+		const name = header[index] ?? '';
+		const cells = sample.map((row) => row[index] ?? '');
+		const values = cells.filter((cell) => !isBlank(cell));
+		const holds = contentOf(name, cells, values);
+		const amounts = holds === 'numbers' ? cells.map(readWrittenAmount) : [];
+		return { index, name, values, holds, amounts };
+	});
+}
+
+/** The first of the columns that score highest. */
+export function best<Item>(items: Item[], score: (item: Item) => number): Item | undefined {
+	const scores = items.map(score);
+	return items[scores.indexOf(Math.max(...scores))];
+}

@@ -1,0 +1,58 @@
+import type { Draft } from './assemble';
+import { choose, type Question, type ReadOptions } from './statement';
+import { CELL } from './words/cell-words';
+
+/**
+ * What the file's form says about its signs, before its rows are weighed. Bank accounts show money
+ * out below zero by custom; many cards show it above.
+ */
+export type SignForm = 'proven' | 'customary' | 'unknown' | 'doubtful' | 'reversed';
+
+const SAMPLE = 60;
+/** This many payments in and none out could still be a bank account's quiet month. */
+const QUIET_MONTH = 3;
+
+/** Above zero when words such as "purchase" and "refund" agree with the signs as written. */
+function wordVotes(payments: Draft[]): number {
+	let votes = 0;
+	for (const { cells, amountMinor = 0 } of payments.slice(0, SAMPLE)) {
+		const text = cells.join(' ');
+		const direction = CELL.receipt.foundIn(text) ? 1 : CELL.purchase.foundIn(text) ? -1 : 0;
+		votes += direction * Math.sign(amountMinor);
+	}
+	return votes;
+}
+
+/** Asks which way the signs run unless the file settles it, and turns the drafts to the answer. */
+export function settleSign(
+	drafts: readonly Draft[],
+	form: SignForm,
+	options: ReadOptions
+): Question | undefined {
+	if (form === 'proven') return;
+	const payments = drafts.filter((draft) => !draft.skip);
+	const ins = payments.filter(({ amountMinor = 0 }) => amountMinor > 0);
+	const outs = payments.filter(({ amountMinor = 0 }) => amountMinor < 0);
+	const votes = wordVotes(ins) + wordVotes(outs);
+	const mostlyIn = ins.length > outs.length;
+	const plausible =
+		outs.length > 0
+			? votes > 0 ||
+				(votes === 0 && (!mostlyIn || form === 'customary')) ||
+				outs.length > 2 * ins.length + 2
+			: form === 'customary' &&
+				(votes * 2 > Math.min(ins.length, SAMPLE) ||
+					(votes >= 0 && ins.length <= QUIET_MONTH));
+	const sample = (mostlyIn ? ins : outs)[0];
+	if (!sample || (plausible && form !== 'doubtful' && form !== 'reversed')) return;
+
+	const signs: ('asWritten' | 'flipped')[] = ['asWritten', 'flipped'];
+	const clearlyIncome = votes * 2 > Math.min(ins.length, SAMPLE);
+	if (form === 'reversed' || votes < 0 || (mostlyIn && !clearlyIncome)) signs.reverse();
+	const chosen = choose(signs, options.answers?.sign);
+	const outcomes = signs.map((sign) => (sample.amountMinor ?? 0) * (sign === 'flipped' ? -1 : 1));
+	if (chosen === 'flipped') {
+		for (const payment of payments) payment.amountMinor = -(payment.amountMinor ?? 0);
+	}
+	return { kind: 'sign', options: signs, chosen, example: sample.description, outcomes };
+}

@@ -1,0 +1,64 @@
+import { vocabulary } from './vocabulary';
+
+/** What banks write in rows. Each list runs through our languages. */
+export const CELL = {
+	/** Directions that the words for debit and credit columns don't cover. */
+	out: vocabulary(`
+		d, db, dbit, deb, s, sent, paid out, money out, lastschrift, spesa, uitgaand, wydatek, cheltuieli,
+		udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi, ghi nợ, 借, 支`),
+	in: vocabulary(`
+		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling, innbetaling, пополнение,
+		дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收`),
+	pending: vocabulary(`
+		pending, processing, in progress, reserved, authori*, on hold, uncleared, unposted, scheduled,
+		pendiente, retenido, en attente, en cours, à venir, vorgemerkt*, ausstehend, offen,
+		in attesa, in sospeso, non contabilizzato, pendente, agendado, in behandeling, gereserveerd,
+		in afwachting, oczekując*, blokada, nierozliczon*, čekající, blokace, nezaúčtován*,
+		în așteptare, în curs, függő*, zárolt, foglalt, εκκρεμ*, reserver*, preliminär*, prel, väntar,
+		venter, afventer, ventende, varaus, katevaraus, odottaa, bekle*, provizyon*, в обработке,
+		ожида*, в обробці, очіку*, معلق*, قيد الانتظار, ממתין, בהמתנה, लंबित, รอดำเนินการ, đang chờ,
+		đang xử lý, chờ xử lý, tertunda, menunggu, 保留, 未確定, 処理中, 处理中, 待处理, 等待, 未入账,
+		대기, 처리중`),
+	declined: vocabulary(`
+		declined, denied, failed, rejected, cancel*, void*, reverted, expired, rechazad*, denegad*,
+		fallid*, anulad*, refusé*, rejeté*, annul*, échoué*, abgelehnt, storniert, fehlgeschlagen,
+		rifiutat*, recusad*, negad*, geweigerd, mislukt, geannuleerd, odrzucon*, anulowan*, zamítnut*,
+		zrušen*, respins*, refuzat*, anulat*, elutasít*, sikertelen, απορρίφθηκε, ακυρώθηκε, nekad,
+		avvisad, makulerad, afvist, slettet, avvist, hylätty, peruttu, reddedildi, iptal, başarısız,
+		отклон*, отмен*, ошибка, відхилен*, скасован*, مرفوض*, ملغ*, נדחה, נדחתה, בוטל*, अस्वीकृत, विफल,
+		रद्द, ปฏิเสธ, ยกเลิก, ไม่สำเร็จ, từ chối, thất bại, đã hủy, ditolak, gagal, dibatalkan, 拒否, 失敗,
+		キャンセル, 失败, 关闭, 已取消, 거절, 실패`),
+	/** Rows that state a balance, though they may carry a date and an amount. */
+	balance: vocabulary(`
+		opening balance, closing balance, beginning balance, ending balance, starting balance,
+		previous balance, initial balance, balance forward, brought forward, carried forward,
+		balance b f, balance c f, balance as, saldo anterior, saldo inicial, saldo final, saldo do dia,
+		saldo total, s a l d o, solde initial, solde final, solde précédent, ancien solde,
+		nouveau solde, solde au, anfangssaldo, endsaldo, schlusssaldo, eröffnungssaldo, kontostand,
+		anfangsbestand, endbestand, saldovortrag, tagessaldo, saldo iniziale, saldo finale,
+		saldo contabile, beginsaldo, eindsaldo, saldo początkowe, saldo końcowe, počáteční zůstatek,
+		konečný zůstatek, sold inițial, sold final, nyitó egyenleg, záró egyenleg, nyitóegyenleg,
+		záróegyenleg, προηγούμενο υπόλοιπο, νέο υπόλοιπο, ingående saldo, utgående saldo, startsaldo,
+		slutsaldo, inngående saldo, alkusaldo, loppusaldo, devreden bakiye, açılış bakiyesi,
+		kapanış bakiyesi, входящий остаток, исходящий остаток, остаток на, вхідний залишок,
+		вихідний залишок, залишок на, الرصيد الافتتاحي, الرصيد الختامي, رصيد سابق, יתרת פתיחה,
+		יתרת סגירה, प्रारंभिक शेष, अंतिम शेष, ยอดยกมา, ยอดยกไป, số dư đầu, số dư cuối, saldo awal,
+		saldo akhir, 繰越, 期初余额, 期末余额, 上期余额, 이월`),
+	total: vocabulary(`
+		total*, subtotal, sum, summe, gesamt*, totaal, razem, suma, celkem, összesen, σύνολο, summa,
+		i alt, yhteensä, toplam, итого, всего, разом, всього, المجموع, الإجمالي, סה כ, कुल, รวม, tổng,
+		jumlah, 合計, 合计, 总计, 합계`),
+	/** Rows that are nearly always money out, or money in. They show which way a file's signs run. */
+	purchase: vocabulary(`
+		purchase, sale, pos, atm, withdrawal, card payment, debit, compra, achat, retrait, cotisation,
+		prlv, kartenzahlung, lastschrift, acquisto, prelievo, betaalautomaat, zakup, płatność, nákup,
+		cumpărare, vásárlás, αγορά, kortköp, køb, varekjøp, korttiosto, alışveriş, покупка, оплата,
+		شراء, קניה, खरीद, ซื้อ, mua, pembelian, 購入, 消费, 구매`),
+	receipt: vocabulary(`
+		thank you, payment received, refund*, return, cashback, salary, payroll, wages, deposit, top up,
+		topup, income, devolución, nómina, su pago, remboursement, salaire, reçu, merci, gutschrift,
+		*erstattung, gehalt, lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris,
+		terugbetaling, zwrot, wynagrodzenie, mzda, salariu, munkabér, μισθ*, lön, lønn, insättning,
+		indbetaling, innbetaling, palkka, maaş, iade, зарплата, возврат, пополнение, повернення, راتب,
+		משכורת, वेतन, เงินเดือน, lương, gaji, 給与, 返金, 工资, 退款, 还款, 급여, 환불`),
+};

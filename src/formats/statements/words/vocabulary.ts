@@ -1,0 +1,50 @@
+import { fold } from '@/src/domain/text';
+
+export type Vocabulary = {
+	/** Whether one of the phrases is somewhere in the text. */
+	foundIn(text: string): boolean;
+	starts(text: string): boolean;
+	/** Whether the text is one of the phrases and nothing more. */
+	is(text: string): boolean;
+};
+
+// Thai, Japanese, Chinese and Korean run words together.
+const UNSPACED = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\u9fff\uac00-\ud7af]/;
+const PUNCTUATION = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u05f3\u05f4\u2010-\u20cf\u3000-\u303f\u30fb]+/g;
+
+let latest = { text: '', words: '  ' };
+
+/** `TxnAmount(€)` gives ` txn amount `. A text is usually put to several vocabularies in a row. */
+function wordsOf(text: string): string {
+	if (text !== latest.text) {
+		const spaced = text.replace(/([a-z])([A-Z])/g, '$1 $2');
+		latest = { text, words: ` ${fold(spaced).replace(PUNCTUATION, ' ').trim()} ` };
+	}
+	return latest.words;
+}
+
+function compile(list: string): Record<keyof Vocabulary, RegExp> {
+	const phrases = fold(list)
+		.split(/,\s*/)
+		.map((phrase) => (UNSPACED.test(phrase) && !phrase.includes(' ') ? `*${phrase}*` : phrase));
+	const anywhere = phrases.map((phrase) => ` ${phrase} `.replace(/ \*|\* /g, '')).join('|');
+	const whole = phrases.join('|').replaceAll('*', '[^ ]{0,20}');
+	return {
+		foundIn: new RegExp(anywhere),
+		starts: new RegExp(`^ (?:${whole}) `),
+		is: new RegExp(`^ (?:${whole}) $`),
+	};
+}
+
+/**
+ * Phrases separated by commas. They match whole words, whatever the letter case, accents and
+ * punctuation. A `*` at either end lets the word go on.
+ */
+export function vocabulary(list: string): Vocabulary {
+	let patterns: ReturnType<typeof compile> | undefined;
+	const matcher =
+		(kind: keyof Vocabulary) =>
+		(text: string): boolean =>
+			(patterns ??= compile(list.trim()))[kind].test(wordsOf(text));
+	return { foundIn: matcher('foundIn'), starts: matcher('starts'), is: matcher('is') };
+}
