@@ -18,6 +18,7 @@ export function newNotebook(
 		},
 		preferences: { appearance: 'system', remindersOn: false, eveningNudge: false },
 		backupInfo: {},
+		skippedPayments: 0,
 		membership: null,
 		categories: defaultCategories(moment),
 		entries: [],

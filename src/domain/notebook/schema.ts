@@ -30,6 +30,8 @@ const singles = {
 	profile: profileSchema,
 	preferences: preferencesSchema,
 	backupInfo: backupInfoSchema,
+	/** Missed payments that were too old to post, until the teen has been told. */
+	skippedPayments: z.int().nonnegative(),
 	...familySingles,
 };
 

@@ -114,15 +114,20 @@ function running(repeats: Notebook['repeats']): Repeat[] {
 	return repeats.all().filter(({ paused }) => !paused);
 }
 
+const noteSkipped: Action = ({ pocketMoneyRules, repeats, skippedPayments }, { today }) => {
+	const schedules = [...pocketMoneyRules.all().map(scheduleOf), ...running(repeats)];
+	const skipped = sumOf(schedules, (schedule) =>
+		schedule ? dueDates(schedule, today).skipped : 0
+	);
+	return skipped > 0 ? { set: { skippedPayments: skippedPayments + skipped } } : {};
+};
+
+export const dismissSkipped: Action = () => ({ set: { skippedPayments: 0 } });
+
 /** Posts the pocket money and repeating entries that have come due. */
 export const postDue: Action = (notebook, moment) =>
 	sequence(
+		noteSkipped,
 		...notebook.pocketMoneyRules.all().map(payRule),
 		...running(notebook.repeats).map(postRepeat)
 	)(notebook, moment);
-
-/** How many missed payments `postDue` will pass over as too old. */
-export function skippedPayments({ pocketMoneyRules, repeats }: Notebook, today: Day): number {
-	const schedules = [...pocketMoneyRules.all().map(scheduleOf), ...running(repeats)];
-	return sumOf(schedules, (schedule) => (schedule ? dueDates(schedule, today).skipped : 0));
-}
