@@ -55,6 +55,7 @@ export function readWrittenAmount(text: string): WrittenAmount | undefined {
 	}
 
 	const spelt = plainFigures(text)
+		.replace(/\d(\.\d+)?e[-+]0?\d$/i, (scientific) => Number(scientific).toFixed(4))
 		.replace(/(^|[-+($€£ ])([.,]\d+\D*)$/, '$10$2')
 		// In `12,-` the dash stands for no cents.
 		.replace(/(\d[.,])-+/, '$100');

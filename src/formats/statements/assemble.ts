@@ -54,6 +54,14 @@ function currenciesOf(drafts: readonly Draft[], own: string | undefined): string
 		.map(([currency]) => currency);
 }
 
+/** One line that fits a note, without padding or control characters. */
+function tidy(text: string): string {
+	const line = text.replace(/[\s\p{Cc}]{2,}|[\p{Cc}\u00a0]/gu, ' ').trim();
+	if (line.length <= LIMITS.noteLength) return line;
+	// The cut must not leave half an emoji.
+	return line.slice(0, LIMITS.noteLength).replace(/[ \ud800-\udbff]+$/, '');
+}
+
 /** Sorts marked drafts into rows and skipped rows. Nothing is converted, so one currency is kept. */
 export function assemble(
 	drafts: readonly Draft[],
@@ -76,11 +84,12 @@ export function assemble(
 	const statement: Statement = { rows: [], skipped: [], questions };
 	if (isCurrencyCode(chosen)) statement.currency = chosen;
 	for (const draft of drafts) {
-		const { line, date, amountMinor, description, category, currency } = draft;
+		const { line, date, amountMinor, category, currency } = draft;
 		if (!draft.skip && date && amountMinor && (!currency || currency === chosen)) {
+			const description = tidy(draft.description);
 			statement.rows.push({ line, date, amountMinor, description, category });
 		} else {
-			const text = draft.cells.filter(Boolean).join(' · ').slice(0, LIMITS.noteLength);
+			const text = tidy(draft.cells.filter(Boolean).join(' · '));
 			statement.skipped.push({ line, reason: draft.skip ?? 'otherCurrency', text });
 		}
 	}

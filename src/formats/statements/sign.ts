@@ -8,6 +8,8 @@ import { CELL } from './words/cell-words';
  */
 export type SignForm = 'proven' | 'customary' | 'unknown' | 'doubtful' | 'reversed';
 
+type Sign = 'asWritten' | 'flipped';
+
 const SAMPLE = 60;
 /** This many payments in and none out could still be a bank account's quiet month. */
 const QUIET_MONTH = 3;
@@ -23,6 +25,25 @@ function wordVotes(payments: Draft[]): number {
 	return votes;
 }
 
+/** Whether the signs can be taken as written, and if not, whether they more likely run backwards. */
+function weigh(ins: Draft[], outs: Draft[], form: SignForm): 'settled' | Sign {
+	if (form === 'reversed') return 'flipped';
+	const votes = wordVotes(ins) + wordVotes(outs);
+	const mostlyIn = ins.length > outs.length;
+	const clearlyIncome = votes * 2 > Math.min(ins.length, SAMPLE);
+	if (form === 'customary') {
+		if (mostlyIn && votes < 0) return 'flipped';
+		return outs.length > 0 || ins.length <= QUIET_MONTH || clearlyIncome
+			? 'settled'
+			: 'asWritten';
+	}
+	if (form === 'unknown' && outs.length > 0) {
+		const clearlySpending = outs.length > 2 * ins.length + 2;
+		if (votes > 0 || (votes === 0 && !mostlyIn) || clearlySpending) return 'settled';
+	}
+	return votes < 0 || (mostlyIn && !clearlyIncome) ? 'flipped' : 'asWritten';
+}
+
 /** Asks which way the signs run unless the file settles it, and turns the drafts to the answer. */
 export function settleSign(
 	drafts: readonly Draft[],
@@ -33,24 +54,14 @@ export function settleSign(
 	const payments = drafts.filter((draft) => !draft.skip);
 	const ins = payments.filter(({ amountMinor = 0 }) => amountMinor > 0);
 	const outs = payments.filter(({ amountMinor = 0 }) => amountMinor < 0);
-	const votes = wordVotes(ins) + wordVotes(outs);
-	const mostlyIn = ins.length > outs.length;
-	const plausible =
-		outs.length > 0
-			? votes > 0 ||
-				(votes === 0 && (!mostlyIn || form === 'customary')) ||
-				outs.length > 2 * ins.length + 2
-			: form === 'customary' &&
-				(votes * 2 > Math.min(ins.length, SAMPLE) ||
-					(votes >= 0 && ins.length <= QUIET_MONTH));
-	const sample = (mostlyIn ? ins : outs)[0];
-	if (!sample || (plausible && form !== 'doubtful' && form !== 'reversed')) return;
+	const likely = weigh(ins, outs, form);
+	const sample = (ins.length > outs.length ? ins : outs)[0];
+	if (!sample?.amountMinor || likely === 'settled') return;
 
-	const signs: ('asWritten' | 'flipped')[] = ['asWritten', 'flipped'];
-	const clearlyIncome = votes * 2 > Math.min(ins.length, SAMPLE);
-	if (form === 'reversed' || votes < 0 || (mostlyIn && !clearlyIncome)) signs.reverse();
+	const signs: Sign[] = [likely, likely === 'flipped' ? 'asWritten' : 'flipped'];
 	const chosen = choose(signs, options.answers?.sign);
-	const outcomes = signs.map((sign) => (sample.amountMinor ?? 0) * (sign === 'flipped' ? -1 : 1));
+	const written = sample.amountMinor;
+	const outcomes = signs.map((sign) => (sign === 'flipped' ? -written : written));
 	if (chosen === 'flipped') {
 		for (const payment of payments) payment.amountMinor = -(payment.amountMinor ?? 0);
 	}

@@ -1,10 +1,12 @@
+import { remembering } from '@/src/domain/imports/remembering';
 import { stretch, type Work } from '@/src/domain/imports/work';
 
 import { readAmountColumns, signed } from './amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from './assemble';
 import { readDateColumn } from './date-column';
-import { settleSign } from './sign';
+import { settleSign, type SignForm } from './sign';
 import type { ReadOptions, SkipReason, Statement } from './statement';
+import { directionNamed } from './words/directions';
 
 /** A payment in OFX or QIF, where tags say which text is which. */
 export type TaggedRecord = {
@@ -21,6 +23,17 @@ export type TaggedRecord = {
 };
 
 export type TaggedFile = { records: TaggedRecord[]; isCard: boolean };
+
+/** A few banks write no signs and leave the direction to the type. Where there are signs, they win. */
+function signByType(drafts: Draft[], records: TaggedRecord[]): SignForm | undefined {
+	if (drafts.some(({ amountMinor = 0 }) => amountMinor < 0)) return;
+	const directions = records.map(({ type = '' }) => type).map(remembering(directionNamed));
+	if (!directions.includes(-1)) return;
+	drafts.forEach((draft, index) => {
+		if (draft.amountMinor && directions[index] === -1) draft.amountMinor *= -1;
+	});
+	return 'doubtful';
+}
 
 export function* readTagged(
 	{ records, isCard }: TaggedFile,
@@ -49,6 +62,10 @@ export function* readTagged(
 		};
 	});
 	yield* stretch(0.6, 1, markUnusable(drafts, options.today));
-	const sign = settleSign(drafts, isCard ? 'unknown' : 'customary', options);
+	const sign = settleSign(
+		drafts,
+		signByType(drafts, records) ?? (isCard ? 'unknown' : 'customary'),
+		options
+	);
 	return assemble(drafts, [dates.question, amounts.question, sign], options);
 }

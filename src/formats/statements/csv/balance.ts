@@ -1,16 +1,16 @@
 type Amounts = readonly (number | undefined)[];
 
 /**
- * How far each row moved a running balance: first supposing that the oldest row is at the top, then
- * that the newest is.
+ * How far each row moved a running balance, for each way of keeping one: the oldest row first or
+ * last, and the balance taken after the row or before it.
  */
-export function balanceMoves(balances: Amounts): [Amounts, Amounts] {
-	const since = (step: number): Amounts =>
-		balances.map((balance, row) => {
-			const before = row + step < 0 ? undefined : balances[row + step];
-			return balance === undefined || before === undefined ? undefined : balance - before;
-		});
-	return [since(-1), since(1)];
+export function balanceMoves(balances: Amounts): Amounts[] {
+	const rises = balances.map((balance, row) => {
+		const above = row === 0 ? undefined : balances[row - 1];
+		return balance === undefined || above === undefined ? undefined : balance - above;
+	});
+	const falls = rises.map((rise) => rise && -rise);
+	return [rises, falls.slice(1), rises.slice(1), falls];
 }
 
 /** How many of the amounts a running balance confirms. */

@@ -2,6 +2,7 @@ import type { Columns } from '@/src/domain/imports/records';
 
 import { CELL } from '../words/cell-words';
 import { currencyInHeader } from '../words/currencies';
+import { directionNamed, headsDirections } from '../words/directions';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { guessMoney, roleNamed } from './guess-money';
 import { best, type Survey } from './survey';
@@ -21,16 +22,31 @@ function guessDate(surveys: Survey[]): Survey | undefined {
 
 function guessStatus(words: Survey[]): Survey | undefined {
 	const isStatus = (value: string): boolean =>
-		CELL.pending.foundIn(value) || CELL.declined.foundIn(value);
-	const short = words.filter(
-		(column) => variety(column) <= 3 && variety(column) < column.values.length
-	);
+		value.length < 25 &&
+		[CELL.booked, CELL.pending, CELL.declined].some((kind) => kind.foundIn(value));
 	const named = words.filter(({ name }) => TEXT_HEADER.status.foundIn(name));
-	return (
-		[...named, ...short].find(({ values }) =>
-			[...new Set(values)].some((value) => value.length < 25 && isStatus(value))
-		) ?? named[0]
+	const unnamed = words.filter(
+		({ name }) => !TEXT_HEADER.description.foundIn(name) && !TEXT_HEADER.party.foundIn(name)
 	);
+	return (
+		named.find(({ values }) => values.some(isStatus)) ??
+		unnamed.find(({ values }) => words.length > 1 && values.every(isStatus)) ??
+		named[0]
+	);
+}
+
+function guessDirection(surveys: Survey[]): Survey | undefined {
+	const kinds = ({ values }: Survey): number =>
+		new Set(values.map(directionNamed).filter(Boolean)).size;
+	// A column of nothing but "No", "IN" or "C" more likely means something else.
+	const likely = surveys.filter(
+		(column) =>
+			column.holds === 'directions' &&
+			(kinds(column) > 1 ||
+				headsDirections(column.name) ||
+				column.values.some((value) => /^(...|[cd]r|\+)/i.test(value)))
+	);
+	return best(likely, (column) => 2 * kinds(column) + Number(headsDirections(column.name)));
 }
 
 /** The currency column that belongs to the amount rather than to a price abroad. */
@@ -73,7 +89,13 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 			return { column, weight: weight(column), score: score - (wordiness < 0.3 ? 3 : 0) };
 		})
 		.sort((a, b) => b.weight + b.score - a.weight - a.score);
-	const named = ranked.filter((each) => each.weight > 0);
+	// The same words on every row, such as the account's name, add nothing to a description.
+	const named = ranked
+		.filter((each) => each.weight > 0)
+		.filter(
+			({ column }, rank) =>
+				rank === 0 || variety(column) > 1 || column.values.length < Math.max(rows, 3)
+		);
 	return (named.length > 0 ? named : ranked.slice(0, 1)).map(({ column }) => column);
 }
 
@@ -89,13 +111,13 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 		date?.values.length || 1
 	);
 	const { amount, debit } = money.columns;
-	const directions = surveys.filter(({ holds }) => holds === 'directions');
+
 	const columns: Columns = {
 		...money.columns,
 		date: date?.index,
 		description: description?.index,
 		details: details?.index,
-		direction: amount === undefined ? undefined : best(directions, variety)?.index,
+		direction: amount === undefined ? undefined : guessDirection(surveys)?.index,
 		category: category?.index,
 		currency: guessCurrency(surveys, surveys[amount ?? debit ?? -1])?.index,
 		status: status?.index,

@@ -4,7 +4,7 @@ import { signed } from '../amount-column';
 import { currencyInHeader } from '../words/currencies';
 import { HEADER } from '../words/header-words';
 import { confirmedBy } from './balance';
-import { best, directionNamed, type Survey } from './survey';
+import { best, type Survey } from './survey';
 
 export type MoneyGuess = {
 	columns: Pick<Columns, 'amount' | 'debit' | 'credit' | 'balance' | 'fee'>;
@@ -34,6 +34,8 @@ const usedRows = (column: Survey | undefined): number =>
 
 const hasMoneyMarks = ({ amounts }: Survey): boolean =>
 	amounts.some((each) => each && (each.decimalMark ?? each.doubt ?? each.sign ?? each.currency));
+
+const hasMinus = ({ amounts }: Survey): boolean => amounts.some((each) => each?.sign === -1);
 
 /** Whether each row uses one of the two columns, as with money out and money in. */
 function takeTurns(a: Survey, b: Survey): boolean {
@@ -99,7 +101,12 @@ function byContent(numbers: Survey[]): MoneyGuess {
 		const outs = values.filter((value = 0) => value < 0).length;
 		return {
 			columns: { ...columns, balance: isConfirmed ? balance?.index : undefined },
-			sure: isConfirmed || movers.length === used.length,
+			// Beside a column that never goes below zero, the signed one is the amount.
+			sure:
+				isConfirmed ||
+				movers.every(
+					(column) => used.includes(column) || (used.some(hasMinus) && !hasMinus(column))
+				),
 			score: (isConfirmed ? 4 * confirmed : 0) + 2 * values.filter(Boolean).length + outs / 2,
 		};
 	});
@@ -110,8 +117,7 @@ function byContent(numbers: Survey[]): MoneyGuess {
 export function guessMoney(surveys: Survey[]): MoneyGuess {
 	const numbers = surveys.filter(({ holds }) => holds === 'numbers');
 	const unused = surveys.filter(
-		({ holds, name }) =>
-			holds === 'nothing' && (directionNamed(name) || !HEADER.date.foundIn(name))
+		({ holds, name }) => holds === 'nothing' && !HEADER.date.foundIn(name)
 	);
 	const named = byName([...numbers, ...unused]);
 	const { amount, debit, credit } = named?.columns ?? {};

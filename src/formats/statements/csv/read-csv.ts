@@ -34,7 +34,7 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 	if (table.rows.length === 0) return 'noPayments';
 	const surveys = surveyColumns(table);
 	const isTrades = [TEXT_HEADER.security, TEXT_HEADER.quantity].every((words) =>
-		surveys.some(({ name, holds }) => holds !== 'nothing' && words.foundIn(name))
+		surveys.some(({ name, holds }) => holds !== 'nothing' && words.starts(name))
 	);
 	if (isTrades) return 'investment';
 	return {

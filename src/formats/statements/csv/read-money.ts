@@ -4,10 +4,11 @@ import { remembering } from '@/src/domain/imports/remembering';
 import { signed, type AmountColumn } from '../amount-column';
 import type { Direction } from '../amount-text';
 import type { SignForm } from '../sign';
+import { directionNamed, headsDirections } from '../words/directions';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { balanceMoves, confirmedBy } from './balance';
 import { roleNamed } from './guess-money';
-import { directionNamed, isBlank } from './survey';
+import { isBlank } from './survey';
 
 export type Amounts = (number | undefined)[];
 
@@ -61,7 +62,7 @@ function fromTwoColumns({ header, columns, texts, debit, credit, balances }: Mon
 	return { values, form: isNamed || isConfirmed ? 'proven' : 'doubtful' };
 }
 
-function fromDirections({ texts, amount }: MoneyColumns): Money | undefined {
+function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money | undefined {
 	const [cells, named] = [texts('direction'), remembering(directionNamed)];
 	const directions = amount.map(
 		(each, row) => each && (each.direction ?? named(cells[row] ?? ''))
@@ -71,14 +72,18 @@ function fromDirections({ texts, amount }: MoneyColumns): Money | undefined {
 
 	if (amount.some((each) => each?.sign === -1)) {
 		// The signs stand, unless every one of them is the reverse of its word.
-		const agrees = amount.map(
-			(each, row) => directions[row] && directions[row] === (each?.sign ?? 1)
+		const turns = new Set(
+			amount.map((each, row) => (directions[row] ?? 0) * (each?.sign ?? 1))
 		);
-		if (agrees.includes(true) === agrees.includes(false)) return;
-		const turn = agrees.includes(true) ? 1 : -1;
+		if (turns.has(1) === turns.has(-1) || kinds.size === 1) return;
+		const turn = turns.has(1) ? 1 : -1;
 		const values = amount.map((each) => each && each.size * (each.sign ?? 1) * turn);
 		return { values, form: 'proven' };
 	}
+
+	// "Credit" on every row may only be the kind of card.
+	const isAllIn = cells.length > 0 && amount.every((each, row) => !each || directions[row] === 1);
+	if (isAllIn && !headsDirections(header[columns.direction ?? -1] ?? '')) return;
 
 	// Where only credits are marked, the rest are debits.
 	const unmarked = kinds.size === 1 ? ((kinds.has(1) ? -1 : 1) as Direction) : undefined;
@@ -108,17 +113,16 @@ function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
 	if (!signs.has(-1)) {
 		const derived = fromBalance(values, balances);
 		if (derived) return derived;
+		if (signs.has(1) && !signs.has(0)) return { values, form: 'proven' };
 		// Where only some amounts have a plus, the others are the spending.
-		if (signs.has(1))
-			return {
-				values: signs.has(0)
-					? amount.map((each) => each && each.size * (each.sign ? -1 : 1))
-					: values,
-				form: signs.has(0) ? 'reversed' : 'proven',
-			};
+		if (signs.has(1)) {
+			const spent = amount.map((each) => each && each.size * (each.sign ? -1 : 1));
+			return { values: spent, form: 'reversed' };
+		}
 	}
 	const isAccount =
 		balances.length > 0 ||
+		signs.has(1) ||
 		header.some((name) => HEADER.balance.foundIn(name) || TEXT_HEADER.transfer.foundIn(name));
 	const turned = values.map((value) => value && -value);
 	const isAgainst = confirmedBy(balances, turned) > confirmedBy(balances, values);

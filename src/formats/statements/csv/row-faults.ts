@@ -57,6 +57,9 @@ export function rowFaults(
 		const status =
 			columns.status === undefined ? undefined : statusOf(cells[columns.status] ?? '');
 		if (status) return status;
+		// A memo posting is a hold, which hasn't moved any money.
+		if (columns.direction !== undefined && cells[columns.direction] === 'Memo')
+			return 'pending';
 		if (draft.date === undefined) return undatedKind(draft, cells[columns.date ?? -1] ?? '');
 		return isDamaged(draft) ? 'damaged' : undefined;
 	};

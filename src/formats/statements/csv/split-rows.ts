@@ -74,8 +74,10 @@ function fit(sample: string, delimiter: string): number {
 	for (const { cells } of finish(split(sample, delimiter))) {
 		if (cells.length < 2) continue;
 		score += 0.001;
-		if (!isHeader(cells) && !isPayment(cells)) continue;
-		score += cells.some((cell) => /^"|"$/.test(cell)) ? 0.9 : 1;
+		const worth = isHeader(cells) ? 2 : Number(isPayment(cells));
+		if (worth === 0) continue;
+		// Quotes and separators left at the edge of a cell are the marks of a wrong split.
+		score += cells.some((cell) => /^[",;]|"$/.test(cell)) ? worth * 0.9 : worth;
 		if (++telling === SAMPLE.telling) break;
 	}
 	return score;

@@ -1,7 +1,7 @@
-import { readWrittenAmount, type Direction, type WrittenAmount } from '../amount-text';
+import { readWrittenAmount, type WrittenAmount } from '../amount-text';
 import { isClearlyDate, mayBeDate } from '../date-text';
-import { CELL } from '../words/cell-words';
 import { currencyNamed } from '../words/currencies';
+import { directionNamed } from '../words/directions';
 import { HEADER } from '../words/header-words';
 import type { Table } from './find-table';
 import { isPayment } from './row-kinds';
@@ -22,14 +22,7 @@ const SAMPLE = 20;
 const WIDEST = 200;
 
 export function isBlank(cell: string): boolean {
-	return cell.length < 5 && /^(-*|[–—/]|n\/a|null)$/i.test(cell);
-}
-
-export function directionNamed(cell: string): Direction | undefined {
-	if (cell === '+' || cell === '-') return cell === '+' ? 1 : -1;
-	const isOut = CELL.out.is(cell) || HEADER.debit.is(cell);
-	const isIn = CELL.in.is(cell) || HEADER.credit.is(cell);
-	return isOut === isIn ? undefined : isIn ? 1 : -1;
+	return cell === '' || /^(-+|[–—/]|n\/a|null)$/i.test(cell);
 }
 
 function contentOf(name: string, cells: string[], values: string[]): Survey['holds'] {
@@ -41,7 +34,7 @@ function contentOf(name: string, cells: string[], values: string[]): Survey['hol
 	if (mostly(HEADER.date.foundIn(name) ? mayBeDate : isClearlyDate)) return 'dates';
 	if (mostly(readWrittenAmount)) return 'numbers';
 	if (mostly(currencyNamed)) return 'currencies';
-	return mostly((value) => value.length < 16 && directionNamed(value)) ? 'directions' : 'words';
+	return mostly(directionNamed) ? 'directions' : 'words';
 }
 
 export function surveyColumns({ header, rows, width }: Table): Survey[] {

@@ -5,10 +5,16 @@ export const CELL = {
 	/** Directions that the words for debit and credit columns don't cover. */
 	out: vocabulary(`
 		d, db, dbit, deb, s, sent, paid out, money out, lastschrift, spesa, uitgaand, wydatek, cheltuieli,
-		udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi, ghi nợ, 借, 支`),
+		udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi, ghi nợ, 借, 支, 支払い`),
 	in: vocabulary(`
 		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling, innbetaling, пополнение,
 		дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收`),
+	booked: vocabulary(`
+		posted, booked, complete*, cleared, settled, completad*, effectué*, comptabilisé*, gebucht,
+		abgeschlossen, contabiliz*, eseguit*, concluíd*, voltooid, geboekt, zaksięgowan*, zrealizowan*,
+		zaúčtován*, proveden*, finalizat*, könyvelt, teljesült, ολοκληρώθηκε, utförd, bokförd, udført,
+		bokført, toteutunut, tamamlandı, исполнен*, выполнен*, виконан*, مكتمل*, הושלם, सफल, สำเร็จ,
+		thành công, berhasil, 完了, 成功, 완료`),
 	pending: vocabulary(`
 		pending, processing, in progress, reserved, authori*, on hold, uncleared, unposted, scheduled,
 		pendiente, retenido, en attente, en cours, à venir, vorgemerkt*, ausstehend, offen,

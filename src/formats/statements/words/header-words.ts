@@ -56,7 +56,7 @@ export const HEADER = {
 	/** What really left or reached the account, fees included. */
 	settled: vocabulary(`
 		net, netto, neto, total, account, billed, billing, settle*, cuenta, compte, konto*, conto,
-		líquido, rachunku, účtu, zaúčtovaná, счета, платежа, карты, рахунку, картки, חיוב, 入账`),
+		líquido, rachunku, účtu, zaúčtovaná, счета, платежа, карты, рахунку, картки, חיוב, 入账, 记账, 实付`),
 	/** Numbers that aren't money. */
 	figure: vocabulary(`
 		id, no, nr, num*, *nummer, code, ref*, rate, account, card, check, cheque, chq, limit,
@@ -74,7 +74,7 @@ export const TEXT_HEADER = {
 		получатель, контрагент, отримувач, المستفيد, בית העסק, בית עסק, प्राप्तकर्ता, ร้านค้า, ผู้รับ,
 		người nhận, penerima, 店名, 利用先, 取引先, 对方, 对手, 商户, 가맹점, 받는분, 거래처`),
 	description: vocabulary(`
-		desc*, narrati*, particulars, detail*, title, concepto, detalle*, movimiento, libellé*,
+		desc*, narrati*, particulars, detail*, title, summary, concepto, detalle*, movimiento, libellé*,
 		intitulé, verwendungszweck, beschreibung*, causale, dettagli*, histórico, lançamento, título,
 		*omschrijving*, opis*, tytuł*, popis*, detalii, leírás, közlemény, περιγραφή, αιτιολογία,
 		beskrivning, rubrik, specifikation, beskrivelse, forklaring, selitys, kuvaus, otsikko,
@@ -91,7 +91,7 @@ export const TEXT_HEADER = {
 	/** Words that turn a description's header into something else: "Payee account", "Card name". */
 	aside: vocabulary(`
 		id, iban, bic, number, code, account, address, city, country, holder, member, user*, bank*,
-		type, *konto*, *nummer, adres*, compte, cuenta, rekening, rachun*, numer, číslo, kód, *szám*,
+		type, status, *konto*, *nummer, adres*, compte, cuenta, rekening, rachun*, numer, číslo, kód, *szám*,
 		címe, *tilinumero, номер, счет*, 账号, 계좌`),
 	category: vocabulary(`
 		categor*, kategor*, κατηγορία, luokka, категори*, категорі*, الفئة, فئة, التصنيف, קטגוריה,
@@ -100,10 +100,16 @@ export const TEXT_HEADER = {
 		*status*, state, estado, statut, état, stato, situação, stan, stav, stare, állapot, státusz,
 		κατάσταση, tila, durum*, статус, состояние, стан, الحالة, סטטוס, מצב, स्थिति, สถานะ, trạng thái,
 		状態, 状況, ステータス, 状态, 상태`),
-	/** Only a bank account's statement names the other side's account; a card's never does. */
-	transfer: vocabulary(`iban, bic, swift, sort code, tegenrekening, protiúčtu, számlaszám*`),
+	type: vocabulary(`
+		type, transaction type, direction, tipo, sens, typ, art, umsatztyp, soort, rodzaj, druh, tip,
+		típus, τύπος, είδος, tyyppi, laji, tür, тип, النوع, סוג, प्रकार, ประเภท, loại, jenis, tipe, 種類,
+		種別, 区分, 类型, 유형, 종류, 구분`),
+	/** What a bank account's statement has, and a card's doesn't. */
+	transfer: vocabulary(`
+		iban, bic, swift, sort code, tegenrekening, protiúčtu, számlaszám*, value date, fecha valor,
+		date de valeur, valutadatum, wertstellung, data valuta, rentedatum`),
 	security: vocabulary(
-		`symbol, ticker, isin, cusip, wkn, security, instrument, 銘柄, 证券, 종목`
+		`symbol, ticker, isin, cusip, wkn, security, instrument, 銘柄, 证券, 交易对, 종목`
 	),
 	quantity: vocabulary(`
 		quantity, qty, shares, units, quantité, stück*, anzahl, quantità, quantidade, aantal, antal*,

@@ -23,17 +23,17 @@ function wordsOf(text: string): string {
 	return latest.words;
 }
 
-function compile(list: string): Record<keyof Vocabulary, RegExp> {
-	const phrases = fold(list)
+function compile(list: string, kind: keyof Vocabulary): RegExp {
+	const phrases = fold(list.trim())
 		.split(/,\s*/)
-		.map((phrase) => (UNSPACED.test(phrase) && !phrase.includes(' ') ? `*${phrase}*` : phrase));
-	const anywhere = phrases.map((phrase) => ` ${phrase} `.replace(/ \*|\* /g, '')).join('|');
-	const whole = phrases.join('|').replaceAll('*', '[^ ]{0,20}');
-	return {
-		foundIn: new RegExp(anywhere),
-		starts: new RegExp(`^ (?:${whole}) `),
-		is: new RegExp(`^ (?:${whole}) $`),
-	};
+		.map((phrase) =>
+			kind !== 'is' && UNSPACED.test(phrase) && !phrase.includes(' ') ? `*${phrase}*` : phrase
+		);
+	if (kind === 'foundIn') {
+		return new RegExp(phrases.map((phrase) => ` ${phrase} `.replace(/ \*|\* /g, '')).join('|'));
+	}
+	const any = phrases.join('|').replaceAll('*', '[^ ]{0,20}');
+	return new RegExp(`^ (?:${any}) ${kind === 'is' ? '$' : ''}`);
 }
 
 /**
@@ -41,10 +41,9 @@ function compile(list: string): Record<keyof Vocabulary, RegExp> {
  * punctuation. A `*` at either end lets the word go on.
  */
 export function vocabulary(list: string): Vocabulary {
-	let patterns: ReturnType<typeof compile> | undefined;
-	const matcher =
-		(kind: keyof Vocabulary) =>
-		(text: string): boolean =>
-			(patterns ??= compile(list.trim()))[kind].test(wordsOf(text));
+	const matcher = (kind: keyof Vocabulary): ((text: string) => boolean) => {
+		let pattern: RegExp | undefined;
+		return (text) => (pattern ??= compile(list, kind)).test(wordsOf(text));
+	};
 	return { foundIn: matcher('foundIn'), starts: matcher('starts'), is: matcher('is') };
 }
