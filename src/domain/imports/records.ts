@@ -36,6 +36,8 @@ const columnsSchema = z.partialRecord(
 const answersSchema = z
 	.object({
 		dateOrder: z.enum(['dmy', 'mdy', 'ymd']),
+		/** Which year dates without one are in. */
+		year: z.enum(['latest', 'earlier']),
 		/** What the mark in `1.234` is. */
 		mark: z.enum(['thousands', 'decimal']),
 		sign: z.enum(['asWritten', 'flipped']),

@@ -4,6 +4,8 @@ import { inSteps, type Work } from '@/src/domain/imports/work';
 import { dateReadings, withoutTime, type DateReadings } from './date-text';
 import { choose, type DateOrder, type Question, type ReadOptions } from './statement';
 
+export type DateColumn = { days: (Day | undefined)[]; questions: Question[] };
+
 const ORDERS: DateOrder[] = ['dmy', 'mdy', 'ymd'];
 
 /** How far-fetched an order makes the file: a statement is a short, recent run of past days. */
@@ -35,10 +37,7 @@ function possibleOrders(dates: Map<string, DateReadings>, options: ReadOptions):
 }
 
 /** Reads a column of dates in the one order that the whole column supports. */
-export function* readDateColumn(
-	texts: readonly string[],
-	options: ReadOptions
-): Work<{ days: (Day | undefined)[]; question?: Question }> {
+export function* readDateColumn(texts: readonly string[], options: ReadOptions): Work<DateColumn> {
 	const dates = new Map<string, DateReadings>();
 	const column: DateReadings[] = [];
 	yield* inSteps(texts, (text) => {
@@ -56,11 +55,11 @@ export function* readDateColumn(
 	);
 	const chosen = choose(orders, options.answers?.dateOrder);
 	const days = column.map((readings) => readings[chosen]);
-	if (orders.length < 2) return { days };
+	if (orders.length < 2) return { days, questions: [] };
 
 	const telling = all.filter(([, day]) => orders.some((order) => day[order] !== day[chosen]));
 	const [example = '', readings] =
 		telling.find(([, day]) => orders.every((order) => day[order])) ?? telling[0] ?? [];
 	const outcomes = orders.map((order) => readings?.[order] ?? '');
-	return { days, question: { kind: 'dateOrder', options: orders, chosen, example, outcomes } };
+	return { days, questions: [{ kind: 'dateOrder', options: orders, chosen, example, outcomes }] };
 }

@@ -12,7 +12,7 @@ const LONGEST = 70;
 const TIME =
 	/(?:^|[T\s,:_-])\s*\d{1,2}:\d\d(?::\d\d(?:[.,:]\d+)?)?(?:\s*[ap]\.?m\.?)?(?:\s*(?:Z|UTC|GMT))?(?:\s*[+-]\d\d?(?::?\d\d)?(?![\d./-]))?/i;
 const NUMERIC =
-	/^[^\d;|\t]{0,16}?(\d{1,4}) ?([./\- 年년]) ?(\d{1,2}) ?([./\-' 月월]) ?(\d{1,4})(?:[ T-]\d\d?[.h]\d\d[.\d]*)?[^\d;|\t]{0,24}$/;
+	/^(?:'|[^\d ;|]{1,15} )?(\d{1,4}) ?[./\- 年년] ?(\d{1,2}) ?([./\-' 月월]) ?(\d{1,4})(?:[ T-]\d\d?[.h]\d\d[.\d]*)?[^\d;|\t]{0,24}$/;
 const COMPACT = /^(\d{8})(?:[T ]?\d{4}(?:\d\d(?:[.:]\d+)?)?)?Z? ?(?:\[.*)?$|^(\d{6})$/;
 const WORDED = /^(\D{0,24})(\d{1,4})(\D{1,20})(\d{1,4})[^\d;|\t]{0,24}$/;
 const VIETNAMESE = /(\d{1,2}) (?:thg|tháng) (\d{1,2}),? (?:năm )?(\d{4})/i;
@@ -35,7 +35,7 @@ function dayOf(yearDigits: string, month: number, dayDigits: string): Day | unde
 
 const certain = (day: Day | undefined): DateReadings => ({ dmy: day, mdy: day, ymd: day });
 
-function readNumeric([, a = '', , b = '', mark, c = '']: string[]): DateReadings {
+function readNumeric([, a = '', b = '', mark, c = '']: string[]): DateReadings {
 	if (a.length === 4) return certain(dayOf(a, Number(b), c));
 	// Quicken writes the years from 2000 on after an apostrophe: 1/ 2' 5.
 	const year = mark === "'" && c.length < 3 ? `20${c.padStart(2, '0')}` : c;
@@ -49,7 +49,7 @@ function readNumeric([, a = '', , b = '', mark, c = '']: string[]): DateReadings
 function readCompact(digits: string): DateReadings {
 	const yearFirst = dayOf(digits.slice(0, 4), Number(digits.slice(4, 6)), digits.slice(6));
 	if (yearFirst) return certain(yearFirst);
-	return readNumeric(['', digits.slice(0, 2), '', digits.slice(2, 4), '', digits.slice(4)]);
+	return readNumeric(['', digits.slice(0, 2), digits.slice(2, 4), '', digits.slice(4)]);
 }
 
 function readWorded([, before = '', a = '', between = '', b = '']: string[]): DateReadings {
@@ -62,7 +62,11 @@ function readWorded([, before = '', a = '', between = '', b = '']: string[]): Da
 export function withoutTime(text: string): string {
 	if (text.length > LONGEST) return '';
 	const plain = plainFigures(text);
-	return plain.includes(':') ? plain.replace(TIME, ' ').trim() : plain;
+	if (!plain.includes(':')) return plain;
+	return plain
+		.replace(/^(\d{4}):(\d\d):/, '$1-$2-')
+		.replace(TIME, ' ')
+		.trim();
 }
 
 export function dateReadings(text: string): DateReadings {

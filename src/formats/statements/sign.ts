@@ -39,7 +39,10 @@ function weigh(ins: Draft[], outs: Draft[], form: SignForm): 'settled' | Sign {
 	}
 	if (form === 'unknown' && outs.length > 0) {
 		const clearlySpending = outs.length > 2 * ins.length + 2;
-		if (votes > 0 || (votes === 0 && !mostlyIn) || clearlySpending) return 'settled';
+		if (votes > 0 || clearlySpending) return 'settled';
+		const repays = ({ description }: Draft): boolean => CELL.repayment.foundIn(description);
+		if (ins.length > 0 && outs.every(repays) && !ins.some(repays)) return 'flipped';
+		if (votes === 0 && !mostlyIn) return 'settled';
 	}
 	return votes < 0 || (mostlyIn && !clearlyIncome) ? 'flipped' : 'asWritten';
 }

@@ -67,5 +67,5 @@ export function* readTagged(
 		signByType(drafts, records) ?? (isCard ? 'unknown' : 'customary'),
 		options
 	);
-	return assemble(drafts, [dates.question, amounts.question, sign], options);
+	return assemble(drafts, [...dates.questions, amounts.question, sign], options);
 }

@@ -86,7 +86,8 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 			const letters = text.replace(/[\d\s!-@]/g, '').length;
 			const wordiness = letters / text.length;
 			const score = (2 * variety(column) + Math.min(letters / 40, rows / 2)) / rows;
-			return { column, weight: weight(column), score: score - (wordiness < 0.3 ? 3 : 0) };
+			// Mostly digits is a reference number, whatever the header says.
+			return { column, weight: wordiness < 0.3 ? weight(column) - 3 : weight(column), score };
 		})
 		.sort((a, b) => b.weight + b.score - a.weight - a.score);
 	// The same words on every row, such as the account's name, add nothing to a description.
@@ -96,7 +97,10 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 			({ column }, rank) =>
 				rank === 0 || variety(column) > 1 || column.values.length < Math.max(rows, 3)
 		);
-	return (named.length > 0 ? named : ranked.slice(0, 1)).map(({ column }) => column);
+	const chosen = named.length > 0 ? named.slice(0, 2) : ranked.slice(0, 1);
+	return chosen
+		.sort((a, b) => b.weight - a.weight || a.column.index - b.column.index)
+		.map(({ column }) => column);
 }
 
 /** Content narrows down what each column can be, and the header's words choose among what is left. */

@@ -70,11 +70,9 @@ function byName(candidates: Survey[]): MoneyGuess | undefined {
 	if (amount && usedRows(amount) >= (debit && credit ? paired + 1 : paired)) {
 		return { columns: { amount: amount.index, ...beside }, sure: true };
 	}
-	if (debit && credit) {
-		return { columns: { debit: debit.index, credit: credit.index, ...beside }, sure: true };
-	}
-	const lone = debit ?? credit;
-	return lone && { columns: { amount: lone.index, ...beside }, sure: true };
+	if (debit)
+		return { columns: { debit: debit.index, credit: credit?.index, ...beside }, sure: true };
+	return credit && { columns: { amount: credit.index, ...beside }, sure: true };
 }
 
 function byContent(numbers: Survey[]): MoneyGuess {

@@ -1,10 +1,9 @@
 import type { Columns } from '@/src/domain/imports/records';
 import { remembering } from '@/src/domain/imports/remembering';
-import { finish, inSteps, stretch, type Work } from '@/src/domain/imports/work';
+import { inSteps, stretch, type Work } from '@/src/domain/imports/work';
 
 import { readAmountColumns, signed } from '../amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from '../assemble';
-import { readDateColumn } from '../date-column';
 import { settleSign } from '../sign';
 import type { ReadOptions, Refusal, Statement } from '../statement';
 import { currencyInHeader, currencyNamed } from '../words/currencies';
@@ -12,6 +11,7 @@ import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { applyFees } from './fees';
 import { findTable, type Table } from './find-table';
 import { guessColumns } from './guess-columns';
+import { readDates } from './read-dates';
 import { readMoney } from './read-money';
 import { rowFaults } from './row-faults';
 import { splitRows } from './split-rows';
@@ -33,10 +33,9 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 	if (!table) return 'notAStatement';
 	if (table.rows.length === 0) return 'noPayments';
 	const surveys = surveyColumns(table);
-	const isTrades = [TEXT_HEADER.security, TEXT_HEADER.quantity].every((words) =>
-		surveys.some(({ name, holds }) => holds !== 'nothing' && words.starts(name))
-	);
-	if (isTrades) return 'investment';
+	const used = surveys.filter(({ holds }) => holds !== 'nothing').map(({ name }) => name);
+	const { security, quantity } = TEXT_HEADER;
+	if (used.some(security.starts) && used.some(quantity.foundIn)) return 'investment';
 	return {
 		...table,
 		...guessColumns(surveys),
@@ -54,13 +53,8 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 		index === undefined ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
 	const texts = (role: keyof Columns): string[] => cellsAt(columns[role]);
 
-	let dates = yield* stretch(0, 0.2, readDateColumn(texts('date'), options));
-	if (dates.question && file.dateColumns.length > 1) {
-		// The file's other dates are written the same way, and may settle the order.
-		dates = finish(
-			readDateColumn([columns.date, ...file.dateColumns].flatMap(cellsAt), options)
-		);
-	}
+	const otherDates = (): string[] => file.dateColumns.flatMap(cellsAt);
+	const dates = yield* stretch(0, 0.2, readDates(texts('date'), otherDates, options));
 
 	const ownCurrency = currencyInHeader(header[columns.amount ?? columns.debit ?? -1] ?? '');
 	const currencies = texts('currency').map(remembering(currencyNamed));
@@ -115,5 +109,5 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	);
 	yield* stretch(0.7, 1, markUnusable(drafts, options.today));
 	const sign = settleSign(money.doubted ? doubted : drafts, money.form, options);
-	return assemble(drafts, [dates.question, written.question, sign, fees.question], options);
+	return assemble(drafts, [...dates.questions, written.question, sign, fees.question], options);
 }

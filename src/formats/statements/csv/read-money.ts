@@ -8,7 +8,7 @@ import { directionNamed, headsDirections } from '../words/directions';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { balanceMoves, confirmedBy } from './balance';
 import { roleNamed } from './guess-money';
-import { isBlank } from './survey';
+import { best, isBlank } from './survey';
 
 export type Amounts = (number | undefined)[];
 
@@ -33,33 +33,46 @@ export type MoneyColumns = {
 	balances: Amounts;
 };
 
-/** Some banks put a minus on all money out. The rarer sign in a column marks a reversal. */
-function usualSign(column: AmountColumn): number {
-	const lean = column.reduce((sum, each) => sum + (each?.size ? (each.sign ?? 1) : 0), 0);
-	return lean < 0 ? -1 : 1;
+/**
+ * Some banks put a minus on a whole column, and the rarer sign marks a reversal. Gives the ways of
+ * reading the column, likeliest first. An unreadable cell is NaN.
+ */
+function readingsOf(column: AmountColumn, cells: string[]): number[][] {
+	let [plain, minus] = [0, 0];
+	const written = column.map((amount, row) => {
+		if (!amount) return isBlank(cells[row] ?? '') ? 0 : NaN;
+		if (amount.sign === -1) minus++;
+		else if (amount.size > 0) plain++;
+		return amount.size * (amount.sign ?? 1);
+	});
+	if (minus === 0) return [written];
+	const turned = written.map((value) => -value);
+	return minus > plain ? [turned, written] : [written, turned];
 }
 
 function fromTwoColumns({ header, columns, texts, debit, credit, balances }: MoneyColumns): Money {
-	const side = (role: 'debit' | 'credit', column: AmountColumn): ((row: number) => number) => {
-		const [cells, usual] = [texts(role), usualSign(column)];
-		return (row) => {
-			const amount = column[row];
-			if (amount) return amount.size * (amount.sign ?? 1) * usual;
-			return isBlank(cells[row] ?? '') ? 0 : NaN;
-		};
-	};
-	const [out, into] = [side('debit', debit), side('credit', credit)];
-	const values = (debit.length > 0 ? debit : credit).map((_, row) => {
-		const value = into(row) - out(row);
-		return Number.isNaN(value) || !(debit[row] ?? credit[row]) ? undefined : value;
-	});
+	const ways = readingsOf(debit, texts('debit')).flatMap((out) =>
+		readingsOf(credit, texts('credit')).map((into) =>
+			(debit.length > 0 ? debit : credit).map((_, row) => {
+				const value = (into[row] ?? 0) - (out[row] ?? 0);
+				return Number.isNaN(value) || !(debit[row] ?? credit[row]) ? undefined : value;
+			})
+		)
+	);
+	const hasReversal =
+		credit.some((amount) => amount?.sign === -1) ||
+		debit.some((amount) => amount?.size && !amount.sign);
+	const values =
+		best(ways, (way) => (ways.length > 1 && hasReversal ? confirmedBy(balances, way) : 0)) ??
+		[];
 	const isNamed = (['debit', 'credit'] as const).some(
 		(role) => roleNamed(header[columns[role] ?? -1] ?? '') === role
 	);
+	if (isNamed) return { values, form: 'proven' };
 	// A card's balance rises with spending, so a balance proves little unless money mostly goes out.
 	const outs = values.filter((value = 0) => value < 0).length;
 	const isConfirmed = outs * 2 >= values.length && confirmedBy(balances, values) > 0;
-	return { values, form: isNamed || isConfirmed ? 'proven' : 'doubtful' };
+	return { values, form: isConfirmed ? 'proven' : 'doubtful' };
 }
 
 function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money | undefined {
@@ -81,9 +94,15 @@ function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money
 		return { values, form: 'proven' };
 	}
 
-	// "Credit" on every row may only be the kind of card.
-	const isAllIn = cells.length > 0 && amount.every((each, row) => !each || directions[row] === 1);
-	if (isAllIn && !headsDirections(header[columns.direction ?? -1] ?? '')) return;
+	if (
+		kinds.size === 1 &&
+		cells.length > 0 &&
+		!headsDirections(header[columns.direction ?? -1] ?? '')
+	) {
+		// "Credit" on every row may be the kind of card, and "Purchase" on some says nothing of the rest.
+		const isOnEveryRow = amount.every((each, row) => !each || directions[row]);
+		if (isOnEveryRow === kinds.has(1)) return;
+	}
 
 	// Where only credits are marked, the rest are debits.
 	const unmarked = kinds.size === 1 ? ((kinds.has(1) ? -1 : 1) as Direction) : undefined;
@@ -107,6 +126,19 @@ function fromBalance(sizes: Amounts, balances: Amounts): Money | undefined {
 	return { values: sizes.map((size, row) => moves[row] || size), form: 'doubtful', doubted };
 }
 
+/** Whether the balance is an account's, which rises with money in, as far as the first rows show. */
+function followsBalance(allValues: Amounts, allBalances: Amounts): boolean {
+	const [values, balances] = [allValues.slice(0, 200), allBalances.slice(0, 200)];
+	const lean =
+		confirmedBy(balances, values) -
+		confirmedBy(
+			balances,
+			values.map((value) => value && -value)
+		);
+	if (lean !== 0) return lean > 0;
+	return values.some((value = 0) => value < 0) || (values.length === 1 && Boolean(balances[0]));
+}
+
 function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
 	const values = amount.map((each) => each && signed(each));
 	const signs = new Set(amount.map((each) => (each?.size ? (each.sign ?? 0) : undefined)));
@@ -121,12 +153,12 @@ function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
 		}
 	}
 	const isAccount =
-		balances.length > 0 ||
 		signs.has(1) ||
-		header.some((name) => HEADER.balance.foundIn(name) || TEXT_HEADER.transfer.foundIn(name));
-	const turned = values.map((value) => value && -value);
-	const isAgainst = confirmedBy(balances, turned) > confirmedBy(balances, values);
-	return { values, form: isAccount && !isAgainst ? 'customary' : 'unknown' };
+		header.some(TEXT_HEADER.transfer.foundIn) ||
+		(balances.some((each) => each !== undefined)
+			? followsBalance(values, balances)
+			: header.some(HEADER.balance.foundIn));
+	return { values, form: isAccount ? 'customary' : 'unknown' };
 }
 
 /** Works out each row's signed amount, however the bank shows which way the money went. */

@@ -1,8 +1,8 @@
 import { readWrittenAmount, type WrittenAmount } from '../amount-text';
 import { isClearlyDate, mayBeDate } from '../date-text';
 import { currencyNamed } from '../words/currencies';
-import { directionNamed } from '../words/directions';
-import { HEADER } from '../words/header-words';
+import { directionNamed, headsDirections } from '../words/directions';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
 import type { Table } from './find-table';
 import { isPayment } from './row-kinds';
 
@@ -34,7 +34,11 @@ function contentOf(name: string, cells: string[], values: string[]): Survey['hol
 	if (mostly(HEADER.date.foundIn(name) ? mayBeDate : isClearlyDate)) return 'dates';
 	if (mostly(readWrittenAmount)) return 'numbers';
 	if (mostly(currencyNamed)) return 'currencies';
-	return mostly(directionNamed) ? 'directions' : 'words';
+	// A column of types may hold the odd direction word among many others.
+	const isNamed = headsDirections(name) && !TEXT_HEADER.type.is(name);
+	return (isNamed ? values.some(directionNamed) : mostly(directionNamed))
+		? 'directions'
+		: 'words';
 }
 
 export function surveyColumns({ header, rows, width }: Table): Survey[] {

@@ -38,7 +38,7 @@ export const CELL = {
 	balance: vocabulary(`
 		opening balance, closing balance, beginning balance, ending balance, starting balance,
 		previous balance, initial balance, balance forward, brought forward, carried forward,
-		balance b f, balance c f, balance as, saldo anterior, saldo inicial, saldo final, saldo do dia,
+		balance b f, balance c f, balance as, turnover, saldo anterior, saldo inicial, saldo final, saldo do dia,
 		saldo total, s a l d o, solde initial, solde final, solde précédent, ancien solde,
 		nouveau solde, solde au, anfangssaldo, endsaldo, schlusssaldo, eröffnungssaldo, kontostand,
 		anfangsbestand, endbestand, saldovortrag, tagessaldo, saldo iniziale, saldo finale,
@@ -60,6 +60,11 @@ export const CELL = {
 		prlv, kartenzahlung, lastschrift, acquisto, prelievo, betaalautomaat, zakup, płatność, nákup,
 		cumpărare, vásárlás, αγορά, kortköp, køb, varekjøp, korttiosto, alışveriş, покупка, оплата,
 		شراء, קניה, खरीद, ซื้อ, mua, pembelian, 購入, 消费, 구매`),
+	/** On a card's statement this is money in, and on an account's it can be either. */
+	repayment: vocabulary(`
+		payment, autopay, pago, paiement, *zahlung, pagamento, betaling, spłata, splátka, plată,
+		*törlesztés, πληρωμή, *betalning, maksu, ödeme, платеж, платіж, سداد, תשלום, भुगतान, ชำระ,
+		thanh toán, pembayaran, 返済, 결제`),
 	receipt: vocabulary(`
 		thank you, payment received, refund*, return, cashback, salary, payroll, wages, deposit, top up,
 		topup, income, devolución, nómina, su pago, remboursement, salaire, reçu, merci, gutschrift,

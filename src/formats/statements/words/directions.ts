@@ -5,7 +5,8 @@ import { HEADER, TEXT_HEADER } from './header-words';
 /** The direction that a cell names, if it says nothing else. */
 export function directionNamed(cell: string): Direction | undefined {
 	if (cell === '+' || cell === '-') return cell === '+' ? 1 : -1;
-	if (cell.length > 20) return;
+	// Without its accent, the Vietnamese for a debit is an English word.
+	if (cell.length > 20 || /^no$/i.test(cell)) return;
 	const isOut = [CELL.out, HEADER.debit, CELL.purchase].some((words) => words.is(cell));
 	const isIn = [CELL.in, HEADER.credit, CELL.receipt].some((words) => words.is(cell));
 	if (isOut !== isIn) return isIn ? 1 : -1;

@@ -26,7 +26,7 @@ export const HEADER = {
 		έξοδ*, uttag, ut, utgift*, hævet, ud, udgift*, uttak, otto, otot, veloitus, meno, menot, borç,
 		gider, çıkan, дебет*, расход*, списани*, витрат*, списання, مدين, سحب, مصروف*, חובה, הוצא*,
 		नामे, निकासी, डेबिट, खर्च, ถอน, เดบิต, รายจ่าย, เงินออก, nợ, tiền ra, rút, keluar, pengeluaran,
-		出金, 引出, 引き出, 支払, 支出, 借方, 출금, 지출, 찾으신`),
+		出金, 引出, 引き出, 支払, 利用金額, 支出, 借方, 출금, 이용금액, 지출, 찾으신`),
 	credit: vocabulary(`
 		credit*, cr, deposit*, money in, paid in, in amount, inflow*, incoming*, received, income,
 		lodgement*, abono*, haber, ingreso*, dépôt*, recette*, entrée*, haben, gutschrift*, eingang,
@@ -40,7 +40,7 @@ export const HEADER = {
 	/** One word for money that goes either way, which holds a word for one of them. */
 	bothWays: vocabulary(`in out, out in, 入出金, 출입금, 입출금, 收支`),
 	balance: vocabulary(`
-		balance*, bal, *saldo*, solde, kontostand, guthaben, disponible, zůstatek, sold, *egyenleg*,
+		balance*, bal, running, *saldo*, solde, kontostand, guthaben, disponible, zůstatek, sold, *egyenleg*,
 		υπόλοιπο, behållning, bakiye*, остаток, баланс, залишок, رصيد, الرصيد, יתרה, היתרה, शेष, बैलेंस,
 		คงเหลือ, số dư, 残高, 余额, 餘額, 잔액, 잔고`),
 	fee: vocabulary(`
@@ -109,7 +109,7 @@ export const TEXT_HEADER = {
 		iban, bic, swift, sort code, tegenrekening, protiúčtu, számlaszám*, value date, fecha valor,
 		date de valeur, valutadatum, wertstellung, data valuta, rentedatum`),
 	security: vocabulary(
-		`symbol, ticker, isin, cusip, wkn, security, instrument, 銘柄, 证券, 交易对, 종목`
+		`symbol, ticker, isin, cusip, wkn, security, instrument, fund, asset, 銘柄, 证券, 交易对, 종목`
 	),
 	quantity: vocabulary(`
 		quantity, qty, shares, units, quantité, stück*, anzahl, quantità, quantidade, aantal, antal*,

@@ -2,10 +2,10 @@ import { fold } from '@/src/domain/text';
 
 export type Vocabulary = {
 	/** Whether one of the phrases is somewhere in the text. */
-	foundIn(text: string): boolean;
-	starts(text: string): boolean;
+	foundIn: (text: string) => boolean;
+	starts: (text: string) => boolean;
 	/** Whether the text is one of the phrases and nothing more. */
-	is(text: string): boolean;
+	is: (text: string) => boolean;
 };
 
 // Thai, Japanese, Chinese and Korean run words together.

@@ -1,0 +1,50 @@
+import { addMonths, isDay, type Day } from '@/src/domain/calendar';
+import { remembering } from '@/src/domain/imports/remembering';
+import { stretch, type Work } from '@/src/domain/imports/work';
+
+import { readDateColumn, type DateColumn } from '../date-column';
+import { choose, type ReadOptions } from '../statement';
+
+const LEAP_YEAR = 2024;
+
+/** `4月30日`, `30.04.` or `30 Apr` with a year after it, for now. */
+function withYear(text: string): string {
+	if (/[月월]/.test(text)) return `${LEAP_YEAR}年${text}`;
+	return /^\d\d?\.\d\d?\.?$/.test(text)
+		? text.replace(/\.?$/, `.${LEAP_YEAR}`)
+		: `${text}/${LEAP_YEAR}`;
+}
+
+function* readYearless(texts: string[], options: ReadOptions): Work<DateColumn> {
+	const { days, questions } = yield* readDateColumn(texts.map(withYear), options);
+	const row = days.findIndex(Boolean);
+	if (row < 0) return { days, questions };
+
+	const ends = { latest: options.today, earlier: addMonths(options.today, -12) };
+	const lastTime = (day: Day, end: Day): Day | undefined => {
+		const year = Number(end.slice(0, 4)) - Number(day.slice(4) > end.slice(4));
+		return [`${year}${day.slice(4)}`].find(isDay);
+	};
+	const years: (keyof typeof ends)[] = ['latest', 'earlier'];
+	const chosen = choose(years, options.answers?.year);
+	const outcomes = years.map((year) => lastTime(days[row] ?? '', ends[year]) ?? '');
+	return {
+		days: days.map((day) => day ?? '').map(remembering((day) => lastTime(day, ends[chosen]))),
+		questions: [
+			...questions,
+			{ kind: 'year', options: years, chosen, example: texts[row] ?? '', outcomes },
+		],
+	};
+}
+
+export function* readDates(
+	texts: string[],
+	otherDates: () => string[],
+	options: ReadOptions
+): Work<DateColumn> {
+	const dates = yield* stretch(0, 0.5, readDateColumn(texts, options));
+	if (!dates.days.some(Boolean)) return yield* stretch(0.5, 1, readYearless(texts, options));
+	if (dates.questions.length === 0) return dates;
+	// The file's other dates are written the same way, and may settle the order.
+	return yield* stretch(0.5, 1, readDateColumn(texts.concat(otherDates()), options));
+}
