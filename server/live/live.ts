@@ -1,0 +1,91 @@
+import type { Server as HttpServer } from 'node:http';
+
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool, PoolClient } from 'pg';
+import type { Logger } from 'pino';
+import { Server } from 'socket.io';
+
+import type { LiveEvents } from '@/src/protocol/calls';
+
+import { openPool } from '../db/database';
+import { Refusal } from '../http/refusal';
+import type { Authenticate, Caller } from '../sessions/sessions';
+import { room } from './rooms';
+
+export type Live = {
+	attach(http: HttpServer): void;
+	/** Tells the rooms that there is something new to read. Call it after the commit. */
+	changed(...rooms: [string, ...string[]]): void;
+	disconnect(room: string): void;
+	close(): Promise<void>;
+};
+
+type NoEvents = Record<string, never>;
+
+const RELAY_CONNECTIONS = 3;
+/** The adapter listens again within three seconds of the database's return. */
+const RELAY_RECOVERY_MS = 4_000;
+
+/**
+ * The adapter relays events between processes over a connection that it keeps checked out. When
+ * that breaks it takes another, but neither hands the old one back nor replays what it missed.
+ */
+function watchRelay(pool: Pool, onRecovered: () => void): void {
+	const checkedOut = new Set<PoolClient>();
+	let broken = false;
+	pool.on('acquire', (client) => checkedOut.add(client));
+	pool.on('release', (_error, client) => checkedOut.delete(client));
+	pool.on('connect', (client) => {
+		if (broken) setTimeout(onRecovered, RELAY_RECOVERY_MS).unref();
+		broken = false;
+		client.once('end', () => {
+			if (!checkedOut.has(client)) return;
+			broken = true;
+			client.release(true);
+		});
+	});
+}
+
+export function createLive(databaseUrl: string, authenticate: Authenticate, log: Logger): Live {
+	const pool = openPool(databaseUrl, RELAY_CONNECTIONS, log);
+	watchRelay(pool, () => io.local.emit('changed'));
+	const io = new Server<NoEvents, LiveEvents, NoEvents, Caller>({
+		serveClient: false,
+		// Without long polling, several processes need no sticky sessions.
+		transports: ['websocket'],
+		maxHttpBufferSize: 1_024,
+		connectTimeout: 15_000,
+		adapter: createAdapter(pool, {
+			errorHandler: (err) => log.warn({ err }, 'Could not relay a live update'),
+		}),
+	});
+
+	io.use((socket, next) => {
+		authenticate(socket.handshake.auth.token).then(
+			(caller) => {
+				socket.data = caller;
+				next();
+			},
+			(error: unknown) => next(new Error(error instanceof Refusal ? error.reason : 'serverFault'))
+		);
+	});
+	io.on('connection', (socket) => {
+		const { id, familyId, role, tokenHash } = socket.data;
+		void socket.join([
+			room.family(familyId),
+			room.role(familyId, role),
+			room.member(id),
+			room.session(tokenHash),
+		]);
+	});
+
+	return {
+		attach: (http) => io.attach(http),
+		changed: (...rooms) => io.to(rooms).emit('changed'),
+		disconnect: (name) => io.in(name).disconnectSockets(true),
+		async close() {
+			await io.close();
+			await pool.end();
+		},
+	};
+}
