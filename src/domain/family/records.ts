@@ -32,6 +32,8 @@ const sharingSchema = z.object({
 	accepted: field.id,
 	/** The batches sent since, any one of which may have arrived. */
 	unanswered: z.array(field.id),
+	/** The grown-ups whose joining the child has been told of. */
+	knownAdults: z.array(field.id),
 });
 
 /** Something that the server has yet to hear about. What it hears is decided when it is sent. */

@@ -1,0 +1,105 @@
+import { giveUpSeat } from '@/src/domain/family/membership';
+import type { Membership } from '@/src/domain/family/records';
+import type { Action } from '@/src/domain/notebook/action';
+import type { Profile } from '@/src/domain/records';
+import type { Seat } from '@/src/protocol/calls';
+
+import { ChildConnection } from './child-connection';
+import type { Connection } from './connection';
+import { FamilyError } from './failure';
+import { readSecret, writeSecret } from './keyring';
+import { ParentConnection } from './parent-connection';
+import { RetryLoop } from './retry-loop';
+import { SeatFiles } from './seat-files';
+import type { SyncContext } from './state';
+
+/** Keeps a connection open to whichever seat the notebook has, as a parent or as a child. */
+export class OwnSeat {
+	private connection: Connection | undefined;
+	private readonly following = new RetryLoop(() => this.followMembership());
+
+	constructor(private readonly context: SyncContext) {
+		this.following.nudge();
+	}
+
+	notebookChanged(): void {
+		const { connection } = this;
+		if (this.membership?.memberId !== connection?.seat.memberId) this.following.nudge();
+		else if (connection instanceof ChildConnection) connection.notebookChanged();
+	}
+
+	/** Undefined outside a family. */
+	async current(): Promise<Connection | undefined> {
+		await this.following.run();
+		return this.connection;
+	}
+
+	async as<Kind extends Connection>(kind: new (...args: never[]) => Kind): Promise<Kind> {
+		const connection = await this.current();
+		if (connection instanceof kind) return connection;
+		throw new FamilyError(connection ? 'forbidden' : 'signedOut');
+	}
+
+	/** Asks the server for a seat and records it. A notebook has one seat at most. */
+	async take<Granted extends Seat>(
+		request: (profile: Profile) => Promise<Granted>,
+		record: (granted: Granted) => Action
+	): Promise<void> {
+		const { notebooks, secrets } = this.context;
+		if (!notebooks.notebook) throw new FamilyError('notSaved');
+		if (await this.current()) throw new FamilyError('inAnotherFamily');
+		const granted = await request(notebooks.notebook.profile);
+		const { token, familyId, memberId } = granted;
+		await writeSecret(secrets, 'seat', { token, familyId, memberId });
+		await notebooks.commit(record(granted));
+		await this.following.run();
+	}
+
+	async giveUp(): Promise<void> {
+		await this.context.notebooks.commit(giveUpSeat('left'));
+		await this.following.run();
+	}
+
+	async stop(): Promise<void> {
+		await this.following.stop();
+		await this.connection?.stop();
+	}
+
+	private get membership(): Membership | undefined {
+		return this.context.notebooks.notebook?.membership ?? undefined;
+	}
+
+	private async followMembership(): Promise<void> {
+		const { context, membership } = this;
+		if (membership?.memberId === this.connection?.seat.memberId) return;
+		await this.disconnect();
+		if (!membership) return;
+
+		const { memberId, role } = membership;
+		const onEnded = (): Promise<unknown> =>
+			context.notebooks.commit((notebook, moment) =>
+				notebook.membership?.memberId === memberId ? giveUpSeat('lost')(notebook, moment) : {}
+			);
+		const seat = await readSecret(context.secrets, 'seat');
+		if (seat?.memberId === memberId) {
+			const Kind = role === 'parent' ? ParentConnection : ChildConnection;
+			this.connection = new Kind(context, { seat, slot: 'seat', onEnded });
+			await this.connection.start();
+		} else {
+			// The system's backup brought the files to a new phone, and tokens don't travel.
+			await new SeatFiles(context.files, memberId).remove();
+			await onEnded();
+		}
+	}
+
+	private async disconnect(): Promise<void> {
+		const { connection, context } = this;
+		this.connection = undefined;
+		if (!connection) return;
+		// A notebook that can't be read hasn't left its family, so its token is kept.
+		if (!context.notebooks.notebook) return void connection.stop();
+		await connection.forget();
+		const kept = await readSecret(context.secrets, 'seat');
+		if (kept?.token === connection.seat.token) await writeSecret(context.secrets, 'seat', undefined);
+	}
+}

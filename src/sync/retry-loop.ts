@@ -1,0 +1,49 @@
+const FIRST_WAIT_MS = 1_000;
+const LONGEST_WAIT_MS = 30_000;
+
+/** Runs a job one pass at a time, and after a failure again and again, ever more slowly. */
+export class RetryLoop {
+	private latest: Promise<unknown> = Promise.resolve();
+	private waiting: Promise<void> | undefined;
+	private timer: ReturnType<typeof setTimeout> | undefined;
+	private failures = 0;
+	private stopped = false;
+
+	constructor(private readonly job: () => Promise<void>) {}
+
+	/** Settles as a pass that starts after this call does. Calls made during one pass share the next. */
+	run(): Promise<void> {
+		this.waiting ??= this.latest.then(() => {
+			this.waiting = undefined;
+			return this.pass();
+		});
+		this.latest = this.waiting.catch(() => undefined);
+		return this.waiting;
+	}
+
+	/** Like `run`, for callers who leave a failure to the retries. */
+	nudge(): void {
+		void this.run();
+	}
+
+	/** Resolves when the pass under way, which is the last, has ended. */
+	async stop(): Promise<void> {
+		this.stopped = true;
+		clearTimeout(this.timer);
+		await this.latest;
+	}
+
+	private async pass(): Promise<void> {
+		if (this.stopped) return;
+		clearTimeout(this.timer);
+		try {
+			await this.job();
+			this.failures = 0;
+		} catch (error) {
+			// The jitter keeps phones that lost the server together from returning together.
+			const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** this.failures++);
+			if (!this.stopped) this.timer = setTimeout(() => this.nudge(), waitMs * (0.5 + Math.random() / 2));
+			throw error;
+		}
+	}
+}
