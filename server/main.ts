@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createLog } from './http/logging';
 import { smtpMailer } from './mail/mailer';
@@ -38,7 +39,7 @@ async function serve(settings: Settings): Promise<void> {
 
 	await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
 	log.info('Shutting down');
-	setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref();
+	void sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false }).then(() => process.exit(1));
 	await server.close();
 }
 

@@ -47,7 +47,8 @@ const settingsSchema = z
 	.transform((settings) => ({
 		...settings,
 		// The server speaks plain HTTP, so an https address means that a proxy stands in front.
-		TRUSTED_PROXIES: settings.TRUSTED_PROXIES ?? (settings.PUBLIC_URL.startsWith('https') ? 1 : 0),
+		TRUSTED_PROXIES:
+			settings.TRUSTED_PROXIES ?? (settings.PUBLIC_URL.startsWith('https') ? 1 : 0),
 		MAIL_FROM: settings.MAIL_FROM ?? `no-reply@${new URL(settings.PUBLIC_URL).hostname}`,
 	}));
 

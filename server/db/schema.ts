@@ -36,7 +36,9 @@ export const members = pgTable(
 	'members',
 	{
 		id: uuid().primaryKey().defaultRandom(),
-		familyId: uuid().notNull().references(() => families.id, CASCADE),
+		familyId: uuid()
+			.notNull()
+			.references(() => families.id, CASCADE),
 		role: text().$type<Role>().notNull(),
 		displayName: text().notNull(),
 		joinedAt: timestamp(INSTANT).notNull(),
@@ -49,7 +51,9 @@ export const members = pgTable(
 export const parents = pgTable(
 	'parents',
 	{
-		id: uuid().primaryKey().references(() => members.id, CASCADE),
+		id: uuid()
+			.primaryKey()
+			.references(() => members.id, CASCADE),
 		provider: text().$type<Provider>().notNull(),
 		subject: text().notNull(),
 		/** Only an address that the provider has verified. */
@@ -59,7 +63,9 @@ export const parents = pgTable(
 );
 
 export const children = pgTable('children', {
-	id: uuid().primaryKey().references(() => members.id, CASCADE),
+	id: uuid()
+		.primaryKey()
+		.references(() => members.id, CASCADE),
 	deviceHash: text().notNull(),
 	currency: text().notNull(),
 	scope: json().$type<Scope>().notNull(),
@@ -75,7 +81,9 @@ export const sessions = pgTable(
 	'sessions',
 	{
 		tokenHash: text().primaryKey(),
-		memberId: uuid().notNull().references(() => members.id, CASCADE),
+		memberId: uuid()
+			.notNull()
+			.references(() => members.id, CASCADE),
 		expiresAt: timestamp(INSTANT).notNull(),
 	},
 	(table) => [index().on(table.memberId), index().on(table.expiresAt)]
@@ -90,7 +98,9 @@ export const joinCodes = pgTable(
 	'join_codes',
 	{
 		code: text().primaryKey(),
-		familyId: uuid().notNull().references(() => families.id, CASCADE),
+		familyId: uuid()
+			.notNull()
+			.references(() => families.id, CASCADE),
 		/** Set on a code that gives a child's new phone the old seat. */
 		childId: uuid().references(() => children.id, CASCADE),
 		expiresAt: timestamp(INSTANT).notNull(),
@@ -102,7 +112,9 @@ export const invitations = pgTable(
 	'invitations',
 	{
 		id: uuid().primaryKey().defaultRandom(),
-		familyId: uuid().notNull().references(() => families.id, CASCADE),
+		familyId: uuid()
+			.notNull()
+			.references(() => families.id, CASCADE),
 		role: text().$type<Invitation['role']>().notNull(),
 		label: text(),
 		tokenHash: text().notNull().unique('invitations_token_hash_unique'),
@@ -115,7 +127,9 @@ export const invitations = pgTable(
 export const sharedRecords = pgTable(
 	'shared_records',
 	{
-		childId: uuid().notNull().references(() => children.id, CASCADE),
+		childId: uuid()
+			.notNull()
+			.references(() => children.id, CASCADE),
 		kind: text().$type<SharedRecord['kind']>().notNull(),
 		id: uuid().notNull(),
 		revision: bigint(NUMBER).notNull(),
@@ -132,7 +146,9 @@ export const sharedRecords = pgTable(
 export const pictures = pgTable(
 	'pictures',
 	{
-		childId: uuid().notNull().references(() => children.id, CASCADE),
+		childId: uuid()
+			.notNull()
+			.references(() => children.id, CASCADE),
 		photoId: uuid().notNull(),
 		jpeg: bytea().notNull(),
 	},
@@ -142,7 +158,9 @@ export const pictures = pgTable(
 export const pocketMoneyRules = pgTable(
 	'pocket_money_rules',
 	{
-		childId: uuid().notNull().references(() => children.id, CASCADE),
+		childId: uuid()
+			.notNull()
+			.references(() => children.id, CASCADE),
 		id: uuid().notNull(),
 		origin: text().$type<ParentRule['origin']>().notNull(),
 		mode: text().$type<ParentRule['mode']>().notNull(),
@@ -160,9 +178,13 @@ export const pledges = pgTable(
 	'pledges',
 	{
 		id: uuid().primaryKey(),
-		childId: uuid().notNull().references(() => children.id, CASCADE),
+		childId: uuid()
+			.notNull()
+			.references(() => children.id, CASCADE),
 		goalId: uuid().notNull(),
-		senderId: uuid().notNull().references(() => members.id, CASCADE),
+		senderId: uuid()
+			.notNull()
+			.references(() => members.id, CASCADE),
 		amountMinor: bigint(NUMBER).notNull(),
 		note: text(),
 		state: text().$type<Pledge['state']>().notNull(),

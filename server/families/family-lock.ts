@@ -32,7 +32,8 @@ export function writeFamily<Result>(
 ): Promise<Result> {
 	return db.transaction(async (tx) => {
 		await lockFamily(tx, caller.familyId);
-		if (!(await tx.$count(sessions, eq(sessions.tokenHash, caller.tokenHash)))) throw signedOut();
+		if (!(await tx.$count(sessions, eq(sessions.tokenHash, caller.tokenHash))))
+			throw signedOut();
 		return write(tx);
 	});
 }

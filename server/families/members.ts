@@ -24,7 +24,8 @@ export async function deleteMember(
 		const roster = await rosterOf(tx, familyId);
 		const member = roster.find(({ id }) => id === memberId);
 		if (!member) throw new Refusal('notFound', 'No such member.');
-		if (member.owner && !leaving) throw new Refusal('forbidden', 'The owner cannot be removed.');
+		if (member.owner && !leaving)
+			throw new Refusal('forbidden', 'The owner cannot be removed.');
 
 		if (!roster.some(({ id, role }) => role === 'parent' && id !== memberId)) {
 			await tx.delete(families).where(eq(families.id, familyId));
@@ -55,7 +56,9 @@ export const removeMember: Handler<'removeMember'> = (context, { memberId }, cal
 	deleteMember(context, caller, memberId);
 
 export const deleteFamily: Handler<'deleteFamily'> = async ({ db, live }, _input, caller) => {
-	await writeFamily(db, caller, (tx) => tx.delete(families).where(eq(families.id, caller.familyId)));
+	await writeFamily(db, caller, (tx) =>
+		tx.delete(families).where(eq(families.id, caller.familyId))
+	);
 	live.disconnect(room.family(caller.familyId));
 };
 

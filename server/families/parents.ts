@@ -20,13 +20,19 @@ export async function claimAccount(
 	tx: Database,
 	{ provider, subject, email }: Account
 ): Promise<ParentSeat | undefined> {
-	await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${provider}), hashtext(${subject}))`);
+	await tx.execute(
+		sql`select pg_advisory_xact_lock(hashtext(${provider}), hashtext(${subject}))`
+	);
 	const [seat] = await tx
 		.update(parents)
 		.set({ email: email ?? parents.email })
 		.from(members)
 		.where(
-			and(eq(members.id, parents.id), eq(parents.provider, provider), eq(parents.subject, subject))
+			and(
+				eq(members.id, parents.id),
+				eq(parents.provider, provider),
+				eq(parents.subject, subject)
+			)
 		)
 		.returning({ familyId: members.familyId, memberId: members.id });
 	return seat;

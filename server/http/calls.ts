@@ -69,7 +69,9 @@ export function callRoutes(context: Context, handlers: Handlers): Router {
 			const who = call.roles
 				? await admit(context, request, call.roles)
 				: { network: networkOf(request.ip) };
-			const fields = hasBody(call) ? await readBody(parser, request, response) : request.query;
+			const fields = hasBody(call)
+				? await readBody(parser, request, response)
+				: request.query;
 			const input = call.input.parse({ ...fields, ...request.params });
 			response.json((await handle(context, input, who)) ?? {});
 		});

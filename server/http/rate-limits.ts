@@ -71,5 +71,7 @@ export function createRateLimits(pool: Pool): RateLimits {
 export function networkOf(ip = ''): string {
 	if (!ipaddr.isValid(ip)) return 'unknown';
 	const address = ipaddr.process(ip);
-	return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+	return address instanceof ipaddr.IPv6
+		? address.parts.slice(0, 4).join(':')
+		: address.toString();
 }

@@ -27,7 +27,10 @@ function asRefusal(error: unknown): Refusal | undefined {
 		return new Refusal('invalid', problems.slice(0, 5).join('; '));
 	}
 	if (error instanceof MulterError) {
-		return new Refusal(error.code === 'LIMIT_FILE_SIZE' ? 'tooLarge' : 'invalid', error.message);
+		return new Refusal(
+			error.code === 'LIMIT_FILE_SIZE' ? 'tooLarge' : 'invalid',
+			error.message
+		);
 	}
 	if (!(error instanceof Error)) return undefined;
 	if (error.cause instanceof DatabaseError && error.cause.code?.startsWith(DATA_EXCEPTION)) {

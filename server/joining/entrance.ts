@@ -17,7 +17,9 @@ export async function previewFamily(
 	const roster = await rosterOf(db, familyId);
 	if (!seatId) requireRoom(roster);
 	return {
-		parents: roster.filter(({ role }) => role === 'parent').map(({ displayName }) => displayName),
+		parents: roster
+			.filter(({ role }) => role === 'parent')
+			.map(({ displayName }) => displayName),
 		seatOf: roster.find(({ id }) => id === seatId)?.displayName ?? null,
 	};
 }

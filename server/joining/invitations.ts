@@ -84,7 +84,10 @@ export const invite: Handler<'invite'> = (context, { role, label, ...recipient }
 		requireRoom(await rosterOf(tx, familyId));
 		const unused = and(eq(invitations.familyId, familyId), isNull(invitations.memberId));
 		if ((await tx.$count(invitations, unused)) >= UNUSED_INVITATIONS) {
-			throw new Refusal('limitReached', `At most ${UNUSED_INVITATIONS} invitations can wait.`);
+			throw new Refusal(
+				'limitReached',
+				`At most ${UNUSED_INVITATIONS} invitations can wait.`
+			);
 		}
 		return tx
 			.insert(invitations)
@@ -102,7 +105,11 @@ export const revokeInvitation: Handler<'revokeInvitation'> = async (context, inp
 	const invitation = ownedBy(caller, input.invitationId);
 	await writeFamily(context.db, caller, async (tx) => {
 		const { memberId } = requireFound(
-			await tx.update(invitations).set({ expiresAt: context.now() }).where(invitation).returning()
+			await tx
+				.update(invitations)
+				.set({ expiresAt: context.now() })
+				.where(invitation)
+				.returning()
 		);
 		if (!memberId) await tx.delete(invitations).where(invitation);
 	});

@@ -48,7 +48,10 @@ export const joinAsRelative: Handler<'joinAsRelative'> = async (context, input, 
 			(await addMember(tx, { familyId, role: 'relative', displayName, joinedAt: now }));
 		const lifeLeftMs = invitation.expiresAt.getTime() - now.getTime();
 		const expiresAt = expiryAfter(now, Math.min(lifeLeftMs, API_LIMITS.usedLinkLifeMs));
-		await tx.update(invitations).set({ memberId, expiresAt }).where(eq(invitations.id, invitation.id));
+		await tx
+			.update(invitations)
+			.set({ memberId, expiresAt })
+			.where(eq(invitations.id, invitation.id));
 		return openSession(tx, { familyId, memberId }, now);
 	});
 };

@@ -13,7 +13,9 @@ import { findCode } from './codes';
 import { enterFamily, previewFamily } from './entrance';
 
 export const previewJoin: Handler<'previewJoin'> = async ({ db, rates, now }, input, visitor) => {
-	const { familyId, childId } = await rates.guess(visitor.network, () => findCode(db, input, now()));
+	const { familyId, childId } = await rates.guess(visitor.network, () =>
+		findCode(db, input, now())
+	);
 	return previewFamily(db, familyId, childId);
 };
 
@@ -37,7 +39,8 @@ export const join: Handler<'join'> = async (context, input, { network }) => {
 			.where(childId ? eq(children.id, childId) : eq(children.deviceHash, deviceHash));
 
 		const memberId =
-			old?.id ?? (await addMember(tx, { familyId, role: 'child', displayName, joinedAt: now }));
+			old?.id ??
+			(await addMember(tx, { familyId, role: 'child', displayName, joinedAt: now }));
 		await tx
 			.insert(children)
 			.values({ id: memberId, currency, scope, ...phone })

@@ -1,4 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool, PoolClient } from 'pg';
@@ -36,7 +38,7 @@ function watchRelay(pool: Pool, onRecovered: () => void): void {
 	pool.on('acquire', (client) => checkedOut.add(client));
 	pool.on('release', (_error, client) => checkedOut.delete(client));
 	pool.on('connect', (client) => {
-		if (broken) setTimeout(onRecovered, RELAY_RECOVERY_MS).unref();
+		if (broken) void sleep(RELAY_RECOVERY_MS, undefined, { ref: false }).then(onRecovered);
 		broken = false;
 		client.once('end', () => {
 			if (!checkedOut.has(client)) return;
@@ -66,7 +68,8 @@ export function createLive(databaseUrl: string, authenticate: Authenticate, log:
 				socket.data = caller;
 				next();
 			},
-			(error: unknown) => next(new Error(error instanceof Refusal ? error.reason : 'serverFault'))
+			(error: unknown) =>
+				next(new Error(error instanceof Refusal ? error.reason : 'serverFault'))
 		);
 	});
 	io.on('connection', (socket) => {
@@ -79,12 +82,21 @@ export function createLive(databaseUrl: string, authenticate: Authenticate, log:
 		]);
 	});
 
+	const wires = new Set<Duplex>();
 	return {
-		attach: (http) => io.attach(http),
+		attach(http) {
+			io.attach(http);
+			http.on('upgrade', (_request, wire) =>
+				wires.add(wire.on('close', () => wires.delete(wire)))
+			);
+		},
 		changed: (...rooms) => io.to(rooms).emit('changed'),
 		disconnect: (name) => io.in(name).disconnectSockets(true),
 		async close() {
-			await io.close();
+			const closed = io.close();
+			// A polite close would wait half a minute for each phone that has lost its signal.
+			for (const wire of wires) wire.destroy();
+			await closed;
 			await pool.end();
 		},
 	};

@@ -47,8 +47,14 @@ export async function post(
 		if (!sender || !address) return false;
 
 		// Counted by account, so that deleting the family and starting another buys nothing.
-		await rates.spend('mails', hashToken(`${sender.parents.provider}:${sender.parents.subject}`));
-		const { subject, paragraphs } = letter(await translatorFor(language), sender.members.displayName);
+		await rates.spend(
+			'mails',
+			hashToken(`${sender.parents.provider}:${sender.parents.subject}`)
+		);
+		const { subject, paragraphs } = letter(
+			await translatorFor(language),
+			sender.members.displayName
+		);
 		await mailer.send({ to: address, subject, text: paragraphs.join('\n\n') });
 		return true;
 	} catch (error) {

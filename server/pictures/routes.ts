@@ -26,7 +26,11 @@ const keySchema = z.object({ childId: field.id, photoId: field.id });
 // Uploads reach only the three decoders that phones and browsers need.
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({
-	operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+	operation: [
+		'VipsForeignLoadJpegBuffer',
+		'VipsForeignLoadPngBuffer',
+		'VipsForeignLoadWebpBuffer',
+	],
 });
 sharp.cache(false);
 
@@ -45,7 +49,9 @@ async function reencode(upload: Buffer): Promise<Buffer> {
 }
 
 async function requireShown(db: Database, caller: Caller, key: PictureKey): Promise<void> {
-	const goals = await goalsKnownTo(db, caller.role, [await requireChild(db, caller, key.childId)]);
+	const goals = await goalsKnownTo(db, caller.role, [
+		await requireChild(db, caller, key.childId),
+	]);
 	if (!goals.some(({ photoId }) => photoId === key.photoId)) {
 		throw new Refusal('notFound', 'No visible goal has this picture.');
 	}
@@ -77,10 +83,16 @@ export function pictureRoutes(context: Context): Router {
 					.onConflictDoNothing();
 				const most = API_LIMITS.picturesPerChild;
 				if ((await tx.$count(pictures, eq(pictures.childId, caller.id))) > most) {
-					throw new Refusal('limitReached', `A child can share at most ${most} pictures.`);
+					throw new Refusal(
+						'limitReached',
+						`A child can share at most ${most} pictures.`
+					);
 				}
 			});
-			live.changed(room.role(caller.familyId, 'parent'), room.role(caller.familyId, 'relative'));
+			live.changed(
+				room.role(caller.familyId, 'parent'),
+				room.role(caller.familyId, 'relative')
+			);
 			response.json({ url: `${publicUrl}/media/${key.childId}/${key.photoId}` });
 		})
 		.get('/media/:childId/:photoId', async (request, response) => {

@@ -36,7 +36,8 @@ export async function pledgesKnownTo(
 		.limit(LISTED);
 	return rows.map(({ row: { senderId, note, createdAt, ...row }, displayName, currency }) => ({
 		...row,
-		goalName: goals.find(({ id, childId }) => id === row.goalId && childId === row.childId)?.name,
+		goalName: goals.find(({ id, childId }) => id === row.goalId && childId === row.childId)
+			?.name,
 		from: { profileId: senderId, displayName },
 		currency,
 		note: note ?? undefined,
@@ -76,7 +77,10 @@ export const pledge: Handler<'pledge'> = async ({ db, now, live }, input, caller
 		if (held.state !== 'promised') {
 			throw new Refusal('alreadyAnswered', `The pledge is already ${held.state}.`);
 		}
-		await tx.update(pledges).set({ amountMinor, note, state, updatedAt }).where(eq(pledges.id, id));
+		await tx
+			.update(pledges)
+			.set({ amountMinor, note, state, updatedAt })
+			.where(eq(pledges.id, id));
 	});
 	live.changed(room.member(childId), room.member(caller.id));
 };

@@ -73,5 +73,7 @@ export async function recordPayment(
 	await tx
 		.update(rules)
 		.set({ lastPaid })
-		.where(and(withIds(childId, [id]), or(isNull(rules.lastPaid), lt(rules.lastPaid, lastPaid))));
+		.where(
+			and(withIds(childId, [id]), or(isNull(rules.lastPaid), lt(rules.lastPaid, lastPaid)))
+		);
 }

@@ -13,10 +13,17 @@ export const deleteShared: Handler<'deleteShared'> = async (context, input, call
 	if (caller.role !== 'child') throw new Refusal('forbidden', 'Only a child shares a notebook.');
 
 	const { batchId, after, history, from, since } = input;
-	const set = { scope: { history, from, since }, epoch: sql`${children.epoch} + 1`, recordsAtMost: 0 };
+	const set = {
+		scope: { history, from, since },
+		epoch: sql`${children.epoch} + 1`,
+		recordsAtMost: 0,
+	};
 	await applyInTurn(context, caller, { batchId, after, revisions: 1, set }, async (tx) => {
 		await tx.delete(sharedRecords).where(eq(sharedRecords.childId, caller.id));
 		await tx.delete(pictures).where(eq(pictures.childId, caller.id));
 	});
-	context.live.changed(room.role(caller.familyId, 'parent'), room.role(caller.familyId, 'relative'));
+	context.live.changed(
+		room.role(caller.familyId, 'parent'),
+		room.role(caller.familyId, 'relative')
+	);
 };

@@ -18,7 +18,8 @@ export async function storeRecords(
 	firstRevision: number
 ): Promise<void> {
 	if (records.length === 0) return;
-	const column = (read: (record: SharedRecord) => unknown): unknown => sql.param(records.map(read));
+	const column = (read: (record: SharedRecord) => unknown): unknown =>
+		sql.param(records.map(read));
 	await tx.execute(sql`
 		insert into shared_records as held (child_id, kind, id, revision, updated_at, copy)
 		select ${childId}, kind, id, ${firstRevision} + position - 1, updated_at, copy

@@ -51,29 +51,38 @@ export const sync: Handler<'sync'> = async (context, { changes: sent, ...link },
 	const rejected: Reply<'sync'>['rejected'] = [];
 	const set = { recordsAtMost: sql`${children.recordsAtMost} + ${changes.length}` };
 
-	await applyInTurn(context, caller, { ...link, revisions: changes.length, set }, async (tx, turn) => {
-		const indexes = new Map<SharedRecord, number>();
-		for (const [index, change] of changes.entries()) {
-			if (!change) rejected.push({ index, reason: 'invalid' });
-			else if (isReport(change)) await applyReport(tx, caller.id, change);
-			else if (change.copy && 'date' in change.copy && !inScope(change.copy, turn.scope)) {
-				rejected.push({ index, reason: 'outOfScope' });
-				// It may have been in scope before this edit.
-				indexes.set({ ...change, copy: null }, index);
-			} else indexes.set(change, index);
-		}
-
-		if (turn.recordsAtMost > API_LIMITS.recordsPerChild) {
-			const over = new Set(await recordsOverLimit(tx, caller.id, [...indexes.keys()]));
-			for (const [record, index] of indexes) {
-				if (!over.has(record)) continue;
-				rejected.push({ index, reason: 'full' });
-				indexes.delete(record);
+	await applyInTurn(
+		context,
+		caller,
+		{ ...link, revisions: changes.length, set },
+		async (tx, turn) => {
+			const indexes = new Map<SharedRecord, number>();
+			for (const [index, change] of changes.entries()) {
+				if (!change) rejected.push({ index, reason: 'invalid' });
+				else if (isReport(change)) await applyReport(tx, caller.id, change);
+				else if (
+					change.copy &&
+					'date' in change.copy &&
+					!inScope(change.copy, turn.scope)
+				) {
+					rejected.push({ index, reason: 'outOfScope' });
+					// It may have been in scope before this edit.
+					indexes.set({ ...change, copy: null }, index);
+				} else indexes.set(change, index);
 			}
+
+			if (turn.recordsAtMost > API_LIMITS.recordsPerChild) {
+				const over = new Set(await recordsOverLimit(tx, caller.id, [...indexes.keys()]));
+				for (const [record, index] of indexes) {
+					if (!over.has(record)) continue;
+					rejected.push({ index, reason: 'full' });
+					indexes.delete(record);
+				}
+			}
+			await storeRecords(tx, caller.id, [...indexes.keys()], turn.firstRevision);
+			if (kinds.has('goal')) await dropUnusedPictures(tx, caller.id);
 		}
-		await storeRecords(tx, caller.id, [...indexes.keys()], turn.firstRevision);
-		if (kinds.has('goal')) await dropUnusedPictures(tx, caller.id);
-	});
+	);
 
 	// Relatives aren't even told when an entry is made.
 	const { familyId } = caller;

@@ -38,7 +38,10 @@ function providerNamed({ providers }: Context, name: Provider): IdentityProvider
 }
 
 export const beginSignIn: Handler<'beginSignIn'> = async (context, input, { network }) => {
-	const { authorizeEndpoint, authorizeParams, clientIds } = providerNamed(context, input.provider);
+	const { authorizeEndpoint, authorizeParams, clientIds } = providerNamed(
+		context,
+		input.provider
+	);
 	await context.rates.spend('signIns', network);
 
 	const proof = newToken();
@@ -93,7 +96,8 @@ export async function verifyIdentity(context: Context, identity: Identity): Prom
 		.returning();
 	if (used.length === 0) throw new Refusal('signInRefused', 'This sign-in is used or too old.');
 
-	const name = identity.displayName ?? memberName.safeParse(claims.given_name ?? claims.name).data;
+	const name =
+		identity.displayName ?? memberName.safeParse(claims.given_name ?? claims.name).data;
 	return {
 		provider: identity.provider,
 		subject: claims.sub,

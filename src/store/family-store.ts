@@ -8,7 +8,9 @@ import { UNREAD_SEAT, type FamilyState, type SyncContext } from '@/src/sync/stat
 
 import type { NotebookStore } from './notebook-store';
 
-export type FamilyResult<Value> = { ok: true; value: Value } | { ok: false; failure: FamilyFailure };
+export type FamilyResult<Value> =
+	| { ok: true; value: Value }
+	| { ok: false; failure: FamilyFailure };
 
 type Dependencies = Omit<SyncContext, 'notebooks' | 'state'>;
 type ValueOf<Name extends keyof FamilyCommands> = Awaited<ReturnType<FamilyCommands[Name]>>;

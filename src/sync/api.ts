@@ -69,7 +69,9 @@ export class Api {
 
 	async downloadPicture(childId: Id, photoId: Id): Promise<Uint8Array> {
 		const url = `/media/${childId}/${photoId}`;
-		return new Uint8Array(await this.request<ArrayBuffer>({ url, responseType: 'arraybuffer' }));
+		return new Uint8Array(
+			await this.request<ArrayBuffer>({ url, responseType: 'arraybuffer' })
+		);
 	}
 
 	private async request<Body>(config: AxiosRequestConfig): Promise<Body> {

@@ -11,7 +11,12 @@ import {
 } from '@/src/domain/family/batches';
 import { followParentRules } from '@/src/domain/family/membership';
 import type { Sharing } from '@/src/domain/family/records';
-import { finishRestore, reviewRestore, type Held, type RestoreChoice } from '@/src/domain/family/restore';
+import {
+	finishRestore,
+	reviewRestore,
+	type Held,
+	type RestoreChoice,
+} from '@/src/domain/family/restore';
 import type { Id } from '@/src/domain/ids';
 import { sequence, type Action } from '@/src/domain/notebook/action';
 import type { Notebook } from '@/src/domain/notebook/notebook';
@@ -148,7 +153,8 @@ export class ChildConnection extends Connection {
 	/** The server takes a picture only after the goal that shows it. */
 	private unsentPictureOf(goalId: Id): Id | undefined {
 		const { notebook, view } = this;
-		if (!view || notebook?.sharing.phase !== 'live' || notebook.shareQueue.has(goalId)) return undefined;
+		if (!view || notebook?.sharing.phase !== 'live' || notebook.shareQueue.has(goalId))
+			return undefined;
 		const { visibleToFamily, photoId } = notebook.goals.get(goalId) ?? {};
 		if (!visibleToFamily || !photoId || this.triedPictures.has(photoId)) return undefined;
 		return view.pictures.some((picture) => picture.photoId === photoId) ? undefined : photoId;

@@ -43,7 +43,11 @@ export function startClient(context: SyncContext): FamilyClient {
 		},
 		notebookChanged: () => ownSeat.notebookChanged(),
 		async stop() {
-			await Promise.all([ownSeat.stop(), relativeSeats.connection?.stop(), departures.stop()]);
+			await Promise.all([
+				ownSeat.stop(),
+				relativeSeats.connection?.stop(),
+				departures.stop(),
+			]);
 		},
 	};
 }

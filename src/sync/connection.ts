@@ -84,7 +84,8 @@ export abstract class Connection {
 
 	show(fields: Partial<SeatState>): void {
 		const { slot } = this.options;
-		if (this.open) this.context.state.setState((state) => ({ [slot]: { ...state[slot], ...fields } }));
+		if (this.open)
+			this.context.state.setState((state) => ({ [slot]: { ...state[slot], ...fields } }));
 	}
 
 	protected showView(): void {

@@ -36,7 +36,9 @@ export class Departures {
 		this.context.state.setState({ leaving: tokens.length > 0 });
 		for (const token of tokens) {
 			try {
-				await new Api(this.context.serverUrl, token).call('deleteShared', { intent: 'leave' });
+				await new Api(this.context.serverUrl, token).call('deleteShared', {
+					intent: 'leave',
+				});
 			} catch (error) {
 				// A seat that the server doesn't know is as good as left.
 				if (failureOf(error) !== 'signedOut') throw error;

@@ -16,7 +16,13 @@ export function failureOf(error: unknown): FamilyFailure {
 	return error instanceof FamilyError ? error.failure : 'notSaved';
 }
 
-const PASSING: FamilyFailure[] = ['offline', 'notSaved', 'serverFault', 'tooManyTries', 'signedOut'];
+const PASSING: FamilyFailure[] = [
+	'offline',
+	'notSaved',
+	'serverFault',
+	'tooManyTries',
+	'signedOut',
+];
 
 /** Whether the server has refused this very request, so that sending it again is no use. */
 export function isRefused(error: unknown): boolean {

@@ -10,7 +10,11 @@ const CONNECTED_POLLS_SKIPPED = 10;
  * Calls back whenever the server may have something new: when the socket says so or reconnects,
  * and every 30 seconds while it is down. Returns the way to stop.
  */
-export function watchForChanges(serverUrl: string, token: string, onChange: () => void): () => void {
+export function watchForChanges(
+	serverUrl: string,
+	token: string,
+	onChange: () => void
+): () => void {
 	const socket: Socket<LiveEvents> = io(serverUrl, {
 		auth: { token },
 		transports: ['websocket'],

@@ -19,7 +19,9 @@ export class Outbox {
 
 	async load(): Promise<void> {
 		const names = (await this.files.names(PREFIX)).sort();
-		const errands = await Promise.all(names.map((name) => this.files.load<Errand>(PREFIX + name)));
+		const errands = await Promise.all(
+			names.map((name) => this.files.load<Errand>(PREFIX + name))
+		);
 		this.errands = errands.filter((errand) => errand !== undefined);
 	}
 
@@ -28,7 +30,8 @@ export class Outbox {
 		await this.files.save(nameOf(errand), errand);
 		const earlier = this.errands.filter(({ input }) => input.id === errand.input.id);
 		this.errands = [...this.errands.filter((other) => !earlier.includes(other)), errand];
-		for (const name of earlier.map(nameOf)) if (name !== nameOf(errand)) await this.files.remove(name);
+		for (const name of earlier.map(nameOf))
+			if (name !== nameOf(errand)) await this.files.remove(name);
 	}
 
 	async remove(errand: Errand): Promise<void> {
@@ -49,12 +52,16 @@ function withPledge({ pledges, goals, me }: FamilyView, input: Input<'pledge'>):
 	if (!goal) return pledges;
 	const from = { profileId: me.id, displayName: me.displayName };
 	const createdAt = new Date(input.updatedAt).toISOString();
-	return [{ ...input, from, createdAt, goalName: goal.name, currency: goal.currency }, ...pledges];
+	return [
+		{ ...input, from, createdAt, goalName: goal.name, currency: goal.currency },
+		...pledges,
+	];
 }
 
 function withRule({ rules }: FamilyView, input: Input<'setPocketMoney'>): ParentRule[] {
 	const isReplaced = ({ id, childId, origin }: ParentRule): boolean =>
-		childId === input.childId && (id === input.id || (origin === 'parent' && input.origin === origin));
+		childId === input.childId &&
+		(id === input.id || (origin === 'parent' && input.origin === origin));
 	const lastPaid = rules.find(({ id }) => id === input.id)?.lastPaid;
 	return [...rules.filter((rule) => !isReplaced(rule)), { ...input, lastPaid }];
 }
@@ -62,5 +69,8 @@ function withRule({ rules }: FamilyView, input: Input<'setPocketMoney'>): Parent
 /** The family as it will be once the errand has been run. */
 export function withErrand(view: FamilyView, { call, input }: Errand): FamilyView {
 	if (call === 'setPocketMoney') return { ...view, rules: withRule(view, input) };
-	return { ...view, pledges: withPledge(view, input).filter(({ state }) => state !== 'cancelled') };
+	return {
+		...view,
+		pledges: withPledge(view, input).filter(({ state }) => state !== 'cancelled'),
+	};
 }

@@ -78,7 +78,9 @@ export class OwnSeat {
 		const { memberId, role } = membership;
 		const onEnded = (): Promise<unknown> =>
 			context.notebooks.commit((notebook, moment) =>
-				notebook.membership?.memberId === memberId ? giveUpSeat('lost')(notebook, moment) : {}
+				notebook.membership?.memberId === memberId
+					? giveUpSeat('lost')(notebook, moment)
+					: {}
 			);
 		const seat = await readSecret(context.secrets, 'seat');
 		if (seat?.memberId === memberId) {
@@ -100,6 +102,7 @@ export class OwnSeat {
 		if (!context.notebooks.notebook) return void connection.stop();
 		await connection.forget();
 		const kept = await readSecret(context.secrets, 'seat');
-		if (kept?.token === connection.seat.token) await writeSecret(context.secrets, 'seat', undefined);
+		if (kept?.token === connection.seat.token)
+			await writeSecret(context.secrets, 'seat', undefined);
 	}
 }

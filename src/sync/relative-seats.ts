@@ -33,7 +33,11 @@ export class RelativeSeats {
 		void this.connection?.stop();
 		this.connection =
 			seat &&
-			new AdultConnection(this.context, { seat, slot: 'relativeSeat', onEnded: () => this.forget(seat) });
+			new AdultConnection(this.context, {
+				seat,
+				slot: 'relativeSeat',
+				onEnded: () => this.forget(seat),
+			});
 		await this.connection?.start();
 		return seat !== undefined;
 	}
@@ -59,7 +63,11 @@ export class RelativeSeats {
 	}
 
 	private async save(seats: RelativeSeat[]): Promise<void> {
-		await writeSecret(this.context.secrets, 'relativeSeats', seats.length > 0 ? seats : undefined);
+		await writeSecret(
+			this.context.secrets,
+			'relativeSeats',
+			seats.length > 0 ? seats : undefined
+		);
 		this.context.state.setState({ relativeLinks: seats.map(({ link }) => link) });
 	}
 }

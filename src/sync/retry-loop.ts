@@ -42,7 +42,8 @@ export class RetryLoop {
 		} catch (error) {
 			// The jitter keeps phones that lost the server together from returning together.
 			const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** this.failures++);
-			if (!this.stopped) this.timer = setTimeout(() => this.nudge(), waitMs * (0.5 + Math.random() / 2));
+			if (!this.stopped)
+				this.timer = setTimeout(() => this.nudge(), waitMs * (0.5 + Math.random() / 2));
 			throw error;
 		}
 	}

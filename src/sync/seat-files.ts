@@ -25,7 +25,10 @@ export class SeatFiles {
 		const path = (await this.paths(`${name}_`)).at(-1);
 		if (!path) return undefined;
 		try {
-			const stored = JSON.parse(await this.files.readText(path)) as { format: number; value: Value };
+			const stored = JSON.parse(await this.files.readText(path)) as {
+				format: number;
+				value: Value;
+			};
 			return stored.format === FORMAT ? stored.value : undefined;
 		} catch {
 			return undefined;

@@ -1,5 +1,9 @@
 import type { SharedRecord } from '@/src/domain/family/copy-schemas';
-import { NOTHING_SHARED, withRecords, type SharedNotebook } from '@/src/domain/family/shared-notebook';
+import {
+	NOTHING_SHARED,
+	withRecords,
+	type SharedNotebook,
+} from '@/src/domain/family/shared-notebook';
 import type { Id } from '@/src/domain/ids';
 import { Ledger } from '@/src/domain/notebook/ledger';
 import { Table } from '@/src/domain/notebook/table';
@@ -16,7 +20,7 @@ const NO_COPY: SharedCopy = { shared: NOTHING_SHARED, epoch: 0, cursor: 0 };
 export async function catchUp(api: Api, childId: Id, known = NO_COPY): Promise<SharedCopy> {
 	let { epoch, cursor } = known;
 	let records: SharedRecord[] = [];
-	for (let more = true; more; ) {
+	for (let more = true; more;) {
 		const page = await api.call('readShared', { childId, epoch, cursor });
 		records = page.epoch === epoch ? records.concat(page.records) : page.records;
 		({ epoch, cursor, more } = page);
@@ -30,7 +34,11 @@ type StoredCopy = Omit<SharedCopy, 'shared'> & {
 	[Name in keyof SharedNotebook]: ReturnType<SharedNotebook[Name]['all']>;
 };
 
-export function saveCopy(files: SeatFiles, name: string, { shared, ...place }: SharedCopy): Promise<void> {
+export function saveCopy(
+	files: SeatFiles,
+	name: string,
+	{ shared, ...place }: SharedCopy
+): Promise<void> {
 	return files.save(name, {
 		...place,
 		entries: shared.entries.all(),

@@ -54,6 +54,9 @@ export type SyncContext = {
 	lifecycle: Lifecycle;
 	newId: () => Id;
 	now: () => Date;
-	notebooks: { readonly notebook: Notebook | undefined; commit(action: Action): Promise<Outcome> };
+	notebooks: {
+		readonly notebook: Notebook | undefined;
+		commit(action: Action): Promise<Outcome>;
+	};
 	state: StoreApi<FamilyState>;
 };

@@ -20,7 +20,10 @@ export function nextBatch(source: Source, size: number): SharedChange[] {
 }
 
 /** A step that is void if the chain has moved on from `after`, as another tab can make it. */
-function onChain(after: Id, step: (sharing: Sharing, ...rest: Parameters<Action>) => Change): Action {
+function onChain(
+	after: Id,
+	step: (sharing: Sharing, ...rest: Parameters<Action>) => Change
+): Action {
 	return (notebook, moment) =>
 		notebook.sharing?.accepted === after ? step(notebook.sharing, notebook, moment) : {};
 }
@@ -57,7 +60,10 @@ export function emptyQueue({ shareQueue }: Notebook): Change['remove'] {
 export function noteReset({ after, batchId }: Link, scope: Scope): Action {
 	return onChain(after, (sharing, notebook, { today, stamp }) => {
 		const next = advanced(sharing, batchId);
-		if (sharing.phase !== 'resetting' || JSON.stringify(sharing.scope) !== JSON.stringify(scope)) {
+		if (
+			sharing.phase !== 'resetting' ||
+			JSON.stringify(sharing.scope) !== JSON.stringify(scope)
+		) {
 			return { set: { sharing: next } };
 		}
 		const copies = allCopies({ notebook, scope, today });

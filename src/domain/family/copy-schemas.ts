@@ -1,12 +1,7 @@
 import * as z from 'zod';
 
 import { field } from '../fields';
-import {
-	categorySchema,
-	contributionSchema,
-	entrySchema,
-	goalSchema,
-} from '../records';
+import { categorySchema, contributionSchema, entrySchema, goalSchema } from '../records';
 
 /** A name that others will read, in lists and in e-mail subjects. */
 export const memberName = z

@@ -78,7 +78,10 @@ export function followParentRules(rules: readonly ParentRule[]): Action {
 	return (notebook, moment) => {
 		if (!notebook.sharing) return {};
 		const unreported = rules
-			.filter(({ id, lastPaid = '' }) => (notebook.pocketMoneyRules.get(id)?.lastPaid ?? '') > lastPaid)
+			.filter(
+				({ id, lastPaid = '' }) =>
+					(notebook.pocketMoneyRules.get(id)?.lastPaid ?? '') > lastPaid
+			)
 			.map(({ id }) => id);
 		const steps = [adoptParentRules(rules), postDue, sendAgain('payment', unreported)];
 		return sequence(...steps)(notebook, moment);
@@ -98,5 +101,7 @@ export function newAdults<Member extends { id: Id; role: Role }>(
 
 export function acknowledgeAdults(ids: readonly Id[]): Action {
 	return ({ sharing }) =>
-		sharing ? { set: { sharing: { ...sharing, knownAdults: [...sharing.knownAdults, ...ids] } } } : {};
+		sharing
+			? { set: { sharing: { ...sharing, knownAdults: [...sharing.knownAdults, ...ids] } } }
+			: {};
 }

@@ -30,7 +30,9 @@ export function answerPledge(pledge: Offer, state: Rows['pledgeAnswers']['state'
 			source: 'contribution',
 			shared: true,
 		};
-		const contributions = goalId ? [{ ...linkedContribution(entry, goalId, moment), note, from }] : [];
+		const contributions = goalId
+			? [{ ...linkedContribution(entry, goalId, moment), note, from }]
+			: [];
 		return { put: { pledgeAnswers, entries: [entry], contributions } };
 	};
 }

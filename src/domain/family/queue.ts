@@ -1,5 +1,5 @@
-import { contributionsTo } from '../goals/savings';
 import { linkId } from '../goals/links';
+import { contributionsTo } from '../goals/savings';
 import type { Id } from '../ids';
 import type { Moment } from '../notebook/action';
 import type { Change } from '../notebook/change';
@@ -22,12 +22,15 @@ function affectedBy(change: Change, before: Notebook, after: Notebook): Map<Id, 
 			const entry = kind === 'entry' ? notebook.entries.get(id) : undefined;
 			if (entry) affected.set(entry.categoryId, 'category');
 			if (entry?.goalId) affected.set(linkId(id), 'contribution');
-			const contribution = kind === 'contribution' ? notebook.contributions.get(id) : undefined;
+			const contribution =
+				kind === 'contribution' ? notebook.contributions.get(id) : undefined;
 			if (contribution) affected.set(contribution.goalId, 'goal');
 		}
 		if (kind !== 'goal') continue;
-		if (before.goals.get(id)?.visibleToFamily === after.goals.get(id)?.visibleToFamily) continue;
-		for (const row of contributionsTo(after.contributions, id)) affected.set(row.id, 'contribution');
+		if (before.goals.get(id)?.visibleToFamily === after.goals.get(id)?.visibleToFamily)
+			continue;
+		for (const row of contributionsTo(after.contributions, id))
+			affected.set(row.id, 'contribution');
 		for (const row of after.entries.all()) if (row.goalId === id) affected.set(row.id, 'entry');
 	}
 	return affected;

@@ -15,7 +15,10 @@ import { whatParentsSee, type SharedNotebook } from './shared-notebook';
 export function keepSeatOf(current: Notebook | undefined): Action {
 	if (!current?.membership) return giveUpSeat('lost');
 	const { membership, sharing } = current;
-	return sequence(giveUpSeat('left'), takeSeat(membership, sharing && { ...sharing, phase: 'restored' }));
+	return sequence(
+		giveUpSeat('left'),
+		takeSeat(membership, sharing && { ...sharing, phase: 'restored' })
+	);
 }
 
 /** What the server holds of a child, and the scope that it was shared under. */
@@ -25,8 +28,18 @@ type Rows = { entries: Entry[]; goals: Goal[]; contributions: Contribution[] };
 
 /** The fields that people write, which are what tells two versions of a record apart. */
 const WRITTEN = [
-	...['type', 'kind', 'amountMinor', 'categoryId', 'date', 'note'],
-	...['name', 'targetMinor', 'deadline', 'icon', 'photoId', 'archived', 'achieved'],
+	'type',
+	'kind',
+	'amountMinor',
+	'categoryId',
+	'date',
+	'note',
+	'name',
+	'targetMinor',
+	'deadline',
+	'icon',
+	'photoId',
+	'archived',
 ];
 
 function sameContent(a: object, b: object | undefined): boolean {
@@ -35,10 +48,12 @@ function sameContent(a: object, b: object | undefined): boolean {
 
 /** What the server holds that the notebook lacks, or has an older version of. */
 function newerOnServer(notebook: Notebook, { shared }: Held): Rows {
-	const isNewer = (name: keyof Rows) => (row: { id: Id; updatedAt: number }): boolean => {
-		const own = notebook[name].get(row.id);
-		return !own || (own.updatedAt < row.updatedAt && !sameContent(row, own));
-	};
+	const isNewer =
+		(name: keyof Rows) =>
+		(row: { id: Id; updatedAt: number }): boolean => {
+			const own = notebook[name].get(row.id);
+			return !own || (own.updatedAt < row.updatedAt && !sameContent(row, own));
+		};
 	return {
 		entries: shared.entries.all().filter(isNewer('entries')),
 		contributions: shared.contributions.all().filter(isNewer('contributions')),
@@ -56,16 +71,30 @@ function underNarrowerScope(notebook: Notebook, held: Held): Notebook['sharing']
 
 /** The entries and goals that would tell the family something that the server doesn't hold. */
 function beyondServer(notebook: Notebook, held: Held, today: Day): { entries: Id[]; goals: Id[] } {
-	const would = whatParentsSee({ ...notebook, sharing: underNarrowerScope(notebook, held) }, today);
-	const isNews = (name: keyof Rows) => (row: { id: Id }): boolean =>
-		!sameContent(row, held.shared[name].get(row.id));
+	const would = whatParentsSee(
+		{ ...notebook, sharing: underNarrowerScope(notebook, held) },
+		today
+	);
+	const isNews =
+		(name: keyof Rows) =>
+		(row: { id: Id }): boolean =>
+			!sameContent(row, held.shared[name].get(row.id));
 	// A contribution made by hand has no privacy of its own: it is hidden with its goal.
 	const byHand = would.contributions.all().filter(({ entryId }) => !entryId);
 	const goals = new Set([
-		...would.goals.all().filter(isNews('goals')).map(({ id }) => id),
+		...would.goals
+			.all()
+			.filter(isNews('goals'))
+			.map(({ id }) => id),
 		...byHand.filter(isNews('contributions')).map(({ goalId }) => goalId),
 	]);
-	return { entries: would.entries.all().filter(isNews('entries')).map(({ id }) => id), goals: [...goals] };
+	return {
+		entries: would.entries
+			.all()
+			.filter(isNews('entries'))
+			.map(({ id }) => id),
+		goals: [...goals],
+	};
 }
 
 type Counts = { entries: number; goals: number };
@@ -78,14 +107,19 @@ export type RestoreReview = {
 };
 
 /** Undefined when there is nothing to ask. */
-export function reviewRestore(notebook: Notebook, held: Held, today: Day): RestoreReview | undefined {
+export function reviewRestore(
+	notebook: Notebook,
+	held: Held,
+	today: Day
+): RestoreReview | undefined {
 	const newer = newerOnServer(notebook, held);
 	const newerGoals = new Set([
 		...newer.goals.map(({ id }) => id),
 		...newer.contributions.map(({ goalId }) => goalId),
 	]);
 	const { entries, goals } = beyondServer(notebook, held, today);
-	if (newer.entries.length + newerGoals.size + entries.length + goals.length === 0) return undefined;
+	if (newer.entries.length + newerGoals.size + entries.length + goals.length === 0)
+		return undefined;
 	return {
 		newer: { entries: newer.entries.length, goals: newerGoals.size },
 		unshared: { entries: entries.length, goals: goals.length },
@@ -98,10 +132,13 @@ function bringBack(held: Held): Action {
 		// What never left the phone, such as an import's hash or a link to a hidden goal, is kept.
 		const merged = entries.map((entry) => {
 			const own = notebook.entries.get(entry.id);
-			const hiddenGoalId = own?.goalId && held.shared.goals.has(own.goalId) ? undefined : own?.goalId;
+			const hiddenGoalId =
+				own?.goalId && held.shared.goals.has(own.goalId) ? undefined : own?.goalId;
 			return { ...own, ...entry, note: entry.note, goalId: entry.goalId ?? hiddenGoalId };
 		});
-		const categories = held.shared.categories.all().filter(({ id }) => !notebook.categories.has(id));
+		const categories = held.shared.categories
+			.all()
+			.filter(({ id }) => !notebook.categories.has(id));
 		return { put: { entries: merged, goals, contributions, categories } };
 	};
 }

@@ -25,7 +25,10 @@ export const NOTHING_SHARED: SharedNotebook = {
 type Collection<Row, Self> = { with(put: readonly Row[], remove: readonly Id[]): Self };
 
 /** Where one record comes twice, the later wins. An untouched collection keeps its identity. */
-export function withRecords(shared: SharedNotebook, records: readonly SharedChange[]): SharedNotebook {
+export function withRecords(
+	shared: SharedNotebook,
+	records: readonly SharedChange[]
+): SharedNotebook {
 	function update<Kind extends SharedRecord['kind'], Row, Self>(
 		collection: Self & Collection<Row, Self>,
 		kind: Kind,
@@ -40,14 +43,36 @@ export function withRecords(shared: SharedNotebook, records: readonly SharedChan
 				remove.push(id);
 			}
 		}
-		return put.size + remove.length > 0 ? collection.with([...put.values()], remove) : collection;
+		return put.size + remove.length > 0
+			? collection.with([...put.values()], remove)
+			: collection;
 	}
 
 	return {
-		entries: update(shared.entries, 'entry', (copy, id, updatedAt) => ({ id, updatedAt, shared: true, ...copy })),
-		categories: update(shared.categories, 'category', (copy, id, updatedAt) => ({ id, updatedAt, createdAt: 0, archived: false, ...copy })),
-		goals: update(shared.goals, 'goal', (copy, id, updatedAt) => ({ id, updatedAt, visibleToFamily: true, ...copy })),
-		contributions: update(shared.contributions, 'contribution', (copy, id, updatedAt) => ({ id, updatedAt, ...copy })),
+		entries: update(shared.entries, 'entry', (copy, id, updatedAt) => ({
+			id,
+			updatedAt,
+			shared: true,
+			...copy,
+		})),
+		categories: update(shared.categories, 'category', (copy, id, updatedAt) => ({
+			id,
+			updatedAt,
+			createdAt: 0,
+			archived: false,
+			...copy,
+		})),
+		goals: update(shared.goals, 'goal', (copy, id, updatedAt) => ({
+			id,
+			updatedAt,
+			visibleToFamily: true,
+			...copy,
+		})),
+		contributions: update(shared.contributions, 'contribution', (copy, id, updatedAt) => ({
+			id,
+			updatedAt,
+			...copy,
+		})),
 	};
 }
 

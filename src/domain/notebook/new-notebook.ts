@@ -20,6 +20,8 @@ export function newNotebook(
 		backupInfo: {},
 		skippedPayments: 0,
 		membership: null,
+		sharing: null,
+		lostSeat: null,
 		categories: defaultCategories(moment),
 		entries: [],
 		goals: [],
@@ -27,5 +29,7 @@ export function newNotebook(
 		pocketMoneyRules: [],
 		repeats: [],
 		importBatches: [],
+		shareQueue: [],
+		pledgeAnswers: [],
 	});
 }

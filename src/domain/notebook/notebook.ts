@@ -21,6 +21,8 @@ export const COLLECTION_NAMES = Object.keys({
 	pocketMoneyRules: true,
 	repeats: true,
 	importBatches: true,
+	shareQueue: true,
+	pledgeAnswers: true,
 } satisfies Record<CollectionName, true>) as CollectionName[];
 
 export function notebookFromData(data: NotebookData): Notebook {

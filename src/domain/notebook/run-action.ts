@@ -1,5 +1,6 @@
+import { queueForSharing } from '../family/queue';
 import type { Action, Moment } from './action';
-import { applyChange, isEmptyChange, type Change } from './change';
+import { applyChange, isEmptyChange, mergeChanges, type Change } from './change';
 import { COLLECTION_NAMES, type Notebook } from './notebook';
 import type { Singles } from './schema';
 import { settle, type Settled } from './settle';
@@ -26,7 +27,17 @@ export function runAction(before: Notebook, action: Action, moment: Moment): Out
 	const settled = settle(before, action(before, moment), moment);
 	if (isEmptyChange(settled.change)) return { ...settled, before, notebook: before };
 	const change = stamped(settled.change, moment.stamp);
-	return { ...settled, change, before, notebook: applyChange(before, change) };
+	const notebook = applyChange(before, change);
+
+	const queued = queueForSharing(change, before, notebook, moment);
+	if (queued.length === 0) return { ...settled, change, before, notebook };
+	const queueing = { put: { shareQueue: queued } };
+	return {
+		...settled,
+		change: mergeChanges(change, queueing),
+		before,
+		notebook: applyChange(notebook, queueing),
+	};
 }
 
 /** Puts back the records that an outcome changed, and leaves later changes to others alone. */
@@ -34,6 +45,8 @@ export function undo({ before, change }: Outcome): Action {
 	const put: Record<string, unknown[]> = {};
 	const remove: Change['remove'] = {};
 	for (const name of COLLECTION_NAMES) {
+		// The family may have heard already, so undoing queues a change of its own.
+		if (name === 'shareQueue') continue;
 		const ids = [
 			...(change.put?.[name] ?? []).map(({ id }) => id),
 			...(change.remove?.[name] ?? []),

@@ -10,6 +10,7 @@ import goalsText from './goals.json';
 import helpText from './help.json';
 import homeText from './home.json';
 import importText from './import.json';
+import mailText from './mail.json';
 import onboardingText from './onboarding.json';
 import parentText from './parent.json';
 import planningText from './planning.json';
@@ -32,6 +33,7 @@ export const english = {
 	help: helpText,
 	home: homeText,
 	import: importText,
+	mail: mailText,
 	onboarding: onboardingText,
 	parent: parentText,
 	planning: planningText,

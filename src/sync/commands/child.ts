@@ -29,7 +29,10 @@ function recordJoining(granted: Reply<'join'>, choices: JoinChoices): Action {
 	const phase = oldSeat ? 'restored' : 'resetting';
 	return sequence(
 		updateProfile({ displayName: choices.displayName.trim() }),
-		takeSeat({ familyId, memberId, role: 'child' }, { scope, phase, accepted, unanswered: [], knownAdults: [] }),
+		takeSeat(
+			{ familyId, memberId, role: 'child' },
+			{ scope, phase, accepted, unanswered: [], knownAdults: [] }
+		),
 		...(oldSeat ? [] : [chooseHistory(choices.history), showOnlyGoals(choices.visibleGoalIds)])
 	);
 }
@@ -47,7 +50,8 @@ export function childCommands(parts: Parts): ChildCommands {
 			const { displayName, history } = choices;
 			const scope = scopeFor(history, { today: localDay(now()), stamp: now().getTime() });
 			await ownSeat.take(
-				({ currency }) => visitor.call('join', { ...code, deviceId, displayName, currency, scope }),
+				({ currency }) =>
+					visitor.call('join', { ...code, deviceId, displayName, currency, scope }),
 				(granted) => recordJoining(granted, choices)
 			);
 			await writeSecret(secrets, 'deviceId', undefined);

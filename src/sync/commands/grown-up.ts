@@ -25,7 +25,11 @@ export function grownUpCommands({ ownSeat, relativeSeats, state, now }: Parts): 
 	const seatOf = async (as: GrownUp): Promise<AdultConnection> =>
 		as === 'parent' ? ownSeat.as(ParentConnection) : relativeSeats.opened;
 
-	async function send(as: GrownUp, draft: PledgeDraft, wish: Input<'pledge'>['state']): Promise<void> {
+	async function send(
+		as: GrownUp,
+		draft: PledgeDraft,
+		wish: Input<'pledge'>['state']
+	): Promise<void> {
 		const connection = await seatOf(as);
 		const { id, childId, goalId, amountMinor } = draft;
 		const { view } = state.getState()[as === 'parent' ? 'seat' : 'relativeSeat'];

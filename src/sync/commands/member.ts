@@ -20,7 +20,11 @@ export function memberCommands({ ownSeat, relativeSeats, departures }: Parts): M
 	return {
 		async refresh() {
 			const connection = await ownSeat.current();
-			await Promise.all([departures.flush(), connection?.refresh(), relativeSeats.connection?.refresh()]);
+			await Promise.all([
+				departures.flush(),
+				connection?.refresh(),
+				relativeSeats.connection?.refresh(),
+			]);
 		},
 		leave,
 		async leaveAll() {

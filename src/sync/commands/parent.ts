@@ -28,7 +28,9 @@ export type ParentCommands = {
 export function parentCommands({ visitor, ownSeat, departures, notebooks }: Parts): ParentCommands {
 	const language = (): string => notebooks.notebook?.profile.language ?? 'en';
 
-	async function manage<Result>(call: (api: Api, familyId: Id) => Promise<Result>): Promise<Result> {
+	async function manage<Result>(
+		call: (api: Api, familyId: Id) => Promise<Result>
+	): Promise<Result> {
 		const connection = await ownSeat.as(ParentConnection);
 		const result = await call(connection.api, connection.seat.familyId);
 		// The command has succeeded even if this reading fails, and then the connection retries it.
@@ -48,19 +50,30 @@ export function parentCommands({ visitor, ownSeat, departures, notebooks }: Part
 			await departures.flush();
 			const input = { ...identity, language: language() };
 			await ownSeat.take(
-				() => token ? visitor.call('joinAsParent', { ...input, token }) : visitor.call('createFamily', input),
+				() =>
+					token
+						? visitor.call('joinAsParent', { ...input, token })
+						: visitor.call('createFamily', input),
 				({ familyId, memberId }) => takeSeat({ familyId, memberId, role: 'parent' }, null)
 			);
 			await manage(() => Promise.resolve());
 		},
 		signOut: () => end((api) => api.call('signOut', {})),
 		deleteFamily: () => end((api, familyId) => api.call('deleteFamily', { familyId })),
-		renewCode: () => manage((api, familyId) => api.call('renewCode', { familyId, language: language() })),
-		issueSeatCode: (childId) => manage((api) => api.call('issueSeatCode', { childId, language: language() })),
-		invite: (input) => manage((api, familyId) => api.call('invite', { ...input, familyId, language: language() })),
+		renewCode: () =>
+			manage((api, familyId) => api.call('renewCode', { familyId, language: language() })),
+		issueSeatCode: (childId) =>
+			manage((api) => api.call('issueSeatCode', { childId, language: language() })),
+		invite: (input) =>
+			manage((api, familyId) =>
+				api.call('invite', { ...input, familyId, language: language() })
+			),
 		renewInvitation: (invitationId, email) =>
-			manage((api) => api.call('renewInvitation', { invitationId, email, language: language() })),
-		revokeInvitation: (invitationId) => manage((api) => api.call('revokeInvitation', { invitationId })),
+			manage((api) =>
+				api.call('renewInvitation', { invitationId, email, language: language() })
+			),
+		revokeInvitation: (invitationId) =>
+			manage((api) => api.call('revokeInvitation', { invitationId })),
 		removeMember: (memberId) => manage((api) => api.call('removeMember', { memberId })),
 	};
 }

@@ -12,7 +12,10 @@ import { stampAfter, type Parts } from './parts';
 export type PocketMoneyCommands = {
 	setPocketMoney(childId: Id, plan: PocketMoneyPlan): Promise<void>;
 	/** A form picks the id when it opens, so saving twice gives one extra. */
-	giveExtra(childId: Id, extra: { id: Id; amountMinor: number; date: Day; note?: string }): Promise<void>;
+	giveExtra(
+		childId: Id,
+		extra: { id: Id; amountMinor: number; date: Day; note?: string }
+	): Promise<void>;
 	/** It has no effect on one that the child's phone has already paid. */
 	cancelExtra(extra: ParentRule): Promise<void>;
 };
@@ -23,7 +26,9 @@ export function pocketMoneyCommands({ ownSeat, state, now, newId }: Parts): Pock
 		const replaced = state
 			.getState()
 			.seat.view?.rules.find(({ id, childId, origin }) =>
-				rule.origin === 'extra' ? id === rule.id : childId === rule.childId && origin === 'parent'
+				rule.origin === 'extra'
+					? id === rule.id
+					: childId === rule.childId && origin === 'parent'
 			);
 		const input = { ...rule, updatedAt: stampAfter(now(), replaced) };
 		await connection.send({ call: 'setPocketMoney', input });
@@ -36,7 +41,12 @@ export function pocketMoneyCommands({ ownSeat, state, now, newId }: Parts): Pock
 			return send({ ...planOf(plan), id, childId, origin: 'parent' });
 		},
 		giveExtra(childId, { id, amountMinor, date, note }) {
-			const plan = { mode: 'oneOff', period: 'weekly', amountMinor, startDate: date } as const;
+			const plan = {
+				mode: 'oneOff',
+				period: 'weekly',
+				amountMinor,
+				startDate: date,
+			} as const;
 			return send({ ...plan, id, childId, origin: 'extra', note: optionalText(note) });
 		},
 		cancelExtra: (extra) => send({ ...extra, mode: 'disabled' }),
