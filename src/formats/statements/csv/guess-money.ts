@@ -120,5 +120,8 @@ export function guessMoney(surveys: Survey[]): MoneyGuess {
 	const named = byName([...numbers, ...unused]);
 	const { amount, debit, credit } = named?.columns ?? {};
 	const isUsed = numbers.some(({ index }) => [amount, debit, credit].includes(index));
-	return named && (isUsed || numbers.length === 0) ? named : byContent(numbers);
+	if (named && (isUsed || numbers.length === 0)) return named;
+	const guess = byContent(numbers);
+	// If the header puts the amount somewhere else, these numbers may be anything.
+	return surveys.some(({ name }) => HEADER.amount.is(name)) ? { ...guess, sure: false } : guess;
 }

@@ -34,8 +34,9 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 	if (table.rows.length === 0) return 'noPayments';
 	const surveys = surveyColumns(table);
 	const used = surveys.filter(({ holds }) => holds !== 'nothing').map(({ name }) => name);
-	const { security, quantity } = TEXT_HEADER;
-	if (used.some(security.starts) && used.some(quantity.foundIn)) return 'investment';
+	const { security, quantity, transfer } = TEXT_HEADER;
+	const hasTrades = used.some(security.starts) && used.some(quantity.foundIn);
+	if (hasTrades && !table.header.some(transfer.foundIn)) return 'investment';
 	return {
 		...table,
 		...guessColumns(surveys),

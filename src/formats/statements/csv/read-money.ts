@@ -37,7 +37,7 @@ export type MoneyColumns = {
  * Some banks put a minus on a whole column, and the rarer sign marks a reversal. Gives the ways of
  * reading the column, likeliest first. An unreadable cell is NaN.
  */
-function readingsOf(column: AmountColumn, cells: string[]): number[][] {
+function readingsOf(column: AmountColumn, cells: string[], minusIsReversal = false): number[][] {
 	let [plain, minus] = [0, 0];
 	const written = column.map((amount, row) => {
 		if (!amount) return isBlank(cells[row] ?? '') ? 0 : NaN;
@@ -47,12 +47,13 @@ function readingsOf(column: AmountColumn, cells: string[]): number[][] {
 	});
 	if (minus === 0) return [written];
 	const turned = written.map((value) => -value);
-	return minus > plain ? [turned, written] : [written, turned];
+	return minus > plain && !minusIsReversal ? [turned, written] : [written, turned];
 }
 
 function fromTwoColumns({ header, columns, texts, debit, credit, balances }: MoneyColumns): Money {
 	const ways = readingsOf(debit, texts('debit')).flatMap((out) =>
-		readingsOf(credit, texts('credit')).map((into) =>
+		// Only cards put a minus on all money in, and they keep no running balance.
+		readingsOf(credit, texts('credit'), balances.length > 0).map((into) =>
 			(debit.length > 0 ? debit : credit).map((_, row) => {
 				const value = (into[row] ?? 0) - (out[row] ?? 0);
 				return Number.isNaN(value) || !(debit[row] ?? credit[row]) ? undefined : value;

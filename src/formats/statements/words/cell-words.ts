@@ -62,7 +62,7 @@ export const CELL = {
 		شراء, קניה, खरीद, ซื้อ, mua, pembelian, 購入, 消费, 구매`),
 	/** On a card's statement this is money in, and on an account's it can be either. */
 	repayment: vocabulary(`
-		payment, autopay, pago, paiement, *zahlung, pagamento, betaling, spłata, splátka, plată,
+		*payment, pmt, pymt, autopay, pago, paiement, *zahlung, pagamento, betaling, spłata, splátka, plată,
 		*törlesztés, πληρωμή, *betalning, maksu, ödeme, платеж, платіж, سداد, תשלום, भुगतान, ชำระ,
 		thanh toán, pembayaran, 返済, 결제`),
 	receipt: vocabulary(`
