@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import { field } from '../fields';
-import { LIMITS } from '../limits';
 
 const importBatchSchema = z.object({
 	id: field.id,
@@ -42,13 +41,36 @@ const answersSchema = z
 		mark: z.enum(['thousands', 'decimal']),
 		sign: z.enum(['asWritten', 'flipped']),
 		fees: z.enum(['included', 'extra']),
-		currency: z.string().max(LIMITS.categoryNameLength),
+		currency: z.string().max(3),
 	})
 	.partial();
 
+/** How files with one header were last read. Its id derives from that header. */
+const importLayoutSchema = z.object({
+	id: field.id,
+	/** Absent unless a person changed the guess. */
+	columns: columnsSchema.optional(),
+	answers: answersSchema,
+});
+
+/** A category chosen in a preview. It outlives the import, and its id derives from the shop. */
+const shopCategorySchema = z.object({
+	id: field.id,
+	type: z.enum(['spend', 'income']),
+	note: field.note,
+	categoryId: field.id,
+	updatedAt: field.stamp,
+});
+
 /** What importing keeps in the notebook. */
-export const importCollections = { importBatches: importBatchSchema };
+export const importCollections = {
+	importBatches: importBatchSchema,
+	importLayouts: importLayoutSchema,
+	shopCategories: shopCategorySchema,
+};
 
 export type ImportBatch = z.infer<typeof importBatchSchema>;
+export type ImportLayout = z.infer<typeof importLayoutSchema>;
+export type ShopCategory = z.infer<typeof shopCategorySchema>;
 export type Columns = z.infer<typeof columnsSchema>;
 export type Answers = z.infer<typeof answersSchema>;

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar';
+import type { EntryType } from '../records';
 
 /** One payment, as read from a file. */
 export type StatementRow = {
@@ -11,3 +12,7 @@ export type StatementRow = {
 	/** The file's own name for its category. */
 	category?: string;
 };
+
+export function typeOf(row: Pick<StatementRow, 'amountMinor'>): EntryType {
+	return row.amountMinor > 0 ? 'income' : 'spend';
+}

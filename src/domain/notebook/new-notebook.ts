@@ -29,6 +29,8 @@ export function newNotebook(
 		pocketMoneyRules: [],
 		repeats: [],
 		importBatches: [],
+		importLayouts: [],
+		shopCategories: [],
 		shareQueue: [],
 		pledgeAnswers: [],
 	});

@@ -21,6 +21,8 @@ export const COLLECTION_NAMES = Object.keys({
 	pocketMoneyRules: true,
 	repeats: true,
 	importBatches: true,
+	importLayouts: true,
+	shopCategories: true,
 	shareQueue: true,
 	pledgeAnswers: true,
 } satisfies Record<CollectionName, true>) as CollectionName[];

@@ -18,15 +18,20 @@ export function isTooBig(bytes: number): boolean {
 	return bytes > MAX_STATEMENT_MB * 1024 * 1024;
 }
 
-/** chardet takes ten seconds a megabyte without a JIT, so it gets only the stretch that can tell. */
-function telling(bytes: Uint8Array): Uint8Array {
-	const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - 512);
-	return bytes.subarray(start, start + 2560);
+/**
+ * What chardet is shown: a fixed amount, since it takes ten seconds a megabyte without a JIT. The
+ * stretch around the first accent is repeated to fill it, as a lone accent is too little to go on.
+ */
+function sampleOf(bytes: Uint8Array): Uint8Array {
+	const first = bytes.findIndex((byte) => byte > 127);
+	const space = bytes.indexOf(32, first + 500);
+	const stretch = bytes.subarray(Math.max(0, first - 100), space < 0 ? undefined : space);
+	return Uint8Array.from({ length: 2560 }, (_, index) => stretch[index % stretch.length] ?? 32);
 }
 
 function decode(bytes: Uint8Array): string | undefined {
 	try {
-		return legacyHookDecode(bytes, detect(telling(bytes)) ?? undefined);
+		return legacyHookDecode(bytes, detect(sampleOf(bytes)) ?? undefined);
 	} catch {
 		// The decoder knows every encoding of text that is in use, so this is no text.
 		return undefined;
