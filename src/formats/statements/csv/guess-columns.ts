@@ -127,5 +127,5 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 		status: status?.index,
 	};
 	const found = Object.entries(columns).filter(([, index]) => index !== undefined);
-	return { columns: Object.fromEntries(found), sure: money.sure && date?.holds === 'dates' };
+	return { columns: Object.fromEntries(found), sure: money.sure && date !== undefined };
 }

@@ -5,7 +5,7 @@ export const CELL = {
 	/** Directions that the words for debit and credit columns don't cover. */
 	out: vocabulary(`
 		d, db, dbit, deb, s, sent, paid out, money out, lastschrift, spesa, uitgaand, wydatek, cheltuieli,
-		udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi, ghi nợ, 借, 支, 支払い`),
+		udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi, nợ, 借, 支, 支払い`),
 	in: vocabulary(`
 		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling, innbetaling, пополнение,
 		дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收`),

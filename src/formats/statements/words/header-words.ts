@@ -25,7 +25,7 @@ export const HEADER = {
 		wydat*, wypłat*, výdaj*, odchozí, plăți, cheltuial*, terhelés*, kiadás*, χρέωση, χρεώσεις,
 		έξοδ*, uttag, ut, utgift*, hævet, ud, udgift*, uttak, otto, otot, veloitus, meno, menot, borç,
 		gider, çıkan, дебет*, расход*, списани*, витрат*, списання, مدين, سحب, مصروف*, חובה, הוצא*,
-		नामे, निकासी, डेबिट, खर्च, ถอน, เดบิต, รายจ่าย, เงินออก, nợ, tiền ra, rút, keluar, pengeluaran,
+		नामे, निकासी, डेबिट, खर्च, ถอน, เดบิต, รายจ่าย, เงินออก, ghi nợ, phát sinh nợ, tiền ra, rút, keluar, pengeluaran,
 		出金, 引出, 引き出, 支払, 利用金額, 支出, 借方, 출금, 이용금액, 지출, 찾으신`),
 	credit: vocabulary(`
 		credit*, cr, deposit*, money in, paid in, in amount, inflow*, incoming*, received, income,
@@ -59,7 +59,7 @@ export const HEADER = {
 		líquido, rachunku, účtu, zaúčtovaná, счета, платежа, карты, рахунку, картки, חיוב, 入账, 记账, 实付`),
 	/** Numbers that aren't money. */
 	figure: vocabulary(`
-		id, no, nr, num*, *nummer, code, ref*, rate, account, card, check, cheque, chq, limit,
+		id, nr, num*, *nummer, code, ref*, rate, account, card, check, cheque, chq, limit,
 		points, mcc, tax, vat, taux, *kurs, koers, cambio, číslo, *szám, номер, курс, 番号, 号, 번호`),
 };
 

@@ -1,0 +1,172 @@
+import { describe, expect, it } from 'vitest';
+
+import { read } from './read';
+
+const withAmounts = (...amounts: string[]) =>
+	['Date;Description;Amount', ...amounts.map((amount) => `2026-03-04;Kiosk;${amount}`)].join(
+		'\n'
+	);
+
+describe('an amount', () => {
+	it.each([
+		'-1234.5',
+		'-1234,50',
+		'-1,234.50',
+		'-1.234,50',
+		'-1 234,50',
+		'-1\u202f234,50 €',
+		"CHF -1'234.50",
+		'−1234.50',
+		'1234.50-',
+		'(1,234.50)',
+		'($1,234.50)',
+		'- $1,234.50',
+		'R$ -1.234,50',
+		'Rs.1,234.50 Dr',
+		'1.234,50 S',
+		'-1 234,50 Kč',
+		'؜-١٬٢٣٤٫٥٠',
+		'-1234.5000',
+		'-1234.4999999',
+		'-1.2345E+03',
+	])('keeps its size and sign in %s', (text) => {
+		expect(read(withAmounts(text))).toMatchObject({ amounts: [-123450], asks: [] });
+	});
+
+	it('reads Indian groups, a bare fraction and a dash for no cents', () => {
+		expect(read(withAmounts('-₹10,00,000.00', '-.50', '12,-')).amounts).toEqual([
+			-100000000, -50, 1200,
+		]);
+	});
+
+	it.each(['4.5.0', '12,34,5', 'about 4', '4k', 'NaN', '#VALUE!', '4-5'])(
+		'is skipped, not guessed, in %s',
+		(text) => {
+			expect(read(withAmounts('-1.00', text, '-2.00')).skips).toEqual(['3 badAmount']);
+		}
+	);
+
+	it('is skipped when it is zero or past the limit', () => {
+		const { amounts, skips } = read(withAmounts('-1000000000.00', '0.00', '-1000000000.01'));
+		expect([amounts, skips]).toEqual([[-100000000000], ['3 zero', '4 tooLarge']]);
+	});
+});
+
+describe('the mark in 1.234', () => {
+	it('follows the rest of the column', () => {
+		expect(read(withAmounts('-1.234', '-4,50')).amounts).toEqual([-123400, -450]);
+		expect(read(withAmounts('-1.234', '-0.500')).amounts).toEqual([-123, -50]);
+		expect(read(withAmounts('-1,234', '-500'))).toMatchObject({
+			amounts: [-123400, -50000],
+			asks: [],
+		});
+	});
+
+	it('follows the currency', () => {
+		expect(read(withAmounts('-20.000 ₫')).amounts).toEqual([-2000000]);
+		expect(read(withAmounts('-20.000 KWD')).amounts).toEqual([-2000]);
+	});
+
+	it('is asked about when nothing settles it', () => {
+		expect(read(withAmounts('-1.234'))).toMatchObject({ amounts: [-123400], asks: ['mark'] });
+		expect(read(withAmounts('-1.234'), { answers: { mark: 'decimal' } }).amounts).toEqual([
+			-123,
+		]);
+	});
+});
+
+describe('the direction', () => {
+	it.each([
+		['two columns', 'Paid out,Paid in', '4.50,', ',20.00'],
+		['two columns with zeros', 'Credit,Debit', '0.00,4.50', '20.00,0.00'],
+		['a debit column with a minus', 'Debit,Credit', '-4.50,', ',20.00'],
+		["a card's credit column with a minus", 'Debit,Credit', '4.50,', ',-20.00'],
+		['a column of words', 'Af Bij,Bedrag', 'Af,4.50', 'Bij,20.00'],
+		['a column of signs', 'Amount,Sign', '4.50,-', '20.00,+'],
+		['a mark on credits alone', 'Amount,', '4.50,', '20.00,CR'],
+		['words that reverse the signs', 'Amount,Type', '4.50,Debit', '-20.00,Credit'],
+	])('comes from %s', (_, header, out, into) => {
+		const file = `Date,Name,${header}\n2026-03-04,Kiosk,${out}\n2026-03-05,Gran,${into}`;
+		expect(read(file)).toMatchObject({ amounts: [-450, 2000], asks: [] });
+	});
+
+	it('turns round for a reversal in the debit column', () => {
+		const file = 'Date,Debit,Credit\n2026-03-04,4.50,\n2026-03-04,2.00,\n2026-03-05,-4.50,';
+		expect(read(file).amounts).toEqual([-450, -200, 450]);
+	});
+
+	it.each(['No', 'IN', 'C', 'Credit'])(
+		'does not come from a column that only says %s',
+		(word) => {
+			const file = `Date,Name,Amount,Extra\n2026-03-04,Kiosk,4.50,${word}\n2026-03-05,Bus,2.00,${word}`;
+			expect(read(file).asks).toEqual(['sign']);
+		}
+	);
+
+	it('is not made up for a row whose word is neither', () => {
+		const file =
+			'Date,In/Out,Amount\n2026-03-04,Out,4.50\n2026-03-04,In,2.00\n2026-03-05,Neutral,9.00';
+		expect(read(file).skips).toEqual(['4 noDirection']);
+	});
+
+	it("is asked about on a card's statement, where purchases are above zero", () => {
+		const file = `
+			Date,Description,Amount
+			2026-03-04,Kiosk,4.50
+			2026-03-06,AUTOPAY,-4.50`;
+		expect(read(file)).toMatchObject({ amounts: [-450, 450], asks: ['sign'] });
+		expect(read(file, { answers: { sign: 'asWritten' } }).amounts).toEqual([450, -450]);
+	});
+
+	it('comes from the balance for unsigned amounts, with a question about the oldest', () => {
+		const { amounts, questions } = read(`
+			Date,Description,Amount,Balance
+			2026-03-06,Bus,2.00,113.50
+			2026-03-05,Gran,20.00,115.50
+			2026-03-04,Kiosk,4.50,95.50`);
+		expect(amounts).toEqual([-200, 2000, -450]);
+		expect(questions).toMatchObject([{ kind: 'sign', example: 'Kiosk' }]);
+	});
+});
+
+describe('a fee', () => {
+	const withBalance = (balance: string) =>
+		`Date,Name,Amount,Fee,Balance\n2026-03-04,Kiosk,-4.50,0,100.00\n2026-03-05,Cash,-20.00,1.00,${balance}`;
+
+	it('is added only if the balance shows it outside the amount', () => {
+		expect(read(withBalance('79.00'))).toMatchObject({ amounts: [-450, -2100], asks: [] });
+		expect(read(withBalance('80.00'))).toMatchObject({ amounts: [-450, -2000], asks: [] });
+	});
+
+	it('is asked about when nothing shows that', () => {
+		expect(read(withBalance('')).asks).toEqual(['fees']);
+	});
+
+	it('is not taken twice from a net amount', () => {
+		expect(read('Date,Gross,Fee,Net\n2026-03-04,-20.00,-1.00,-21.00').amounts).toEqual([-2100]);
+	});
+});
+
+describe('currencies', () => {
+	const mixed = withAmounts('-4.50 EUR', '-2.00 EUR', '-9.00 USD');
+
+	it("are never added together: the notebook's own is offered first", () => {
+		expect(read(mixed, { currency: 'USD' })).toMatchObject({
+			amounts: [-900],
+			currency: 'USD',
+			skips: ['2 otherCurrency', '3 otherCurrency'],
+			asks: ['currency'],
+		});
+		expect(read(mixed, { currency: 'USD', answers: { currency: 'EUR' } }).amounts).toEqual([
+			-450, -200,
+		]);
+	});
+
+	it('of a price abroad do not split the statement', () => {
+		const file = `
+			Date,Name,Original amount,Currency,Amount (EUR)
+			2026-03-04,Kiosk,-4.50,EUR,-4.50
+			2026-03-05,Diner,-10.00,USD,-9.10`;
+		expect(read(file)).toMatchObject({ amounts: [-450, -910], currency: 'EUR', asks: [] });
+	});
+});

@@ -1,0 +1,189 @@
+import { describe, expect, it } from 'vitest';
+
+import { open, read } from './read';
+
+const CLEAN = {
+	dates: ['2026-03-04', '2026-03-25'],
+	amounts: [-450, 2000],
+	descriptions: ['Kiosk', 'Gran'],
+	asks: [],
+};
+
+describe('a header', () => {
+	it.each([
+		'Date;Balance;Money in;Money out;Description',
+		'Fecha;Saldo;Abono;Cargo;Concepto',
+		'Date;Solde;Crédit;Débit;Libellé',
+		'Buchungstag;Kontostand;Haben;Soll;Verwendungszweck',
+		'Data;Saldo;Entrate;Uscite;Descrizione',
+		'Data;Saldo;Entrada;Saída;Histórico',
+		'Datum;Saldo;Bij;Af;Omschrijving',
+		'Data operacji;Saldo;Uznania;Obciążenia;Opis',
+		'Datum;Zůstatek;Příjem;Výdaj;Popis',
+		'Data;Sold;Încasări;Plăți;Detalii',
+		'Dátum;Egyenleg;Jóváírás;Terhelés;Közlemény',
+		'ΗΜΕΡΟΜΗΝΙΑ;ΥΠΟΛΟΙΠΟ;ΠΙΣΤΩΣΗ;ΧΡΕΩΣΗ;ΠΕΡΙΓΡΑΦΗ',
+		'Bokföringsdag;Saldo;Insättning;Uttag;Beskrivning',
+		'Dato;Saldo;Indsat;Hævet;Tekst',
+		'Dato;Saldo;Inn på konto;Ut fra konto;Forklaring',
+		'Kirjauspäivä;Saldo;Pano;Otto;Selitys',
+		'İşlem Tarihi;Bakiye;Alacak;Borç;Açıklama',
+		'Дата;Остаток;Приход;Расход;Описание',
+		'Дата;Залишок;Надходження;Витрати;Опис',
+		'التاريخ;الرصيد;دائن;مدين;البيان',
+		'תאריך;יתרה;זכות;חובה;תיאור',
+		'दिनांक;शेष;जमा;निकासी;विवरण',
+		'วันที่;ยอดคงเหลือ;ฝากเงิน;ถอนเงิน;รายละเอียด',
+		'Ngày giao dịch;Số dư;Ghi có;Ghi nợ;Nội dung',
+		'Tanggal;Saldo;Masuk;Keluar;Keterangan',
+		'日付;残高;お預り金額;お引出し;摘要',
+		'거래일자;잔액;입금액;출금액;적요',
+		'交易日期;余额;收入;支出;摘要',
+	])('is understood in %s', (header) => {
+		expect(
+			read(`${header}\n2026-03-04;1,00;;4,50;Kiosk\n2026-03-25;2,00;20,00;;Gran`)
+		).toMatchObject(CLEAN);
+	});
+
+	it.each(['', 'Kuupäev,Selgitus,Sisse,Välja,Jääk\n'])(
+		'is not needed when a balance confirms the columns: "%s"',
+		(header) => {
+			expect(
+				read(`${header}2026-03-04,Kiosk,,4.50,95.50\n2026-03-25,Gran,20.00,,115.50`)
+			).toMatchObject(CLEAN);
+		}
+	);
+
+	it('is missed when either of two columns could be the amount', () => {
+		const file = '2026-03-04,Kiosk,-4.50,-5.00\n2026-03-25,Bus,-2.00,-2.20';
+		expect(read(file).asks).toEqual(['columns']);
+		expect(read(file, { columns: { date: 0, amount: 3 } }).amounts).toEqual([-500, -220]);
+	});
+
+	it('tells the amount and the date from their decoys', () => {
+		const file = `
+			Id,Value date,Booking date,Balance,Exchange rate,Local amount,Amount,Payee,Payee account
+			20260101,2026-03-06,2026-03-04,95.50,1.10,-4.95,-4.50,Kiosk,DE02120300000000202051
+			20260102,2026-03-27,2026-03-25,115.50,1.00,20.00,20.00,Gran,DE02500105170137075030`;
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+});
+
+describe('the table', () => {
+	it.each([',', ';', '\t', '|', ', '])('is split at "%s"', (separator) => {
+		const rows = [
+			['Date', 'Name', 'Amount'],
+			['2026-03-04', '"Kiosk"', '"-4,50"'],
+			['2026-03-25', 'Gran', '"20,00"'],
+		];
+		expect(read(rows.map((row) => row.join(separator)).join('\r\n'))).toMatchObject(CLEAN);
+	});
+
+	it('is found between titles, summaries, repeated headers and footers', () => {
+		const file = `
+			Statement for Sam, March, 2026
+			01.03.2026;100,00
+
+			Date;Name;Amount
+			01.03.2026;Opening balance;100,00
+			04.03.2026;Kiosk;-4,50
+			;;
+			Date;Name;Amount
+			25.03.2026;Gran;20,00
+			Total;;15,50
+			"Questions?
+			Call us."`;
+		expect(read(file)).toMatchObject({
+			...CLEAN,
+			skips: ['5 balance', '10 balance', '11 notAPayment'],
+		});
+	});
+
+	it('is read when a spreadsheet has quoted each whole row', () => {
+		expect(
+			read('"Date,Name,Amount"\n"2026-03-04,""Kiosk"",-4.50"\n"2026-03-25,Gran,20.00"')
+		).toMatchObject(CLEAN);
+	});
+
+	it("does not lend its columns to another table's rows", () => {
+		const file = `
+			Date,Name,Amount,Balance
+			2026-03-04,Kiosk,-4.50,95.50
+			2026-03-25,Gran,20.00,115.50
+			Date,Name,Balance,Amount
+			2026-03-26,Bus,300.00,-2.00`;
+		expect(read(file)).toMatchObject({ ...CLEAN, skips: ['5 otherTable'] });
+	});
+
+	it('is refused when it has no rows, though a title holds a dated balance', () => {
+		expect(open('30.12.2026;3.600,00\nDate;Name;Amount')).toBe('noPayments');
+	});
+});
+
+describe('a row', () => {
+	it('takes in the rows that carry its description on', () => {
+		const file =
+			'Date,Name,Amount\n2026-03-04,Kiosk,-4.50\n,by the station,\n2026-03-25,Gran,20.00';
+		expect(read(file)).toMatchObject({
+			descriptions: ['Kiosk by the station', 'Gran'],
+			skips: [],
+		});
+	});
+
+	it('keeps its true line number after a cell with line breaks', () => {
+		const file = 'Date,Name,Amount\n2026-03-04,"Kiosk\n\nStation",-4.50\n\n2026-03-05,Bus,0';
+		expect(read(file)).toMatchObject({ descriptions: ['Kiosk Station'], skips: ['6 zero'] });
+	});
+
+	it('is skipped when pending or declined, wherever the bank says so', () => {
+		const file = `
+			Date,Name,Amount,Info
+			2026-03-04,Pending Records,-4.50,Umsatz gebucht
+			2026-03-05,Bus,-2.00,Umsatz vorgemerkt
+			2026-03-05,Cinema,-9.00,Declined
+			Reserverat,Bakery,-3.00,`;
+		expect(read(file)).toMatchObject({
+			amounts: [-450],
+			skips: ['3 pending', '4 declined', '5 pending'],
+		});
+	});
+
+	it('is skipped under a title that says pending', () => {
+		const file =
+			'Pending transactions\nDate,Name,Amount\n2026-03-05,Bus,-2.00\nPosted\nDate,Name,Amount\n2026-03-04,Kiosk,-4.50';
+		expect(read(file).amounts).toEqual([-450]);
+	});
+
+	it('is kept when only the shop sounds like a summary', () => {
+		const file = 'Date,Name,Amount\n2026-03-04,NEW BALANCE,-80.00\n2026-03-05,TOTAL,-30.00';
+		expect(read(file).amounts).toEqual([-8000, -3000]);
+	});
+
+	it('does not swallow the next rows after a stray quote', () => {
+		const file = 'Date,Name,Amount\n2026-03-04,"Kiosk,-4.50\n2026-03-25,"Gran",20.00';
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it.each([
+		['an unquoted decimal comma', 'Date,Name,Amount\n2026-03-04,Kiosk,-4,50', '2 damaged'],
+		[
+			'a comma that moves a debit under credit',
+			'Date,Name,Debit,Credit\n2026-03-03,Bus,2.00,\n2026-03-03,Bus,2.00,\n2026-03-04,Kiosk, Inc,4.50,',
+			'4 damaged',
+		],
+		[
+			'a download that stopped in an amount',
+			'Date,Name,Amount,Balance\n2026-03-03,Bus,-2.00,98.00\n2026-03-03,Bus,-2.00,96.00\n2026-03-04,Shoes,-4',
+			'4 damaged',
+		],
+	])('is listed, not misread, after %s', (_, file, skip) => {
+		expect(read(file).skips).toEqual([skip]);
+	});
+
+	it('has a description that fits a note', () => {
+		const [description] = read(
+			`Date,Name,Amount\n2026-03-04,a\0${'🍕'.repeat(150)}b,-4.50`
+		).descriptions;
+		expect(description).toBe(`a ${'🍕'.repeat(99)}`);
+	});
+});
