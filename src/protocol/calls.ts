@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
 import { memberName, sharedRecordSchema } from '@/src/domain/family/copy-schemas';
-import { roleSchema, scopeSchema, type Role } from '@/src/domain/family/records';
+import { roleSchema, scopeSchema, type Role, type Scope } from '@/src/domain/family/records';
 import { field } from '@/src/domain/fields';
+import { LIMITS } from '@/src/domain/limits';
 
 import {
 	codeSchema,
@@ -41,6 +42,17 @@ const identity = z.object({
 	displayName: memberName.optional(),
 	language: field.language,
 });
+
+function checkBounds({ history, from, since }: Scope, check: z.RefinementCtx): void {
+	if (
+		(history !== 'all') !== (from !== undefined) ||
+		(history === 'none') !== (since !== undefined)
+	) {
+		const message =
+			'"none" takes from and since, "fromJoin" takes from, and "all" takes neither';
+		check.addIssue({ code: 'custom', path: ['history'], message });
+	}
+}
 
 /** A batch applies only if it follows the member's last accepted one. */
 const batch = z.object({ batchId: field.id, after: field.id });
@@ -124,7 +136,7 @@ export const CALLS = {
 			deviceId: field.id,
 			displayName: memberName,
 			currency: field.currency,
-			scope: scopeSchema,
+			scope: scopeSchema.superRefine(checkBounds),
 		}),
 		reply: seat.extend({ oldSeat: z.boolean(), scope: scopeSchema, lastBatchId: field.id }),
 	},
@@ -211,11 +223,13 @@ export const CALLS = {
 		roles: roleSchema.options,
 		input: z.discriminatedUnion('intent', [
 			z.object({ intent: z.literal('leave') }),
-			batch.extend({
-				intent: z.literal('reset'),
-				...scopeSchema.shape,
-				since: numberInQuery.optional(),
-			}),
+			batch
+				.extend({
+					intent: z.literal('reset'),
+					...scopeSchema.shape,
+					since: numberInQuery.optional(),
+				})
+				.superRefine(checkBounds),
 		]),
 		reply: nothing,
 	},
@@ -225,6 +239,9 @@ export const CALLS = {
 		roles: ['parent'],
 		input: parentRuleSchema
 			.omit({ lastPaid: true })
+			.extend({
+				startDate: field.day.refine((day) => day >= LIMITS.earliestDay, 'Too early'),
+			})
 			.refine(({ origin, mode }) => origin === 'parent' || mode !== 'regular', {
 				path: ['mode'],
 				error: 'An extra is paid once',

@@ -23,10 +23,20 @@ const refusalSchema = z.object({
 	lastBatchId: z.string().optional(),
 });
 
+/** A request for a picture gets its refusal as bytes too. */
+function asJson(body: unknown): unknown {
+	if (!(body instanceof ArrayBuffer || body instanceof Uint8Array)) return body;
+	try {
+		return JSON.parse(new TextDecoder().decode(body));
+	} catch {
+		return undefined;
+	}
+}
+
 /** Only the server's own words count as a refusal: a captive portal's 401 signs nobody out. */
 function asFamilyError(error: unknown): unknown {
 	if (!isAxiosError(error)) return error;
-	const refusal = refusalSchema.safeParse(error.response?.data).data;
+	const refusal = refusalSchema.safeParse(asJson(error.response?.data)).data;
 	if (refusal) return new FamilyError(refusal.error, refusal.lastBatchId);
 	return new FamilyError(error.response ? 'serverFault' : 'offline');
 }

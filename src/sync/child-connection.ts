@@ -59,7 +59,8 @@ export class ChildConnection extends Connection {
 	}
 
 	protected async exchange(stale: boolean): Promise<void> {
-		if (stale) await this.followFamily();
+		if (stale || (this.notebook?.sharing.phase === 'restored' && !this.held))
+			await this.followFamily();
 		await this.reviewRestore();
 		for (let { notebook } = this; notebook && hasBatch(notebook); { notebook } = this) {
 			const link = { after: notebook.sharing.accepted, batchId: this.context.newId() };
@@ -165,7 +166,7 @@ export class ChildConnection extends Connection {
 		if (sharing?.phase !== 'restored') return;
 		if (this.held?.at !== sharing.accepted) {
 			const { shared } = await catchUp(this.api, this.seat.memberId);
-			const { scope } = (await this.readView()).children[0] ?? sharing;
+			const { scope } = this.view?.children[0] ?? sharing;
 			this.held = { shared, scope, at: sharing.accepted };
 		}
 		if (!this.notebook) return;

@@ -51,12 +51,12 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
 		logs,
 		query,
 		identity: (account: string) => identityOf(visitor, issuer, account),
-		/** Every row of every table, as one text. */
+		/** Every row of every table but the rate counters, as one text. */
 		async dump(): Promise<string> {
 			const [{ xml }] = await query(
 				`select schema_to_xml('public', false, true, '')::text as xml`
 			);
-			return xml;
+			return xml.replace(/<rate_limits>[^]*<\/rate_limits>/, '').replace(/\n+/g, '\n');
 		},
 		async close() {
 			await server.close();

@@ -8,8 +8,6 @@ import { startNetwork, type Network } from './network';
 import { Phone } from './phone';
 import { startTestServer, type TestServer } from './test-server';
 
-export const tokenOf = (link: string) => link.replace(/.*\//, '');
-
 export class NetworkedPhone extends Phone {
 	constructor(readonly network: Network) {
 		super(network.url);

@@ -3,6 +3,7 @@ import type { Id } from '../ids';
 import { sequence, type Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
 import type { Contribution, Entry, Goal } from '../records';
+import { adoptParentRules } from '../schedules/pocket-money';
 import { giveUpSeat, takeSeat } from './membership';
 import type { Scope } from './records';
 import { narrowest } from './scope';
@@ -15,8 +16,11 @@ import { whatParentsSee, type SharedNotebook } from './shared-notebook';
 export function keepSeatOf(current: Notebook | undefined): Action {
 	if (!current?.membership) return giveUpSeat('lost');
 	const { membership, sharing } = current;
+	const parentRules = current.pocketMoneyRules
+		.all()
+		.flatMap(({ origin, ...rule }) => (origin === 'own' ? [] : { ...rule, origin }));
 	return sequence(
-		giveUpSeat('left'),
+		adoptParentRules(parentRules),
 		takeSeat(membership, sharing && { ...sharing, phase: 'restored' })
 	);
 }

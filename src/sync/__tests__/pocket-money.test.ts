@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, it } from 'vitest';
+
+import { addDays } from '@/src/domain/calendar';
+import { deleteEntry } from '@/src/domain/entries/actions';
+import {
+	currentRule,
+	nextPocketMoney,
+	scheduleOf,
+	setOwnPocketMoney,
+} from '@/src/domain/schedules/pocket-money';
+import { dueDates } from '@/src/domain/schedules/schedule';
+import { tokenOf } from '@/test/family/callers';
+import type { Phone } from '@/test/family/phone';
+import { settle, setUpWorld } from '@/test/family/world';
+
+const world = setUpWorld();
+
+const weekly = (startDate: string, amountMinor = 10_00) =>
+	({ mode: 'regular', period: 'weekly', amountMinor, startDate }) as const;
+const paid = ({ notebook }: Phone) =>
+	notebook.entries
+		.all()
+		.map(({ amountMinor }) => amountMinor)
+		.sort((a, b) => a - b);
+
+it('shows payments as due until the child’s phone has posted them, whatever is shared', async () => {
+	const { parent, teen } = await world.family('none');
+	const due = () => dueDates(scheduleOf(parent.view.rules[0]!)!, parent.today).dates;
+	await teen.stop();
+	await parent.run('setPocketMoney', teen.id, weekly(addDays(teen.today, -15)));
+	await settle(parent);
+	expect(due()).toHaveLength(3);
+
+	await teen.start();
+	await settle(teen, parent);
+	expect(paid(teen)).toEqual([10_00, 10_00, 10_00]);
+	expect(nextPocketMoney(teen.notebook.pocketMoneyRules, teen.today)).toBe(
+		addDays(teen.today, 6)
+	);
+	expect([due(), parent.notesOf(teen)]).toEqual([[], []]);
+});
+
+it('pays no date again after an edit, a deletion or a one-off in between', async () => {
+	const { parent, teen } = await world.family();
+	const set = async (plan: Parameters<typeof setOwnPocketMoney>[0]) => {
+		await parent.run('setPocketMoney', teen.id, plan);
+		await settle(parent, teen, parent);
+	};
+	await set(weekly(addDays(teen.today, -7)));
+	await teen.commit(deleteEntry(teen.notebook.entries.all()[0]!.id));
+	await set({ ...weekly(teen.today, 3_00), mode: 'oneOff' });
+	await set({ ...weekly(teen.today, 4_00), mode: 'oneOff' });
+	await set(weekly(addDays(teen.today, -14), 12_00));
+
+	expect(paid(teen)).toEqual([3_00, 4_00, 10_00]);
+	expect(parent.view.rules).toMatchObject([{ amountMinor: 12_00, lastPaid: teen.today }]);
+});
+
+it('pays an extra on a regular payday beside the rule, and not one that was cancelled', async () => {
+	const { parent, teen } = await world.family();
+	const extra = { id: randomUUID(), amountMinor: 5_00, date: teen.today, note: 'Mowed the lawn' };
+	const mistake = {
+		...extra,
+		id: randomUUID(),
+		amountMinor: 500_00,
+		date: addDays(teen.today, 1),
+	};
+	await parent.run('setPocketMoney', teen.id, weekly(teen.today));
+	for (const given of [extra, extra, mistake]) {
+		await parent.run('giveExtra', teen.id, given);
+		await settle(parent, teen);
+	}
+	await parent.run(
+		'cancelExtra',
+		parent.view.rules.find(({ id }) => id === mistake.id)!
+	);
+	await settle(parent);
+	teen.clockAheadMs = 2 * 86_400_000;
+	await settle(teen, parent);
+
+	expect(paid(teen)).toEqual([5_00, 10_00]);
+	expect(parent.notesOf(teen)).toContain('Mowed the lawn');
+	expect(currentRule(teen.notebook.pocketMoneyRules)).toMatchObject({
+		mode: 'regular',
+		origin: 'parent',
+	});
+});
+
+it('puts the parent’s rule in place of the teen’s own, and stops it on leaving', async () => {
+	const { parent, teen } = await world.family();
+	const tomorrow = addDays(teen.today, 1);
+	await teen.commit(setOwnPocketMoney(weekly(tomorrow, 99_00)));
+	await parent.run('setPocketMoney', teen.id, weekly(tomorrow));
+	await settle(parent, teen);
+	expect(currentRule(teen.notebook.pocketMoneyRules)?.amountMinor).toBe(10_00);
+
+	await teen.run('leave');
+	expect(currentRule(teen.notebook.pocketMoneyRules)).toBeUndefined();
+});
+
+it('keeps the later of two parents’ rules, whichever arrives last', async () => {
+	const { parent, teen } = await world.family();
+	const other = await world.parent(
+		undefined,
+		tokenOf((await parent.run('invite', { role: 'parent' })).link)
+	);
+	parent.network.cut();
+	await parent.run('setPocketMoney', teen.id, { ...weekly(teen.today, 5_00), mode: 'oneOff' });
+	other.clockAheadMs = 1_000;
+	await other.run('setPocketMoney', teen.id, weekly(teen.today, 7_00));
+	await settle(other);
+	parent.reconnect();
+
+	await settle(parent, teen);
+	expect(parent.view.rules).toMatchObject([{ amountMinor: 7_00 }]);
+	expect(paid(teen)).toEqual([7_00]);
+});
