@@ -37,8 +37,8 @@ const answersSchema = z
 		dateOrder: z.enum(['dmy', 'mdy', 'ymd']),
 		/** Which year dates without one are in. */
 		year: z.enum(['latest', 'earlier']),
-		/** What the mark in `1.234` is. */
-		mark: z.enum(['thousands', 'decimal']),
+		/** Whether `1.234`, or a bare `1234`, is all whole units or ends in decimals. */
+		units: z.enum(['whole', 'decimal']),
 		sign: z.enum(['asWritten', 'flipped']),
 		fees: z.enum(['included', 'extra']),
 		currency: z.string().max(3),

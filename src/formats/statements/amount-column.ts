@@ -1,8 +1,11 @@
 import { inSteps, type Work } from '@/src/domain/imports/work';
+import { smallAmountMinor } from '@/src/domain/money/currencies';
 
 import { readWrittenAmount, type WrittenAmount } from './amount-text';
 import { choose, type Question, type ReadOptions } from './statement';
 import { hasThreeDecimals } from './words/currencies';
+
+type Units = 'whole' | 'decimal';
 
 export type AmountColumn = (WrittenAmount | undefined)[];
 
@@ -15,14 +18,24 @@ function provenUse(
 	mark: string,
 	amounts: WrittenAmount[],
 	currency: string | undefined
-): 'thousands' | 'decimal' | undefined {
+): Units | undefined {
 	const proven = new Set(amounts.map((amount) => amount.decimalMark).filter(Boolean));
 	if (proven.size > 1) return;
-	if (proven.size === 1) return [...proven][0] === mark ? 'decimal' : 'thousands';
+	if (proven.size === 1) return [...proven][0] === mark ? 'decimal' : 'whole';
 	const named = currency ?? amounts.find((amount) => amount.currency)?.currency;
-	if (named) return hasThreeDecimals(named) ? 'decimal' : 'thousands';
+	if (named) return hasThreeDecimals(named) ? 'decimal' : 'whole';
 	// A bank that wrote three decimals would write them on 500 too.
-	return amounts.some(({ size, doubt }) => size > 0 && !doubt) ? 'thousands' : undefined;
+	return amounts.some(({ size, doubt }) => size > 0 && !doubt) ? 'whole' : undefined;
+}
+
+/** A few banks count in cents. It shows as nothing but large bare numbers, where prices are small. */
+function areMaybeCents(amounts: WrittenAmount[], currency: string | undefined): boolean {
+	if (!currency || smallAmountMinor(currency) > 100 || amounts.length < 2) return false;
+	return amounts.every(
+		(amount) =>
+			!(amount.decimalMark ?? amount.doubt ?? amount.currency) &&
+			(amount.size === 0 || amount.size >= 50_00)
+	);
 }
 
 /** Reads a file's columns of amounts with the one decimal mark that all of them support. */
@@ -32,33 +45,36 @@ export function* readAmountColumns(
 	options: ReadOptions
 ): Work<{ columns: AmountColumn[]; question?: Question }> {
 	const columns = texts.map((): AmountColumn => []);
-	const doubtful: [text: string, amount: WrittenAmount][] = [];
+
 	const longest = texts.reduce((a, b) => (b.length > a.length ? b : a), []);
 	yield* inSteps(longest, (_, row) => {
 		for (let index = 0; index < texts.length; index++) {
 			const text = texts[index]?.[row];
-			if (text === undefined) continue;
-			const amount = readWrittenAmount(text);
-			columns[index]?.push(amount);
-			if (amount?.doubt) doubtful.push([text, amount]);
+			if (text !== undefined) columns[index]?.push(readWrittenAmount(text));
 		}
 	});
 
-	const [example = '', first] = doubtful[0] ?? [];
-	if (!first?.doubt) return { columns };
-	const { mark } = first.doubt;
 	const amounts = columns.flat().filter((amount) => amount !== undefined);
-	const proven = provenUse(mark, amounts, currency);
-	const uses: ('thousands' | 'decimal')[] = ['thousands', 'decimal'];
-	if (hasThreeDecimals(options.currency)) uses.reverse();
-	const sizes = { thousands: first.size, decimal: first.doubt.size };
-	const chosen = proven ?? choose(uses, options.answers?.mark);
-	for (const [, amount] of doubtful) {
+	const mayBeCents = areMaybeCents(amounts, currency ?? options.currency);
+	if (mayBeCents)
+		for (const amount of amounts) amount.doubt = { mark: '', size: amount.size / 100 };
+	const first = amounts.find((amount) => amount.doubt && amount.size > 0);
+	if (!first?.doubt) return { columns };
+
+	const { mark } = first.doubt;
+	const proven = mayBeCents ? undefined : provenUse(mark, amounts, currency);
+	const uses: Units[] = hasThreeDecimals(options.currency)
+		? ['decimal', 'whole']
+		: ['whole', 'decimal'];
+	const sizes = { whole: first.size, decimal: first.doubt.size };
+	const chosen = proven ?? choose(uses, options.answers?.units);
+	for (const amount of amounts) {
 		if (amount.doubt && (amount.doubt.mark === mark) === (chosen === 'decimal')) {
 			amount.size = amount.doubt.size;
 		}
 	}
 	if (proven) return { columns };
+	const example = texts.flat()[columns.flat().indexOf(first)] ?? '';
 	const outcomes = uses.map((use) => sizes[use]);
-	return { columns, question: { kind: 'mark', options: uses, chosen, example, outcomes } };
+	return { columns, question: { kind: 'units', options: uses, chosen, example, outcomes } };
 }

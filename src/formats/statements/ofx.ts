@@ -1,7 +1,8 @@
-import { Parser } from 'htmlparser2';
+import { Tokenizer } from 'htmlparser2';
 
 import type { Work } from '@/src/domain/imports/work';
 
+import { STATEMENT_LIMITS } from './limits';
 import { lineCounter } from './lines';
 import type { Refusal } from './statement';
 import type { TaggedFile, TaggedRecord } from './tagged';
@@ -16,8 +17,7 @@ const FIELDS = new Map<string, 'date' | 'amount' | 'name' | 'memo' | 'type'>([
 	['TRNTYPE', 'type'],
 ]);
 const CHUNK = 16_384;
-/** Unclosed tags count as nesting, and the parser's time grows with its square. */
-const DEEPEST = 2000;
+const ignore = (): void => {};
 
 /** Reads both generations of OFX as a stream of tags, since the first leaves most of them unclosed. */
 export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
@@ -28,7 +28,7 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 	let currency: string | undefined;
 	let inInvestment = false;
 	let inForeignCurrency = false;
-	let [tag, value, depth] = ['', '', 0];
+	let [tag, value] = ['', ''];
 
 	function endValue(): void {
 		const field = FIELDS.get(tag);
@@ -41,13 +41,12 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 		tag = value = '';
 	}
 
-	function open(name: string): void {
+	function open(start: number, end: number): void {
 		endValue();
-		depth++;
-		tag = name.toUpperCase();
+		tag = text.slice(start, end).toUpperCase();
 		if (tag === 'STMTTRN' || tag === 'STMTTRNP') {
 			const skip = inInvestment ? 'investment' : tag === 'STMTTRNP' ? 'pending' : undefined;
-			records.push((record = { line: lineAt(parser.startIndex), currency, skip }));
+			records.push((record = { line: lineAt(start), currency, skip }));
 		} else if (tag.endsWith('STMTRS')) {
 			inInvestment = tag === 'INVSTMTRS';
 			seen.investment ||= inInvestment;
@@ -58,23 +57,37 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 		}
 	}
 
-	function close(name: string, implied: boolean): void {
-		depth--;
-		if (implied) return;
+	function close(start: number, end: number): void {
 		endValue();
-		if (/^(STMTTRNP?|BANKTRANLIST|OFX)$/i.test(name)) record = undefined;
+		if (/^(STMTTRNP?|BANKTRANLIST|OFX)$/i.test(text.slice(start, end))) record = undefined;
 	}
 
-	const parser = new Parser(
-		{ onopentagname: open, onclosetag: close, ontext: (piece) => void (value += piece) },
-		{ xmlMode: true }
+	const tokenizer = new Tokenizer(
+		{ xmlMode: true },
+		{
+			onopentagname: open,
+			onclosetag: close,
+			ontext: (start, end) => (value += text.slice(start, end)),
+			oncdata: (start, end, ending) => (value += text.slice(start, end - ending)),
+			ontextentity: (code) => (value += String.fromCodePoint(code)),
+			onattribdata: ignore,
+			onattribend: ignore,
+			onattribentity: ignore,
+			onattribname: ignore,
+			oncomment: ignore,
+			ondeclaration: ignore,
+			onend: ignore,
+			onopentagend: ignore,
+			onprocessinginstruction: ignore,
+			onselfclosingtag: ignore,
+		}
 	);
 	for (let at = 0; at < text.length; at += CHUNK) {
-		parser.write(text.slice(at, at + CHUNK));
-		if (depth > DEEPEST) return 'notAStatement';
+		tokenizer.write(text.slice(at, at + CHUNK));
+		if (records.length > STATEMENT_LIMITS.rows) return 'tooBig';
 		yield at / text.length;
 	}
-	parser.end();
+	tokenizer.end();
 	// A download that stopped inside a payment may have lost the end of its amount.
 	if (record) record.skip ??= 'damaged';
 

@@ -4,6 +4,7 @@ import { detect } from 'chardet';
 import type { Work } from '@/src/domain/imports/work';
 
 import { readCsv, scanCsv, type CsvFile } from './csv/read-csv';
+import { isTooBig } from './limits';
 import { scanOfx } from './ofx';
 import { scanQif } from './qif';
 import type { ReadOptions, Refusal, Statement } from './statement';
@@ -11,12 +12,6 @@ import { readTagged, type TaggedFile } from './tagged';
 
 /** A file that has been taken apart. It can be read again and again, as answers change. */
 export type OpenedFile = ({ format: 'csv' } & CsvFile) | ({ format: 'ofx' | 'qif' } & TaggedFile);
-
-export const MAX_STATEMENT_MB = 10;
-
-export function isTooBig(bytes: number): boolean {
-	return bytes > MAX_STATEMENT_MB * 1024 * 1024;
-}
 
 /**
  * What chardet is shown: a fixed amount, since it takes ten seconds a megabyte without a JIT. The
@@ -52,7 +47,7 @@ export function* openStatement(bytes: Uint8Array): Work<OpenedFile | Refusal> {
 	if (isTooBig(bytes.length)) return 'tooBig';
 	const refusal = otherKind(String.fromCharCode(...bytes.subarray(0, 4096)));
 	if (refusal) return refusal;
-	const text = decode(bytes)?.replace(/\r+\n|\r/g, '\n');
+	const text = decode(bytes)?.replace(/\r\r?\n|\r/g, '\n');
 	if (text === undefined) return 'notAStatement';
 	const start = text.trimStart().slice(0, 4096);
 	if (!start) return 'empty';

@@ -1,5 +1,6 @@
 import { inSteps, type Work } from '@/src/domain/imports/work';
 
+import { STATEMENT_LIMITS } from './limits';
 import type { Refusal } from './statement';
 import type { TaggedFile, TaggedRecord } from './tagged';
 
@@ -16,13 +17,17 @@ const FIELDS = new Map<string, 'date' | 'amount' | 'name' | 'memo' | 'category'>
 const LIST =
 	/^!(account|type: ?(cat|class|tag|memori[sz]ed|security|prices|budget|invitem|template))/i;
 
+const MOST_LINES = STATEMENT_LIMITS.rows * 10;
+
 export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 	const records: TaggedRecord[] = [];
 	let block: 'payments' | 'list' | 'investment' = 'payments';
 	let record: TaggedRecord | undefined;
 	let codes = '';
 
-	yield* inSteps(text.split('\n'), (untrimmed, index) => {
+	const lines = text.split('\n', MOST_LINES + 1);
+	if (lines.length > MOST_LINES) return 'tooBig';
+	yield* inSteps(lines, (untrimmed, index) => {
 		const line = untrimmed.trim();
 		const code = line.charAt(0);
 		// A second date or amount starts a new payment, even if the ^ between them is missing.
@@ -47,6 +52,7 @@ export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 		record[field] ||= line.slice(1).trim();
 	});
 
+	if (records.length > STATEMENT_LIMITS.rows) return 'tooBig';
 	if (records.length === 0) return 'noPayments';
 	if (records.every(({ skip }) => skip)) return 'investment';
 	return { records, isCard: /!type: ?ccard/i.test(text) };

@@ -68,10 +68,19 @@ describe('the mark in 1.234', () => {
 	});
 
 	it('is asked about when nothing settles it', () => {
-		expect(read(withAmounts('-1.234'))).toMatchObject({ amounts: [-123400], asks: ['mark'] });
-		expect(read(withAmounts('-1.234'), { answers: { mark: 'decimal' } }).amounts).toEqual([
+		expect(read(withAmounts('-1.234'))).toMatchObject({ amounts: [-123400], asks: ['units'] });
+		expect(read(withAmounts('-1.234'), { answers: { units: 'decimal' } }).amounts).toEqual([
 			-123,
 		]);
+	});
+});
+
+it('asks whether large bare numbers are cents, where prices are small', () => {
+	const file = withAmounts('-450', '-18000');
+	expect(read(file, { currency: 'JPY' }).asks).toEqual([]);
+	expect(read(file, { currency: 'EUR', answers: { units: 'decimal' } })).toMatchObject({
+		amounts: [-450, -18000],
+		asks: ['units'],
 	});
 });
 

@@ -15,6 +15,7 @@ it.each([
 	['spreadsheet', '<html><body><table><tr><td>2026-03-04</td></tr></table>'],
 	['notAStatement', 'Dear Sam,\nhappy birthday!'],
 	['notAStatement', '{"date":"2026-03-04","amount":-4.5}'],
+	['tooBig', `Date,Name,Amount${'\r'.repeat(1_000_000)}`],
 	['tooBig', new Uint8Array(10 * 1024 * 1024 + 1)],
 ])('names the cause when it refuses a file: %s', (refusal, file) => {
 	expect(open(file)).toBe(refusal);

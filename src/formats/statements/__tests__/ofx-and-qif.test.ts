@@ -72,7 +72,7 @@ describe('OFX', () => {
 		['investment', `<OFX><INVSTMTRS>${payment('-4.50')}</INVSTMTRS></OFX>`],
 		['bankError', '<OFX><STATUS><CODE>2000<SEVERITY>ERROR</STATUS></OFX>'],
 		['noPayments', ofx('')],
-		['notAStatement', `<OFX>${'<A>'.repeat(1_000_000)}`],
+		['tooBig', `<OFX>${'<STMTTRN>'.repeat(100_001)}`],
 	])('is refused as %s', (refusal, file) => {
 		expect(open(file)).toBe(refusal);
 	});

@@ -107,7 +107,7 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boolean } {
 	const date = guessDate(surveys);
 	const money = guessMoney(surveys);
-	const words = surveys.filter(({ holds }) => holds === 'words');
+	const words = surveys.filter(({ holds }) => holds === 'words' || holds === 'directions');
 	const status = guessStatus(words);
 	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));
 	const [description, details] = guessDescriptions(

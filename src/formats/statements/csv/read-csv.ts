@@ -4,6 +4,7 @@ import { inSteps, stretch, type Work } from '@/src/domain/imports/work';
 
 import { readAmountColumns, signed } from '../amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from '../assemble';
+import { STATEMENT_LIMITS } from '../limits';
 import { settleSign } from '../sign';
 import type { ReadOptions, Refusal, Statement } from '../statement';
 import { currencyInHeader, currencyNamed } from '../words/currencies';
@@ -27,7 +28,11 @@ export type CsvFile = Table & {
 	dateColumns: number[];
 };
 
+/** With room for titles and footers. */
+const MOST_LINES = STATEMENT_LIMITS.rows + 1000;
+
 export function* scanCsv(text: string): Work<CsvFile | Refusal> {
+	if (text.split('\n', MOST_LINES + 1).length > MOST_LINES) return 'tooBig';
 	const rows = yield* stretch(0, 0.8, splitRows(text));
 	const table = yield* stretch(0.8, 1, findTable(rows));
 	if (!table) return 'notAStatement';

@@ -146,6 +146,8 @@ function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
 	if (!signs.has(-1)) {
 		const derived = fromBalance(values, balances);
 		if (derived) return derived;
+		// With no header, a card's balance that rises with spending looks like an account's.
+		if (header.length === 0 && !signs.has(1)) return { values, form: 'unknown' };
 		if (signs.has(1) && !signs.has(0)) return { values, form: 'proven' };
 		// Where only some amounts have a plus, the others are the spending.
 		if (signs.has(1)) {

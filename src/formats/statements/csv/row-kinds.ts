@@ -5,12 +5,15 @@ import { HEADER } from '../words/header-words';
 
 export type Row = { line: number; cells: string[]; skip?: SkipReason };
 
+export const MOST_COLUMNS = 200;
 const FIGURE = /^[-+]?\d+$|\d\D{1,5}\d/;
 const LONGEST_HEADER = 80;
 
 /** Whether the row holds only words. */
 export function isLabels(cells: string[]): boolean {
-	return cells.length > 1 && !cells.some((cell) => FIGURE.test(cell));
+	return (
+		cells.length > 1 && cells.length <= MOST_COLUMNS && !cells.some((cell) => FIGURE.test(cell))
+	);
 }
 
 export function namesMoney(name: string): boolean {
@@ -26,6 +29,6 @@ export function isHeader(cells: string[]): boolean {
 }
 
 export function isPayment(cells: string[]): boolean {
-	const date = cells.findIndex(isClearlyDate);
+	const date = cells.slice(0, MOST_COLUMNS).findIndex(isClearlyDate);
 	return date >= 0 && cells.some((cell, index) => index !== date && readWrittenAmount(cell));
 }

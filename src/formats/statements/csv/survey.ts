@@ -4,7 +4,7 @@ import { currencyNamed } from '../words/currencies';
 import { directionNamed, headsDirections } from '../words/directions';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
 import type { Table } from './find-table';
-import { isPayment } from './row-kinds';
+import { isPayment, MOST_COLUMNS } from './row-kinds';
 
 /** What a sample of rows shows of one column. */
 export type Survey = {
@@ -19,7 +19,6 @@ export type Survey = {
 
 /** Rows from each end of the table. */
 const SAMPLE = 20;
-const WIDEST = 200;
 
 export function isBlank(cell: string): boolean {
 	return cell === '' || /^(-+|[–—/]|n\/a|null)$/i.test(cell);
@@ -46,7 +45,9 @@ export function surveyColumns({ header, rows, width }: Table): Survey[] {
 	const ends = own.length > 2 * SAMPLE ? [...own.slice(0, SAMPLE), ...own.slice(-SAMPLE)] : own;
 	const payments = ends.filter(isPayment);
 	const sample = payments.length > 0 ? payments : ends;
-	const indexes = Array.from({ length: Math.min(WIDEST, Math.max(width, header.length)) }).keys();
+	const indexes = Array.from({
+		length: Math.min(MOST_COLUMNS, Math.max(width, header.length)),
+	}).keys();
 
 	// A column that is seldom used, as money in may be, is sampled where it is used.
 	const columns = [...indexes];

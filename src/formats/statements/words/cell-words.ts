@@ -67,7 +67,8 @@ export const CELL = {
 		thanh toán, pembayaran, 返済, 결제`),
 	receipt: vocabulary(`
 		thank you, payment received, refund*, return, cashback, salary, payroll, wages, deposit, top up,
-		topup, income, devolución, nómina, su pago, remboursement, salaire, reçu, merci, gutschrift,
+		topup, income, interest applied, interest earned, interest paid,
+		 devolución, nómina, su pago, remboursement, salaire, reçu, merci, gutschrift,
 		*erstattung, gehalt, lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris,
 		terugbetaling, zwrot, wynagrodzenie, mzda, salariu, munkabér, μισθ*, lön, lønn, insättning,
 		indbetaling, innbetaling, palkka, maaş, iade, зарплата, возврат, пополнение, повернення, راتب,

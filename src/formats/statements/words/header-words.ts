@@ -55,7 +55,7 @@ export const HEADER = {
 		валюті транзакції, الأصلي, מקורי, मूल, ต่างประเทศ, nguyên tệ, asli, 現地, 外貨, 原币, 外币, 외화, 현지`),
 	/** What really left or reached the account, fees included. */
 	settled: vocabulary(`
-		net, netto, neto, total, account, billed, billing, settle*, cuenta, compte, konto*, conto,
+		net, netto, neto, total, account, billed, billing, native, settle*, cuenta, compte, konto*, conto,
 		líquido, rachunku, účtu, zaúčtovaná, счета, платежа, карты, рахунку, картки, חיוב, 入账, 记账, 实付`),
 	/** Numbers that aren't money. */
 	figure: vocabulary(`
@@ -66,7 +66,7 @@ export const HEADER = {
 /** What banks call the columns that hold words. */
 export const TEXT_HEADER = {
 	party: vocabulary(`
-		payee, merchant, counter party, counterparty, name, partner*, beneficiar*, vendor, recipient,
+		payee, merchant, counter party, counterparty, other party, name, partner*, beneficiar*, vendor, recipient,
 		comercio, nombre, bénéficiaire, tiers, commerçant, *empfänger*, *empfaenger*, begünstigter,
 		beguenstigter, auftraggeber*, zahlungspflichtige*, esercente, controparte, estabelecimento,
 		favorecido, naam, odbiorc*, kontrahent*, protiúčtu, protistran*, obchodník*, comerciant,
@@ -82,7 +82,7 @@ export const TEXT_HEADER = {
 		תיאור, תאור, פרטים, विवरण, รายละเอียด, mô tả, nội dung, diễn giải, keterangan, deskripsi,
 		uraian, 内容, 摘要, 説明, 商品, 说明, 描述, 적요, 내용, 내역`),
 	note: vocabulary(`
-		memo*, note, notes, comment*, remark*, message, *text, *tekst, info*, reference, purpose,
+		memo*, note, notes, comment*, remark*, message, *text, *tekst, info*, referen*, purpose, reason,
 		label, nota, notas, notă, notiță, observa*, communication*, motif, notiz*, operazione,
 		mededeling*, notitie, notatka, poznámka, zpráva, megjegyzés, jegyzet, σημείωση, anteckning,
 		meddelande, notat, melding, viesti, muistiinpano, not, заметка, комментарий, примечание,
