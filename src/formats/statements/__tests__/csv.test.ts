@@ -148,6 +148,14 @@ describe('a row', () => {
 		});
 	});
 
+	it('is skipped while it has neither a booking date nor a balance', () => {
+		const file = `
+			Date,Booking date,Name,Amount,Balance
+			2026-03-05,,Bus,-2.00,
+			2026-03-04,2026-03-05,Kiosk,-4.50,95.50`;
+		expect(read(file).skips).toEqual(['2 pending']);
+	});
+
 	it('is skipped under a title that says pending', () => {
 		const file =
 			'Pending transactions\nDate,Name,Amount\n2026-03-05,Bus,-2.00\nPosted\nDate,Name,Amount\n2026-03-04,Kiosk,-4.50';

@@ -5,7 +5,7 @@ import type { Amounts, MoneyColumns } from './read-money';
 
 type Use = 'included' | 'extra';
 
-const INCLUSIVE = /\b(net|nett?o|total|líquido|incl|after)\b/i;
+const INCLUSIVE = /\b(net|nett?o|total|líquido|incl|including)\b/i;
 
 function provenUse(
 	values: Amounts,

@@ -9,6 +9,9 @@ import { best, type Survey } from './survey';
 
 const variety = ({ values }: Survey): number => new Set(values).size;
 
+const directionsIn = ({ values }: Survey): number =>
+	new Set([...new Set(values)].map(directionNamed).filter(Boolean)).size;
+
 function guessDate(surveys: Survey[]): Survey | undefined {
 	const dates = surveys.filter(({ holds }) => holds === 'dates');
 	const fullest = Math.max(...dates.map(({ values }) => values.length));
@@ -36,17 +39,18 @@ function guessStatus(words: Survey[]): Survey | undefined {
 }
 
 function guessDirection(surveys: Survey[]): Survey | undefined {
-	const kinds = ({ values }: Survey): number =>
-		new Set(values.map(directionNamed).filter(Boolean)).size;
 	// A column of nothing but "No", "IN" or "C" more likely means something else.
 	const likely = surveys.filter(
 		(column) =>
 			column.holds === 'directions' &&
-			(kinds(column) > 1 ||
+			(directionsIn(column) > 1 ||
 				headsDirections(column.name) ||
 				column.values.some((value) => /^(...|[cd]r|\+)/i.test(value)))
 	);
-	return best(likely, (column) => 2 * kinds(column) + Number(headsDirections(column.name)));
+	return best(
+		likely,
+		(column) => 2 * directionsIn(column) + Number(headsDirections(column.name))
+	);
 }
 
 /** The currency column that belongs to the amount rather than to a price abroad. */
@@ -84,10 +88,12 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 		.map((column) => {
 			const text = column.values.join('');
 			const letters = text.replace(/[\d\s!-@]/g, '').length;
-			const wordiness = letters / text.length;
+			const isReference =
+				letters < text.length * 0.3 ||
+				column.values.every((value) => /^\w*\d\w*$/.test(value.slice(0, 40)));
 			const score = (2 * variety(column) + Math.min(letters / 40, rows / 2)) / rows;
-			// Mostly digits is a reference number, whatever the header says.
-			return { column, weight: wordiness < 0.3 ? weight(column) - 3 : weight(column), score };
+
+			return { column, weight: isReference ? weight(column) - 3 : weight(column), score };
 		})
 		.sort((a, b) => b.weight + b.score - a.weight - a.score);
 	// The same words on every row, such as the account's name, add nothing to a description.
@@ -107,7 +113,10 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boolean } {
 	const date = guessDate(surveys);
 	const money = guessMoney(surveys);
-	const words = surveys.filter(({ holds }) => holds === 'words' || holds === 'directions');
+	const words = surveys.filter(
+		(column) =>
+			column.holds === 'words' || (column.holds === 'directions' && directionsIn(column) < 2)
+	);
 	const status = guessStatus(words);
 	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));
 	const [description, details] = guessDescriptions(

@@ -1,6 +1,7 @@
 import type { Columns } from '@/src/domain/imports/records';
 
 import { signed } from '../amount-column';
+import { CELL } from '../words/cell-words';
 import { currencyInHeader } from '../words/currencies';
 import { HEADER } from '../words/header-words';
 import { confirmedBy } from './balance';
@@ -55,7 +56,8 @@ function byName(candidates: Survey[]): MoneyGuess | undefined {
 			(8 * confirmed + 4 * usedRows(column)) / rows +
 			Number(HEADER.settled.foundIn(column.name)) +
 			Number(Boolean(currencyInHeader(column.name))) / 2 -
-			Number(HEADER.foreign.foundIn(column.name)) * 2
+			Number(HEADER.foreign.foundIn(column.name)) * 2 -
+			Number(CELL.pending.foundIn(column.name)) * 20
 		);
 	};
 	const pick = (role: Role): Survey | undefined => best(named(role), rank);

@@ -64,12 +64,13 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 
 	const ownCurrency = currencyInHeader(header[columns.amount ?? columns.debit ?? -1] ?? '');
 	const currencies = texts('currency').map(remembering(currencyNamed));
+	// No currency of East Asia has three decimals, so its script says as much as naming the yen.
+	const markedLike =
+		ownCurrency ??
+		currencies.find(Boolean) ??
+		(/[\u3040-\ud7af]/.test(header.join()) ? 'JPY' : undefined);
 	const moneyTexts = (['amount', 'debit', 'credit', 'balance', 'fee'] as const).map(texts);
-	const written = yield* stretch(
-		0.2,
-		0.5,
-		readAmountColumns(moneyTexts, ownCurrency ?? currencies.find(Boolean), options)
-	);
+	const written = yield* stretch(0.2, 0.5, readAmountColumns(moneyTexts, markedLike, options));
 	const [amount = [], debit = [], credit = [], balance = [], fee = []] = written.columns;
 	const balances = balance.map((each) => each && signed(each));
 	const table = { header, columns, texts, amount, debit, credit, balances };

@@ -6,6 +6,7 @@ import type { SkipReason } from '../statement';
 import { CELL } from '../words/cell-words';
 import { HEADER } from '../words/header-words';
 import type { Table } from './find-table';
+import type { Row } from './row-kinds';
 
 function statusNamed(text: string): SkipReason | undefined {
 	if (CELL.declined.foundIn(text)) return 'declined';
@@ -21,46 +22,57 @@ function undatedKind({ cells, amountMinor }: Draft, dateCell: string): SkipReaso
 	return amountMinor === undefined ? 'notAPayment' : undefined;
 }
 
-/** Gives the test for rows that only a CSV file can have wrong. */
-export function rowFaults(
-	{ header, width, rows }: Table,
-	columns: Columns
-): (draft: Draft) => SkipReason | undefined {
-	const statusOf = remembering(statusNamed);
-	const lastMoney = Math.max(columns.amount ?? -1, columns.debit ?? -1, columns.credit ?? -1);
+/** An unquoted separator pushes cells out of their columns, and a cut-off file loses digits. */
+function damageTest({ header, width, rows }: Table, columns: Columns): (draft: Draft) => boolean {
+	const money = Math.max(columns.amount ?? -1, columns.debit ?? -1, columns.credit ?? -1);
 	const named = header.length || width;
 	const endsInText = Math.max(columns.description ?? -1, columns.details ?? -1) === named - 1;
 	const lastLine = rows.at(-1)?.line;
 
-	/** An unquoted separator pushes cells out of their columns, and a cut-off file loses digits. */
-	function isDamaged({ cells, line }: Draft): boolean {
-		if (cells.length < width)
-			return (
-				line === lastLine &&
-				cells.length === lastMoney + 1 &&
-				!/[.,]\d\d$/.test(cells[lastMoney] ?? '')
-			);
+	return ({ cells, line }) => {
+		if (cells.length < width) {
+			const endsInAmount = line === lastLine && cells.length === money + 1;
+			return endsInAmount && !/[.,]\d\d$/.test(cells[money] ?? '');
+		}
 		if (cells.length <= named) return false;
-		const amountIsSplit = /^[^.,]*\d,\d[\d.]*$/.test(
-			cells.slice(lastMoney, lastMoney + 2).join()
-		);
-		return (
-			amountIsSplit ||
-			(!endsInText &&
-				cells.length > width &&
-				(columns.amount === undefined || cells.slice(width).some(Boolean)))
-		);
-	}
+		const amountIsSplit = /^[^.,]*\d,\d[\d.]*$/.test(cells.slice(money, money + 2).join());
+		const mayHaveMoved = columns.amount === undefined || cells.slice(width).some(Boolean);
+		return amountIsSplit || (cells.length > width && mayHaveMoved && !endsInText);
+	};
+}
+
+/** A second date that is missing just where the balance is: the day of booking, yet to come. */
+function bookingColumn(
+	rows: Row[],
+	dateColumns: number[],
+	{ date = -1, balance }: Columns
+): number | undefined {
+	if (balance === undefined || !rows.some(({ cells }) => cells[balance])) return;
+	return dateColumns.find(
+		(index) =>
+			index !== date &&
+			rows.every(({ cells }) => !cells[date] || !cells[index] === !cells[balance])
+	);
+}
+
+/** Gives the test for rows that only a CSV file can have wrong. */
+export function rowFaults(
+	table: Table & { dateColumns: number[] },
+	columns: Columns
+): (draft: Draft) => SkipReason | undefined {
+	const statusOf = remembering(statusNamed);
+	const isDamaged = damageTest(table, columns);
+	const booking = bookingColumn(table.rows, table.dateColumns, columns);
 
 	return (draft) => {
-		const { cells } = draft;
-		const status =
-			columns.status === undefined ? undefined : statusOf(cells[columns.status] ?? '');
+		const cell = (index: number | undefined): string =>
+			index === undefined ? '' : (draft.cells[index] ?? '');
+		const status = statusOf(cell(columns.status));
 		if (status) return status;
+		if (draft.date === undefined) return undatedKind(draft, cell(columns.date));
 		// A memo posting is a hold, which hasn't moved any money.
-		if (columns.direction !== undefined && cells[columns.direction] === 'Memo')
+		if (cell(columns.direction) === 'Memo' || (booking !== undefined && !cell(booking)))
 			return 'pending';
-		if (draft.date === undefined) return undatedKind(draft, cells[columns.date ?? -1] ?? '');
 		return isDamaged(draft) ? 'damaged' : undefined;
 	};
 }
