@@ -1,6 +1,7 @@
 import type { Id } from '@/src/domain/ids';
 
-/** Where a goal's picture is kept, as a JPEG. */
-export function photoPath(photoId: Id): string {
-	return `photos/${photoId}.jpg`;
+export const PHOTO_FOLDER = 'photos';
+
+export function photoPath(id: Id): string {
+	return `${PHOTO_FOLDER}/${id}.jpg`;
 }

@@ -27,7 +27,7 @@ export function localTime(day: Day, hour = 12): Date {
 }
 
 export function isDay(text: string): boolean {
-	return /^\d{4}-\d\d-\d\d$/.test(text) && write(read(text)) === text;
+	return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.slice(0, 10) === text;
 }
 
 export function addDays(day: Day, days: number): Day {

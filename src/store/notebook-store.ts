@@ -7,6 +7,7 @@ import type { Action, Moment } from '@/src/domain/notebook/action';
 import { newNotebook } from '@/src/domain/notebook/new-notebook';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { runAction, type Outcome } from '@/src/domain/notebook/run-action';
+import { settleEverything } from '@/src/domain/notebook/settle';
 import type { Profile } from '@/src/domain/records';
 import type { FileStore } from '@/src/services/files';
 
@@ -92,6 +93,13 @@ export class NotebookStore {
 				stamp: moment.stamp,
 			});
 		});
+	}
+
+	/** Moves on from damaged files with all that could be read or, failing that, a new notebook. */
+	async recover(profile: Pick<Profile, 'currency' | 'language'>): Promise<void> {
+		const state = this.state.getState();
+		if (state.status !== 'damaged') return;
+		await this.replace(state.lastGood ?? newNotebook(profile, this.moment()), settleEverything);
 	}
 
 	erase(): Promise<void> {

@@ -1,9 +1,11 @@
 import { inListOrder, isOffered } from '../categories';
 import type { Id } from '../ids';
+import type { Action } from '../notebook/action';
 import type { Ledger } from '../notebook/ledger';
 import type { Notebook } from '../notebook/notebook';
 import type { Category, Entry, EntryType } from '../records';
 import { fold } from '../text';
+import { saveEntry } from './actions';
 import { foldedNotes } from './search';
 
 type Habits = Pick<Notebook, 'entries' | 'categories'>;
@@ -61,11 +63,16 @@ export function favourites({ entries, categories }: Habits, most = 6): Favourite
 		.map(({ favourite }) => favourite);
 }
 
-/** The latest entry for each earlier note that has a word starting with what was typed. */
-export function completeNote(ledger: Ledger, type: EntryType, typed: string, most = 4): Entry[] {
+export function addAgain(favourite: Favourite): Action {
+	return (notebook, moment) =>
+		saveEntry({ ...favourite, id: moment.newId(), date: moment.today })(notebook, moment);
+}
+
+/** Earlier notes that have a word starting with what was typed, latest first. */
+export function completeNote(ledger: Ledger, type: EntryType, typed: string, most = 4): string[] {
 	const start = fold(typed.trim());
 	if (start === '') return [];
-	const matches = new Map<string, Entry>();
+	const matches = new Map<string, string>();
 	let searched = 0;
 	for (const page of ledger.pages) {
 		if (matches.size >= most || searched >= NOTES_SEARCHED) break;
@@ -73,7 +80,8 @@ export function completeNote(ledger: Ledger, type: EntryType, typed: string, mos
 		foldedNotes(page).forEach((note, index) => {
 			const entry = page.entries[index];
 			if (entry?.type !== type || note === start || matches.has(note)) return;
-			if (note.startsWith(start) || note.includes(` ${start}`)) matches.set(note, entry);
+			if (note.startsWith(start) || note.includes(` ${start}`))
+				matches.set(note, entry.note ?? '');
 		});
 	}
 	return [...matches.values()].slice(0, most);

@@ -75,3 +75,8 @@ export function typedText(minor: number, mark = '.'): string {
 export function sumOf<T>(items: readonly T[], amountOf: (item: T) => number): number {
 	return items.reduce((sum, item) => sum + amountOf(item), 0);
 }
+
+/** Rounded down to two leading digits, for a figure that is only a guide. */
+export function roughly(minor: number): number {
+	return minor - (minor % 10 ** Math.max(0, String(minor).length - 2));
+}

@@ -1,3 +1,4 @@
+import { latinDigits } from '../text';
 import { readAmount, type AmountReading } from './amount';
 
 export type Operator = '+' | '−' | '×' | '÷';
@@ -10,6 +11,23 @@ export type Expression = string;
 const OPERATOR = /([+−×÷])/;
 const TERM = /^\d{1,10}(\.\d{0,2})?$/;
 const MAX_LENGTH = 80;
+
+const KEYBOARD: [characters: RegExp, Key][] = [
+	[/^[.,٫]$/, '.'],
+	[/^\+$/, '+'],
+	[/^[-−]$/, '−'],
+	[/^[*x×]$/, '×'],
+	[/^[/:÷]$/, '÷'],
+	[/^Backspace$/, 'erase'],
+];
+
+/** The key that a hardware keyboard's character stands for. */
+export function keyFor(character: string): Key | undefined {
+	const plain = latinDigits(character);
+	return /^\d$/.test(plain)
+		? (plain as Digit)
+		: KEYBOARD.find(([characters]) => characters.test(plain))?.[1];
+}
 
 export function isCalculation(expression: Expression): boolean {
 	return OPERATOR.test(expression);

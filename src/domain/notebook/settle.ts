@@ -1,9 +1,10 @@
+import type { Day } from '../calendar';
 import { presetCategory } from '../categories';
 import { correctCounts } from '../entries/counts';
 import { applyCuts, overdrawn } from '../goals/floor';
 import { carryToGoals } from '../goals/links';
 import type { Id } from '../ids';
-import type { Moment } from './action';
+import type { Action, Moment } from './action';
 import { applyChange, isEmptyChange, mergeChanges, type Change } from './change';
 import type { Notebook } from './notebook';
 
@@ -82,4 +83,16 @@ export function settle(before: Notebook, requested: Change, moment: Moment): Set
 		shrunkWithdrawals: cut.filter(({ id }) => !intended.has(id)).length,
 		absorbedByCount: counts.some(({ id }) => !intended.has(id)),
 	};
+}
+
+/** Puts every record through the rules again, for a notebook that is missing some of its steps. */
+export const settleEverything: Action = ({ entries, contributions, repeats }) => ({
+	put: { entries: entries.all(), contributions: contributions.all(), repeats: repeats.all() },
+});
+
+/** The notebook as an action would leave it, for a form that shows what saving would do. */
+export function imagine(notebook: Notebook, action: Action, today: Day): Notebook {
+	let serial = 0;
+	const moment = { today, stamp: notebook.stamp + 1, newId: () => `imagined-${serial++}` };
+	return applyChange(notebook, settle(notebook, action(notebook, moment), moment).change);
 }

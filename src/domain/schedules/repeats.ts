@@ -5,6 +5,8 @@ import { created, type Action } from '../notebook/action';
 import type { Repeat } from '../records';
 import { optionalText } from '../text';
 
+export const REPEAT_PERIODS = ['weekly', 'monthly', 'yearly'] as const;
+
 const TIMES_A_YEAR = { weekly: 52, monthly: 12, yearly: 1 } as const;
 
 export function yearlyAmount({

@@ -1,0 +1,1 @@
+export { NotebookLayout as default } from '@/src/screens/shell/notebook-layout';

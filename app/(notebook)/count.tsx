@@ -1,0 +1,1 @@
+export { CountScreen as default } from '@/src/screens/count/count-screen';

@@ -1,0 +1,4 @@
+import { browserServices } from '@/platform/browser/services';
+import { mount } from '@/src/mount';
+
+mount(browserServices);

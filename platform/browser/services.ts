@@ -1,0 +1,19 @@
+import type { Services } from '@/src/services/services';
+
+import { device } from '../common/device';
+import { asyncStorage, flags } from '../common/flags';
+import { lifecycle } from '../common/lifecycle';
+import { documents } from './documents';
+import { files } from './files';
+import { shareSheet } from './share-sheet';
+
+export const browserServices: Services = {
+	device,
+	documents,
+	files,
+	flags,
+	lifecycle,
+	// A browser has no keychain. The page's content security policy keeps foreign scripts out.
+	secrets: asyncStorage('kelumo.secret.'),
+	shareSheet,
+};

@@ -1,0 +1,20 @@
+import './plural-rules';
+import type { Services } from '@/src/services/services';
+
+import { device } from '../common/device';
+import { flags } from '../common/flags';
+import { lifecycle } from '../common/lifecycle';
+import { documents } from './documents';
+import { files } from './files';
+import { secrets } from './secrets';
+import { shareSheet } from './share-sheet';
+
+export const phoneServices: Services = {
+	device,
+	documents,
+	files,
+	flags,
+	lifecycle,
+	secrets,
+	shareSheet,
+};

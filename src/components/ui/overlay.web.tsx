@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+import { LookScope } from './look-scope';
+import type { OverlayProps } from './overlay';
+
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+	return children;
+}
+
+/** react-native-web's modal traps the focus, gives it back, and closes on Escape. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+	return (
+		<Modal transparent aria-label={label} onRequestClose={onClose}>
+			<LookScope className="flex-1 overflow-hidden">{children}</LookScope>
+		</Modal>
+	);
+}

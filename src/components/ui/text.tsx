@@ -1,0 +1,76 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
+
+import type { Script } from '@/src/i18n/languages';
+import type { Tone } from '@/src/theme/colours';
+import { fontStyle, type Weight } from '@/src/theme/fonts';
+import { useLook } from '@/src/theme/look';
+import { largestScale, textStyle, type TextVariant } from '@/src/theme/type-scale';
+
+const TONES: Record<Tone, string> = {
+	ink: 'text-ink',
+	soft: 'text-soft',
+	brand: 'text-brand',
+	income: 'text-income',
+	saving: 'text-saving',
+	caution: 'text-caution',
+	danger: 'text-danger',
+	canvas: 'text-canvas',
+};
+
+type Align = 'start' | 'center' | 'end';
+
+/** A phone swaps left and right with the layout. A browser would go by each text's own direction. */
+function alignment(align: Align, rightToLeft: boolean): string {
+	if (align === 'center') return 'text-center';
+	const swapped = rightToLeft && Platform.OS === 'web';
+	return (align === 'start') === swapped ? 'text-right' : 'text-left';
+}
+
+type Props = TextProps & {
+	variant?: TextVariant;
+	tone?: Tone;
+	weight?: Weight;
+	align?: Align;
+	/** For text that is not in the app's language. */
+	script?: Script;
+};
+
+/** All text goes through here, which picks the typeface for the language. */
+export function Text({
+	variant = 'body',
+	tone = 'ink',
+	weight,
+	align = 'start',
+	script,
+	className,
+	style,
+	...props
+}: Props): ReactNode {
+	const look = useLook();
+	return (
+		<NativeText
+			maxFontSizeMultiplier={largestScale(variant)}
+			className={clsx(TONES[tone], alignment(align, look.rightToLeft), className)}
+			style={[textStyle(script ?? look.script, variant, weight), style]}
+			{...props}
+		/>
+	);
+}
+
+/** Emphasis inside a `Text`, and the `<b>` of a translated sentence. */
+export function Strong({
+	tone = 'ink',
+	children,
+}: {
+	tone?: Tone;
+	children?: ReactNode;
+}): ReactNode {
+	const { script } = useLook();
+	return (
+		<NativeText className={TONES[tone]} style={fontStyle(script, 'semibold')}>
+			{children}
+		</NativeText>
+	);
+}

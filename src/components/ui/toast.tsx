@@ -1,0 +1,96 @@
+import { clsx } from 'clsx';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { Column } from './column';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
+
+type Toast = {
+	text: string;
+	detail?: string;
+	failed?: boolean;
+	action?: { label: string; onPress: () => void };
+};
+
+const useToast = create<{ toast?: Toast; serial: number }>(() => ({ serial: 0 }));
+
+export function showToast(toast: Toast): void {
+	useToast.setState(({ serial }) => ({ toast, serial: serial + 1 }));
+}
+
+/** For a screen whose controls the toast would cover. */
+export function hideToast(): void {
+	useToast.setState({ toast: undefined });
+}
+
+const SHORT_MS = 5000;
+const LONG_MS = 9000;
+/** Above the tab bar and its "+", or a screen's main action. */
+const CLEARANCE = 76;
+
+export function ToastHost(): ReactNode {
+	const { toast, serial } = useToast();
+	const { bottom } = useSafeAreaInsets();
+	return (
+		<View role="status" style={[styles.layer, { bottom: bottom + CLEARANCE }]}>
+			<Column>{toast && <ToastCard key={serial} {...toast} />}</Column>
+		</View>
+	);
+}
+
+function ToastCard({ text, detail, failed, action }: Toast): ReactNode {
+	useAnnouncement(detail ? `${text}. ${detail}` : text);
+	useEffect(() => {
+		const timer = setTimeout(hideToast, detail ? LONG_MS : SHORT_MS);
+		return () => clearTimeout(timer);
+	}, [detail]);
+
+	return (
+		// It stops short of the end, where the "+" floats.
+		<View
+			className={clsx(
+				'ms-4 min-h-14 flex-row flex-wrap content-center items-center justify-end rounded-button',
+				failed ? 'me-4 bg-danger' : 'me-22 bg-ink'
+			)}
+		>
+			<View className="shrink grow basis-1/2 px-4 py-2.5">
+				<Text variant="small" weight="medium" tone="canvas">
+					{text}
+				</Text>
+				{detail !== undefined && (
+					<Text variant="caption" tone="canvas">
+						{detail}
+					</Text>
+				)}
+			</View>
+			{action && (
+				<Touchable
+					className="min-h-11 justify-center pe-4 ps-2"
+					onPress={() => {
+						hideToast();
+						action.onPress();
+					}}
+				>
+					<Text variant="small" weight="bold" tone="canvas" className="underline">
+						{action.label}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	layer: {
+		position: 'absolute',
+		start: 0,
+		end: 0,
+		flexDirection: 'row',
+		justifyContent: 'center',
+		pointerEvents: 'box-none',
+	},
+});

@@ -1,0 +1,36 @@
+import type { TFunction } from 'i18next';
+
+import { daysBetween, monthOf, type Day } from '@/src/domain/calendar';
+import type { Category } from '@/src/domain/records';
+
+import type { Formats } from './formats';
+
+/** A default category follows the language until it is renamed. */
+export function categoryName(
+	t: TFunction,
+	category: Pick<Category, 'name' | 'preset'> | undefined
+): string {
+	return category?.name ?? t(`common.categories.${category?.preset ?? 'other'}`);
+}
+
+/** "Today", "Yesterday" and "Tomorrow", and a date for the rest. */
+export function dayName(
+	t: TFunction,
+	formats: Formats,
+	day: Day,
+	style?: Parameters<Formats['day']>[1]
+): string {
+	const offset = daysBetween(formats.today, day);
+	if (offset === 0) return t('common.today');
+	if (Math.abs(offset) === 1) return t(offset < 0 ? 'common.yesterday' : 'common.tomorrow');
+	return formats.day(day, style);
+}
+
+const DAYS_WORTH_NAMING = 92;
+
+/** An estimate is a day while it is near, and only a month when a day would be false precision. */
+export function estimateName(formats: Formats, estimate: Day): string {
+	return daysBetween(formats.today, estimate) <= DAYS_WORTH_NAMING
+		? formats.day(estimate)
+		: formats.month(monthOf(estimate));
+}

@@ -1,0 +1,15 @@
+import { createInstance, type i18n } from 'i18next';
+
+import { loadCatalogue } from './catalogues';
+
+/** Loads one language. Values are left as they are: whatever builds HTML escapes its own text. */
+export async function createTranslator(language: string): Promise<i18n> {
+	const translator = createInstance();
+	await translator.init({
+		lng: language,
+		fallbackLng: false,
+		resources: { [language]: { translation: await loadCatalogue(language) } },
+		interpolation: { escapeValue: false },
+	});
+	return translator;
+}

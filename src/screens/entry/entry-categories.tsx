@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CategorySheet } from '@/src/components/categories/category-sheet';
+import {
+	CategoryChoice,
+	Tile,
+	TILE_DISC_SIZE,
+	TileStrip,
+} from '@/src/components/categories/category-tile';
+import { Disc } from '@/src/components/ui/icon';
+import { useSheets } from '@/src/components/ui/use-sheets';
+import { categoriesByUse } from '@/src/domain/entries/habits';
+import type { Id } from '@/src/domain/ids';
+import { useNotebook } from '@/src/hooks/use-runtime';
+
+import type { EntryFieldsProps } from './use-entry-fields';
+
+const IN_STRIP = 8;
+
+export function EntryCategories({ fields, onChange }: EntryFieldsProps): ReactNode {
+	const { t } = useTranslation();
+	const sheets = useSheets<'all'>();
+	// The order is that of the moment the form opened, so nothing moves under a finger.
+	const [opened] = useState(useNotebook());
+	const categories = useNotebook((notebook) => notebook.categories);
+	const offered = categoriesByUse({ entries: opened.entries, categories }, fields.type);
+
+	// A category chosen anywhere but in the strip moves to its start, where it can be seen.
+	const [tappedId, setTappedId] = useState<Id>();
+	const [firstId, setFirstId] = useState(fields.categoryId);
+	if (fields.categoryId !== firstId && fields.categoryId !== tappedId)
+		setFirstId(fields.categoryId);
+	const strip = [categories.get(firstId), ...offered.filter(({ id }) => id !== firstId)]
+		.filter((category) => category !== undefined)
+		.slice(0, IN_STRIP);
+
+	const choose = (categoryId: Id): void => onChange({ categoryId });
+	const justMadeId = offered.findLast(({ createdAt }) => createdAt > opened.stamp)?.id;
+	const chooseJustMade = useEffectEvent(choose);
+	useEffect(() => {
+		if (justMadeId) chooseJustMade(justMadeId);
+	}, [justMadeId]);
+
+	return (
+		<View className="flex-row justify-center pb-1 pe-3.5">
+			<TileStrip key={firstId}>
+				<View role="radiogroup" aria-label={t('common.category')} className="flex-row">
+					{strip.map((category) => (
+						<CategoryChoice
+							key={category.id}
+							category={category}
+							chosen={category.id === fields.categoryId}
+							onPress={() => {
+								setTappedId(category.id);
+								choose(category.id);
+							}}
+						/>
+					))}
+				</View>
+			</TileStrip>
+			<Tile label={t('entry.allCategories')} onPress={() => sheets.show('all')}>
+				<Disc glyph={Ellipsis} tone="soft" size={TILE_DISC_SIZE} />
+			</Tile>
+			<CategorySheet
+				{...sheets.props('all')}
+				categories={offered}
+				value={fields.categoryId}
+				onChoose={choose}
+				onCreate={() =>
+					router.push({ pathname: '/categories/edit', params: { kind: fields.type } })
+				}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,107 @@
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import { useChecks } from '@/src/components/fields/use-checks';
+import { IconButton } from '@/src/components/ui/button';
+import { goBack } from '@/src/components/ui/go-back';
+import { Segmented } from '@/src/components/ui/segmented';
+import { saveEntry } from '@/src/domain/entries/actions';
+import type { Id } from '@/src/domain/ids';
+import { LIMITS } from '@/src/domain/limits';
+import { sequence } from '@/src/domain/notebook/action';
+import type { Entry } from '@/src/domain/records';
+import { postDue } from '@/src/domain/schedules/post-due';
+import { repeatEntry } from '@/src/domain/schedules/repeats';
+import { useDeleteEntry } from '@/src/hooks/use-delete-entry';
+import { useKeypad } from '@/src/hooks/use-keypad';
+import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
+import { useSave } from '@/src/hooks/use-save';
+
+import { KeypadScreen } from '../keypad/keypad-screen';
+import { EntryCategories } from './entry-categories';
+import { EntryHint } from './entry-hint';
+import { EntryNote } from './entry-note';
+import { EntryOptions } from './entry-options';
+import { useEntryFields } from './use-entry-fields';
+
+const TYPES = ['spend', 'income'] as const;
+
+export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?: Id }): ReactNode {
+	const { t } = useTranslation();
+	const save = useSave();
+	const askToDelete = useDeleteEntry();
+	const { fields, initial, onChange } = useEntryFields(stored, categoryId);
+	// An imported row may be above what can be typed, and must still be editable.
+	const amount = useKeypad(stored?.amountMinor, {
+		maxMinor: Math.max(LIMITS.typedAmountMinor, stored?.amountMinor ?? 0),
+	});
+	const [typingNote, setTypingNote] = useState(false);
+	const noteError = useChecks().text(fields.note, { maxLength: LIMITS.noteLength });
+	// A few digits are quicker to type again than a question is to answer.
+	const leave = useLeaveGuard(
+		stored
+			? amount.minor !== stored.amountMinor || !shallow(fields, initial)
+			: fields.note !== ''
+	);
+	const { repeat, ...draft } = fields;
+
+	const submit = async (amountMinor: number): Promise<void> => {
+		if (noteError) return;
+		const entry = { ...draft, amountMinor };
+		const action = repeat
+			? sequence(saveEntry(entry), repeatEntry(entry, repeat), postDue)
+			: saveEntry(entry);
+		if (await save(action, { done: t('common.saved') })) leave();
+	};
+
+	return (
+		<KeypadScreen
+			header={
+				<View className="flex-row items-center justify-between gap-2 px-2.5 pt-2">
+					<IconButton label={t('common.close')} icon={X} onPress={goBack} />
+					<View className="max-w-64 flex-1">
+						<Segmented
+							label={t('common.type')}
+							options={TYPES.map((value) => ({
+								value,
+								label: t(`common.types.${value}`),
+							}))}
+							value={fields.type}
+							onChange={(type) => onChange({ type })}
+						/>
+					</View>
+					<View className="w-11">
+						{stored && (
+							<IconButton
+								label={t('common.delete')}
+								icon={Trash}
+								onPress={async () => (await askToDelete(stored.id)) && leave()}
+							/>
+						)}
+					</View>
+				</View>
+			}
+			amount={amount}
+			tone={fields.type === 'income' ? 'income' : 'ink'}
+			hint={<EntryHint draft={draft} amountMinor={amount.minor} />}
+			typing={typingNote}
+			action={t('common.save')}
+			onSubmit={submit}
+		>
+			<View className="gap-2.5">
+				<EntryCategories key={fields.type} fields={fields} onChange={onChange} />
+				<EntryOptions fields={fields} onChange={onChange} stored={stored} />
+				<EntryNote
+					fields={fields}
+					onChange={onChange}
+					error={noteError}
+					onTyping={setTypingNote}
+				/>
+			</View>
+		</KeypadScreen>
+	);
+}

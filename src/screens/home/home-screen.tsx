@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/components/ui/add-button';
+import { Button, IconButton } from '@/src/components/ui/button';
+import { EmptyState, Notice } from '@/src/components/ui/states';
+import { dismissSkipped } from '@/src/domain/schedules/post-due';
+import { useNotebook } from '@/src/hooks/use-runtime';
+import { useSave } from '@/src/hooks/use-save';
+
+import { AgainChips } from './again-chips';
+import { BalanceHeader } from './balance-header';
+import { SpendOn } from './spend-on';
+import { TopGoals } from './top-goals';
+
+export function HomeScreen(): ReactNode {
+	const { t } = useTranslation();
+	const save = useSave();
+	const { top } = useSafeAreaInsets();
+	const empty = useNotebook(({ entries }) => entries.size === 0);
+	const skipped = useNotebook(({ skippedPayments }) => skippedPayments);
+	const add = (): void => router.navigate('/entry');
+
+	return (
+		<View className="flex-1 bg-band" style={{ paddingTop: top }}>
+			<ScrollView bounces={false} contentContainerClassName="grow">
+				<BalanceHeader />
+				<View
+					className="grow gap-4 bg-canvas pt-4"
+					style={{ paddingBottom: ADD_BUTTON_CLEARANCE }}
+				>
+					{skipped > 0 && (
+						<Notice
+							tone="caution"
+							text={t('home.skipped', { count: skipped })}
+							className="mx-5"
+						>
+							<IconButton
+								label={t('common.close')}
+								icon={X}
+								className="-me-3"
+								onPress={() => save(dismissSkipped)}
+							/>
+						</Notice>
+					)}
+					<SpendOn />
+					<AgainChips />
+					<TopGoals inviting={!empty} />
+					{empty && (
+						<EmptyState
+							icon={NotebookPen}
+							title={t('home.empty.title')}
+							message={t('home.empty.message')}
+						>
+							<Button label={t('home.empty.add')} icon={Plus} onPress={add} />
+							<Button
+								kind="quiet"
+								label={t('entry.count.title')}
+								onPress={() => router.navigate('/count')}
+							/>
+						</EmptyState>
+					)}
+				</View>
+			</ScrollView>
+			<AddButton label={t('entry.add')} onPress={add} />
+		</View>
+	);
+}

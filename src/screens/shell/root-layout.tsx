@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Column } from '@/src/components/ui/column';
+import { ConfirmHost } from '@/src/components/ui/confirm';
+import { OverlayHost } from '@/src/components/ui/overlay';
+import { ToastHost } from '@/src/components/ui/toast';
+import { useLook } from '@/src/theme/look';
+
+export function RootLayout(): ReactNode {
+	const { scheme, colours, rightToLeft } = useLook();
+	const theme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+	return (
+		<ThemeProvider
+			value={{ ...theme, colors: { ...theme.colors, background: colours.canvas } }}
+		>
+			<LocaleProvider direction={rightToLeft ? 'rtl' : 'ltr'}>
+				<View role="main" className="flex-1 bg-canvas">
+					<OverlayHost>
+						<Column>
+							<Stack screenOptions={{ headerShown: false }} />
+						</Column>
+						<ConfirmHost />
+					</OverlayHost>
+					<ToastHost />
+				</View>
+			</LocaleProvider>
+		</ThemeProvider>
+	);
+}

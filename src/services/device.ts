@@ -1,0 +1,15 @@
+export type DeviceLocale = {
+	/** Language tags, most wanted first. */
+	languages: string[];
+	region?: string;
+	currency?: string;
+};
+
+export type Device = {
+	newId: () => string;
+	now: () => Date;
+	locale: () => DeviceLocale;
+	/** Haptic feedback, where the device has any. */
+	feel: (kind: 'tap' | 'success' | 'error') => void;
+	readClipboard: () => Promise<string>;
+};

@@ -1,0 +1,19 @@
+import type { Device } from './device';
+import type { DocumentPicker } from './documents';
+import type { FileStore } from './files';
+import type { KeyValueStore } from './key-value';
+import type { Lifecycle } from './lifecycle';
+import type { ShareSheet } from './share-sheet';
+
+/** All that the app needs from outside itself. An entry point hands these in. */
+export type Services = {
+	device: Device;
+	documents: DocumentPicker;
+	files: FileStore;
+	/** Small settings that can be lost without harm. */
+	flags: KeyValueStore;
+	lifecycle: Lifecycle;
+	/** Tokens: on this device only, and in no backup. */
+	secrets: KeyValueStore;
+	shareSheet: ShareSheet;
+};

@@ -1,0 +1,49 @@
+import { NOTEBOOK_FOLDER } from '@/src/db/stored-file';
+import { addDays, localDay, localTime } from '@/src/domain/calendar';
+import { postDue } from '@/src/domain/schedules/post-due';
+
+import type { Runtime } from './runtime';
+
+/** Each is safe to repeat, and one that fails is tried again on the next run. */
+const CHORES: ((runtime: Runtime) => Promise<unknown>)[] = [({ store }) => store.commit(postDue)];
+
+/** Timers stand still while a device sleeps and know nothing of a new time zone, so none waits long. */
+const LONGEST_WAIT_MS = 60_000;
+
+/** What happens on open, on foreground, at midnight and in the daily background task. */
+export async function runChores(runtime: Runtime): Promise<void> {
+	runtime.today.setState(localDay(runtime.services.device.now()));
+	await runtime.store.open();
+	const failures: unknown[] = [];
+	for (const chore of CHORES) {
+		if (runtime.store.notebook)
+			await chore(runtime).catch((error: unknown) => failures.push(error));
+	}
+	if (failures.length > 0) throw failures[0];
+}
+
+/** Runs the chores now and whenever they may be due again. Returns the way to stop. */
+export function keepCurrent(runtime: Runtime): () => void {
+	const { device, files, lifecycle } = runtime.services;
+	const run = (): void => void runChores(runtime).catch(() => undefined);
+
+	let timer: ReturnType<typeof setTimeout>;
+	const watchClock = (): void => {
+		const now = device.now();
+		if (localDay(now) !== runtime.today.getState()) run();
+		const untilMidnight = localTime(addDays(localDay(now), 1), 0).getTime() - now.getTime();
+		timer = setTimeout(watchClock, Math.min(untilMidnight, LONGEST_WAIT_MS));
+	};
+
+	run();
+	watchClock();
+	const stopForeground = lifecycle.onForeground(run);
+	const stopOtherTabs = files.onChangeElsewhere?.((path) => {
+		if (path.startsWith(NOTEBOOK_FOLDER)) runtime.store.open().catch(() => undefined);
+	});
+	return () => {
+		clearTimeout(timer);
+		stopForeground();
+		stopOtherTabs?.();
+	};
+}

@@ -1,0 +1,31 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { localDay, type Day } from '@/src/domain/calendar';
+import type { Services } from '@/src/services/services';
+
+import { createLocaleStore, type LocaleStore } from './locale-store';
+import { NotebookStore } from './notebook-store';
+
+/** The running app without its screens, which is all that the background task has. */
+export type Runtime = {
+	services: Services;
+	store: NotebookStore;
+	locale: LocaleStore;
+	today: StoreApi<Day>;
+};
+
+export function createRuntime(services: Services): Runtime {
+	const { files, device } = services;
+	const store = new NotebookStore({ files, newId: device.newId, now: device.now });
+	return {
+		services,
+		store,
+		locale: createLocaleStore(services, store),
+		today: createStore(() => localDay(device.now())),
+	};
+}
+
+/** Starts a notebook in the language and currency on show, unless there is one. */
+export function ensureNotebook({ store, locale }: Runtime): Promise<void> {
+	return store.create(locale.getState());
+}
