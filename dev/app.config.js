@@ -1,4 +1,4 @@
 const app = require('../app.config');
 
-// Expo looks for routes under each project's root; this one shares the app's.
-module.exports = { ...app, extra: { router: { root: '../app' } } };
+// The routes are in the app's own project, so their types come from there.
+module.exports = { ...app, experiments: { ...app.experiments, typedRoutes: false } };

@@ -18,23 +18,16 @@ function variablesOf(palette: Palette): Record<string, string> {
 const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETTES.dark) };
 
 /** Gives the class names inside it their colours, and the layout its direction. */
-export function LookScope({
-	children,
-	className,
-}: {
-	children: ReactNode;
-	className: string;
-}): ReactNode {
+export function LookScope({ children }: { children: ReactNode }): ReactNode {
 	const { scheme, rightToLeft } = useLook();
 	const direction = rightToLeft ? 'rtl' : 'ltr';
+	const directed =
+		Platform.OS === 'web' ? { dir: direction } : ({ style: { direction } } as const);
 	return (
-		// A phone reads the style, and react-native-web the `dir` property.
-		<View
-			className={className}
-			style={[VARIABLES[scheme], Platform.OS !== 'web' && { direction }]}
-			{...{ dir: direction }}
-		>
-			{children}
+		<View className="flex-1 overflow-hidden" style={VARIABLES[scheme]}>
+			<View className="flex-1" {...directed}>
+				{children}
+			</View>
 		</View>
 	);
 }

@@ -12,7 +12,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
 	return (
 		<Modal transparent aria-label={label} onRequestClose={onClose}>
-			<LookScope className="flex-1 overflow-hidden">{children}</LookScope>
+			{/* Takes the first focus, which would otherwise scroll to a control that is still sliding in. */}
+			<div tabIndex={-1} />
+			<LookScope>{children}</LookScope>
 		</Modal>
 	);
 }

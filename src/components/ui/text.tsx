@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Platform, Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
-import type { Script } from '@/src/i18n/languages';
 import type { Tone } from '@/src/theme/colours';
 import { fontStyle, type Weight } from '@/src/theme/fonts';
 import { useLook } from '@/src/theme/look';
@@ -28,13 +27,12 @@ function alignment(align: Align, rightToLeft: boolean): string {
 	return (align === 'start') === swapped ? 'text-right' : 'text-left';
 }
 
-type Props = TextProps & {
+type Props = Omit<TextProps, 'style'> & {
 	variant?: TextVariant;
 	tone?: Tone;
 	weight?: Weight;
 	align?: Align;
-	/** For text that is not in the app's language. */
-	script?: Script;
+	style?: TextStyle;
 };
 
 /** All text goes through here, which picks the typeface for the language. */
@@ -43,17 +41,18 @@ export function Text({
 	tone = 'ink',
 	weight,
 	align = 'start',
-	script,
 	className,
 	style,
 	...props
 }: Props): ReactNode {
 	const look = useLook();
+	const type = textStyle(look.script, variant, weight);
 	return (
 		<NativeText
 			maxFontSizeMultiplier={largestScale(variant)}
 			className={clsx(TONES[tone], alignment(align, look.rightToLeft), className)}
-			style={[textStyle(script ?? look.script, variant, weight), style]}
+			// No array: NativeWind appends to one, so a memoised array would keep its old classes.
+			style={style ? { ...type, ...style } : type}
 			{...props}
 		/>
 	);

@@ -62,7 +62,11 @@ export function EntryCategories({ fields, onChange }: EntryFieldsProps): ReactNo
 					))}
 				</View>
 			</TileStrip>
-			<Tile label={t('entry.allCategories')} onPress={() => sheets.show('all')}>
+			<Tile
+				className="ms-2 min-w-17.5"
+				label={t('entry.allCategories')}
+				onPress={() => sheets.show('all')}
+			>
 				<Disc glyph={Ellipsis} tone="soft" size={TILE_DISC_SIZE} />
 			</Tile>
 			<CategorySheet

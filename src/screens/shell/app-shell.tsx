@@ -52,7 +52,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
 					<GestureHandlerRootView>
 						<KeyboardProvider>
 							<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-							<LookScope className="flex-1">{children}</LookScope>
+							<LookScope>{children}</LookScope>
 						</KeyboardProvider>
 					</GestureHandlerRootView>
 				</LookContext>

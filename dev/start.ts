@@ -1,0 +1,52 @@
+// `npm run dev`. With `--built` it exports the dev entry once and serves that, as journeys do.
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+
+import { startDevServer } from './server/dev-server';
+
+const port = Number(process.env.PORT ?? 8081);
+
+function expo(...args: string[]): ChildProcess {
+	const env = {
+		...process.env,
+		// Kelumo uses none of Expo's hosted services.
+		EXPO_OFFLINE: '1',
+		// Metro can't serve split bundles from outside its project, which is `dev/`.
+		EXPO_NO_METRO_LAZY: '1',
+	};
+	const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+		env,
+		stdio: ['ignore', 'inherit', 'inherit'],
+	});
+	process.on('exit', () => child.kill());
+	return child;
+}
+
+async function exported(): Promise<{ webRoot: string }> {
+	const [code] = (await once(
+		expo('export', '--platform', 'web', '--output-dir', 'dist', __dirname),
+		'exit'
+	)) as [number];
+	if (code !== 0) process.exit(1);
+	return { webRoot: path.join(__dirname, 'dist') };
+}
+
+function served(): { appUrl: string } {
+	expo('start', __dirname, '--port', String(port + 1)).on('exit', (code) => process.exit(code));
+	return { appUrl: `http://localhost:${port + 1}` };
+}
+
+async function start(): Promise<void> {
+	for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+	// Expo takes the page and its icons only from inside the project.
+	cpSync(path.join(__dirname, '../public'), path.join(__dirname, 'public'), { recursive: true });
+	const app = process.argv.includes('--built') ? await exported() : served();
+	const { greeting } = await startDevServer({ port, ...app });
+	console.log(
+		`\n${greeting}\nA sample teen with a year of history is at http://sample.localhost:${port}\n`
+	);
+}
+
+void start();

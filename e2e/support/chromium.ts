@@ -1,0 +1,18 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+export function chromiumPath(): string {
+	const found =
+		process.env.CHROMIUM_PATH ??
+		NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+	if (!found) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM_PATH.');
+	return found;
+}
+
+/** The phone that journeys, screenshots and benchmarks use. */
+export const PHONE = {
+	viewport: { width: 390, height: 844 },
+	locale: 'en-IE',
+	timezoneId: 'Europe/Dublin',
+};

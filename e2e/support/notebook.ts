@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+
+import { encode, pathOf } from '@/src/db/stored-file';
+import { localDay } from '@/src/domain/calendar';
+import { notebookToData, type Notebook } from '@/src/domain/notebook/notebook';
+
+export const today = (): string => localDay(new Date());
+
+/** Puts files in the browser's storage, from a page of the app's origin that isn't the app. */
+export async function putFiles(page: Page, files: Record<string, string>): Promise<void> {
+	await page.goto('/icon-192.png');
+	await page.evaluate(async (entries) => {
+		const opening = indexedDB.open('kelumo', 1);
+		opening.addEventListener('upgradeneeded', () => opening.result.createObjectStore('files'));
+		await new Promise((resolve) => opening.addEventListener('success', resolve));
+		const writing = opening.result.transaction('files', 'readwrite');
+		for (const [path, content] of entries) writing.objectStore('files').put(content, path);
+		await new Promise((resolve) => writing.addEventListener('complete', resolve));
+		opening.result.close();
+	}, Object.entries(files));
+}
+
+/** Opens the app on a device that already has this notebook. */
+export async function openNotebook(page: Page, notebook: Notebook, path = '/'): Promise<void> {
+	await putFiles(page, { [pathOf('step', 1)]: encode({ notebook: notebookToData(notebook) }) });
+	await page.goto(path);
+}

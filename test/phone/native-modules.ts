@@ -1,0 +1,13 @@
+// Each library's own stand-in for its native half.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest')
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+	__esModule: true,
+	...require('@gorhom/bottom-sheet/mock'),
+}));

@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { localTime } from '@/src/domain/calendar';
+import type { Services } from '@/src/services/services';
+
+import { memoryFiles } from './memory-files';
+import { memoryKeyValue } from './memory-key-value';
+
+/** A device in memory, in Ireland, at noon on the day that `TestNotebook` starts on. */
+export function testServices(overrides: Partial<Services> = {}): Services {
+	return {
+		device: {
+			newId: randomUUID,
+			now: () => localTime('2027-01-08'),
+			locale: () => ({ languages: ['en-IE'], region: 'IE' }),
+			feel: () => undefined,
+			readClipboard: async () => '',
+		},
+		documents: { pick: async () => undefined },
+		files: memoryFiles(),
+		flags: memoryKeyValue(),
+		lifecycle: { onForeground: () => () => undefined, onOnline: () => () => undefined },
+		secrets: memoryKeyValue(),
+		shareSheet: { shareFile: async () => undefined, shareText: async () => 'shared' },
+		...overrides,
+	};
+}
