@@ -4,4 +4,7 @@ import { mount } from '@/src/mount';
 import { runChores } from '@/src/store/chores';
 
 const runtime = mount(phoneServices);
-runDaily(() => runChores(runtime));
+runDaily(async () => {
+	await runChores(runtime);
+	if (runtime.store.notebook?.membership) await runtime.family.run('refresh');
+});

@@ -14,10 +14,17 @@ const COMPILED = [
 	'country-to-currency',
 ];
 
+const SCRIPT = '\\.[jt]sx?$';
+
 module.exports = {
 	testTimeout: 120_000,
 	projects: ['ios', 'android'].map((platform) => {
-		const { transform } = require(`jest-expo/${platform}/jest-preset`);
+		const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPT];
+		// Metro handles `import()` itself, so Expo's Babel preset leaves it alone.
+		const babel = [
+			babelJest,
+			{ ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
+		];
 		return {
 			displayName: platform,
 			preset: `jest-expo/${platform}`,
@@ -25,7 +32,7 @@ module.exports = {
 			testMatch: ['**/*.test.tsx', '<rootDir>/platform/**/*.test.ts'],
 			resolver: 'react-native-worklets/jest/resolver',
 			moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-			transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+			transform: { [SCRIPT]: babel, '\\.mjs$': babel },
 			transformIgnorePatterns: [
 				`/node_modules/(?!${COMPILED.join('|')})`,
 				'/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',

@@ -21,6 +21,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
 		flags: memoryKeyValue(),
 		lifecycle: { onForeground: () => () => undefined, onOnline: () => () => undefined },
 		secrets: memoryKeyValue(),
+		serverUrl: '',
 		shareSheet: { shareFile: async () => undefined, shareText: async () => 'shared' },
 		...overrides,
 	};

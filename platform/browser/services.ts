@@ -15,5 +15,6 @@ export const browserServices: Services = {
 	lifecycle,
 	// A browser has no keychain. The page's content security policy keeps foreign scripts out.
 	secrets: asyncStorage('kelumo.secret.'),
+	serverUrl: location.origin,
 	shareSheet,
 };

@@ -16,5 +16,6 @@ export const phoneServices: Services = {
 	flags,
 	lifecycle,
 	secrets,
+	serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
 	shareSheet,
 };

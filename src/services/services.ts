@@ -15,5 +15,7 @@ export type Services = {
 	lifecycle: Lifecycle;
 	/** Tokens: on this device only, and in no backup. */
 	secrets: KeyValueStore;
+	/** The family server. Nothing calls it until someone creates or joins a family. */
+	serverUrl: string;
 	shareSheet: ShareSheet;
 };

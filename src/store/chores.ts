@@ -36,6 +36,7 @@ export function keepCurrent(runtime: Runtime): () => void {
 	};
 
 	run();
+	void runtime.family.start();
 	watchClock();
 	const stopForeground = lifecycle.onForeground(run);
 	const stopOtherTabs = files.onChangeElsewhere?.((path) => {

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { localDay, type Day } from '@/src/domain/calendar';
 import type { Services } from '@/src/services/services';
 
+import { FamilyStore } from './family-store';
 import { createLocaleStore, type LocaleStore } from './locale-store';
 import { NotebookStore } from './notebook-store';
 
@@ -10,6 +11,7 @@ import { NotebookStore } from './notebook-store';
 export type Runtime = {
 	services: Services;
 	store: NotebookStore;
+	family: FamilyStore;
 	locale: LocaleStore;
 	today: StoreApi<Day>;
 };
@@ -20,6 +22,7 @@ export function createRuntime(services: Services): Runtime {
 	return {
 		services,
 		store,
+		family: new FamilyStore(store, { ...services, newId: device.newId, now: device.now }),
 		locale: createLocaleStore(services, store),
 		today: createStore(() => localDay(device.now())),
 	};
