@@ -1,7 +1,7 @@
-import dayjs, { extend, type Dayjs } from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 
-extend(utc);
+dayjs.extend(utc);
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings and belong to no time zone. */
 export type Day = string;

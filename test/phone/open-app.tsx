@@ -1,6 +1,8 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 
 import { hideToast } from '@/src/components/ui/toast';
 import type { Notebook } from '@/src/domain/notebook/notebook';
@@ -11,6 +13,16 @@ import { runChores } from '@/src/store/chores';
 import { createRuntime } from '@/src/store/runtime';
 
 import { testServices } from '../test-services';
+
+// Metro's `require.context`. expo-router's own stand-in for it also replaces Reanimated with a mock.
+const routes = Object.assign((key: string) => require(path.resolve('app', key)), {
+	id: 'app',
+	resolve: (key: string) => key,
+	keys: () =>
+		readdirSync('app', { recursive: true, encoding: 'utf8' })
+			.filter((file) => /\.tsx?$/.test(file))
+			.map((file) => `./${file.replaceAll(path.sep, '/')}`),
+});
 
 type Options = { notebook?: Notebook; url?: string; services?: Partial<Services> };
 
@@ -23,7 +35,7 @@ export async function openApp({ notebook, url = '/', services }: Options = {}) {
 	render(
 		<RuntimeContext value={runtime}>
 			<AppShell>
-				<ExpoRoot context={getMockContext('app')} location={url} />
+				<ExpoRoot context={routes} location={url} />
 			</AppShell>
 		</RuntimeContext>
 	);
