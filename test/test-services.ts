@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { localTime } from '@/src/domain/calendar';
 import type { Services } from '@/src/services/services';
@@ -11,6 +11,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
 	return {
 		device: {
 			newId: randomUUID,
+			sha256: async (text) => createHash('sha256').update(text).digest('base64'),
 			now: () => localTime('2027-01-08'),
 			locale: () => ({ languages: ['en-IE'], region: 'IE' }),
 			feel: () => undefined,

@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 
@@ -13,6 +13,8 @@ const HAPTICS = {
 
 export const device: Device = {
 	newId: randomUUID,
+	sha256: (text) =>
+		digestStringAsync(CryptoDigestAlgorithm.SHA256, text, { encoding: CryptoEncoding.BASE64 }),
 	now: () => new Date(),
 	locale() {
 		const locales = getLocales();

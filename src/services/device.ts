@@ -7,6 +7,8 @@ export type DeviceLocale = {
 
 export type Device = {
 	newId: () => string;
+	/** Of the text's UTF-8, in base64. */
+	sha256: (text: string) => Promise<string>;
 	now: () => Date;
 	locale: () => DeviceLocale;
 	/** Haptic feedback, where the device has any. */

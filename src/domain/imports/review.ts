@@ -74,6 +74,23 @@ export function changeRows(
 	return next;
 }
 
+/** Carries ticks and chosen categories over to the same file read another way, where they still fit. */
+export function keepChoices(before: readonly ReviewRow[], after: ReviewRow[]): ReviewRow[] {
+	const keyOf = ({ payment }: ReviewRow): string =>
+		`${payment.line}/${payment.amountMinor}/${payment.description}`;
+	const isReticked = (row: ReviewRow): boolean => row.ticked === Boolean(row.duplicate);
+	const edited = new Map(
+		before.filter((row) => row.chosen || isReticked(row)).map((row) => [keyOf(row), row])
+	);
+	if (edited.size === 0) return after;
+	return after.map((row) => {
+		const old = edited.get(keyOf(row));
+		if (!old) return row;
+		const { categoryId, chosen } = old.chosen ? old : row;
+		return { ...row, categoryId, chosen, ticked: (isReticked(old) ? old : row).ticked };
+	});
+}
+
 /** The shop's other rows that a category chosen for `row` could also go to. */
 export function sameShop(rows: readonly ReviewRow[], row: ReviewRow, categoryId: Id): ReviewRow[] {
 	if (!row.shop) return [];

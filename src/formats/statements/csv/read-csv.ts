@@ -45,7 +45,7 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 	return {
 		...table,
 		...guessColumns(surveys),
-		examples: surveys.map(({ values }) => values[0] ?? ''),
+		examples: surveys.map(({ values }) => values[0]?.slice(0, 80) ?? ''),
 		dateColumns: surveys
 			.filter(({ holds, name }) => holds === 'dates' && HEADER.date.foundIn(name))
 			.map(({ index }) => index),

@@ -1,0 +1,57 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/src/components/ui/chip';
+import { Icon } from '@/src/components/ui/icon';
+import { Text } from '@/src/components/ui/text';
+import type { Answers } from '@/src/domain/imports/records';
+import type { Question } from '@/src/formats/statements/statement';
+import { useFormats } from '@/src/i18n/formats-context';
+
+type Props = { question: Question; onAnswer: (answer: Answers) => unknown };
+
+/** Asks by example: one piece of the file, and what each answer would make of it. */
+export function QuestionCard({ question, onAnswer }: Props): ReactNode {
+	const { t } = useTranslation();
+	const { day, money } = useFormats();
+	const { kind, options, chosen, outcomes } = question;
+	const title = t(`import.questions.${kind}`, {
+		example: question.example || t('import.preview.noDescription'),
+	});
+
+	function label(outcome: string | number): string {
+		if (typeof outcome === 'string') {
+			if (kind === 'currency') return outcome;
+			return outcome ? day(outcome, 'long', { year: 'always' }) : t('import.reasons.badDate');
+		}
+		const size = money(Math.abs(outcome));
+		if (kind !== 'sign') return size;
+		return `${t(outcome < 0 ? 'import.preview.out' : 'import.preview.in')} · ${size}`;
+	}
+
+	return (
+		<View className="gap-3 rounded-card border border-caution p-3.5">
+			<View className="flex-row items-center gap-3">
+				<Icon glyph={CircleQuestionMark} tone="caution" />
+				<Text weight="medium" className="flex-1">
+					{title}
+				</Text>
+			</View>
+			<View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
+				{options.map((option, index) => (
+					<Chip
+						key={option}
+						role="radio"
+						aria-checked={option === chosen}
+						active={option === chosen}
+						label={label(outcomes[index] ?? option)}
+						className="grow justify-center"
+						onPress={() => onAnswer({ [kind]: option })}
+					/>
+				))}
+			</View>
+		</View>
+	);
+}
