@@ -26,12 +26,30 @@ function amountsMeantBy(query: string): [lowest: number, highest: number] {
 	return [minor, /[.,٫]./.test(query) ? minor : minor + 99];
 }
 
-/** Newest first. Every word of the query must be in the note, unless the query is the amount. */
-export function findEntries(ledger: Ledger, filter: EntryFilter): Entry[] {
+/** The goal or category that an entry without a note goes by. Only a part of pocket money is for its goal. */
+export function namesakeOf({ source, goalId, categoryId }: Entry): Id {
+	return goalId === undefined || source === 'pocketMoney' ? categoryId : goalId;
+}
+
+export function isFiltered({ month, categoryId, type, query }: EntryFilter): boolean {
+	return Boolean(month ?? categoryId ?? type ?? query?.trim());
+}
+
+/**
+ * Newest first. Every word of the query must be in the note, unless the query is the amount.
+ * An entry without a note is found by its namesake among `names`.
+ */
+export function findEntries(
+	ledger: Ledger,
+	filter: EntryFilter,
+	names: readonly { id: Id; name: string }[] = []
+): readonly Entry[] {
+	if (!isFiltered(filter)) return ledger.all();
 	const { month, categoryId, type } = filter;
 	const query = filter.query?.trim() ?? '';
 	const [firstWord = '', ...otherWords] = fold(query).split(/\s+/);
 	const [lowest, highest] = amountsMeantBy(query);
+	const foldedNames = new Map(names.map(({ id, name }) => [id, fold(name)]));
 
 	const found: Entry[] = [];
 	for (const page of ledger.pages) {
@@ -41,7 +59,7 @@ export function findEntries(ledger: Ledger, filter: EntryFilter): Entry[] {
 		for (const entry of page.entries) {
 			index++;
 			if (notes && (entry.amountMinor < lowest || entry.amountMinor > highest)) {
-				const note = notes[index] ?? '';
+				const note = notes[index] || (foldedNames.get(namesakeOf(entry)) ?? '');
 				if (!note.includes(firstWord) || !hasAll(note, otherWords)) continue;
 			}
 			if (categoryId && entry.categoryId !== categoryId) continue;
