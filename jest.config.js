@@ -11,6 +11,7 @@ const COMPILED = [
 	'nativewind',
 	'lucide-react-native',
 	'uuid',
+	'd3-',
 	'country-to-currency',
 ];
 

@@ -27,7 +27,7 @@ export function newestFirst(a: Dated, b: Dated): number {
 	return b.createdAt - a.createdAt || (a.id === b.id ? 0 : a.id < b.id ? 1 : -1);
 }
 
-function buildPage(month: Month, entries: Entry[]): MonthPage {
+export function buildPage(month: Month, entries: Entry[]): MonthPage {
 	let incomeMinor = 0;
 	let spendMinor = 0;
 	let adjustedMinor = 0;
