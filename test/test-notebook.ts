@@ -65,8 +65,12 @@ export class TestNotebook {
 		});
 	}
 
+	entry(id: string) {
+		return this.notebook.entries.get(id)!;
+	}
+
 	edit(id: string, fields: Partial<EntryDraft>) {
-		return this.run(saveEntry({ ...this.notebook.entries.get(id)!, ...fields }));
+		return this.run(saveEntry({ ...this.entry(id), ...fields }));
 	}
 
 	goal(targetMinor: number, fields: Partial<GoalDraft> = {}) {

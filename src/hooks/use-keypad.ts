@@ -24,12 +24,15 @@ export type KeypadAmount = {
 	require: () => number | undefined;
 };
 
+/** As on a calculator, a digit replaces the amount that a form opened with, and any other key works on it. */
+const startsNumber = (key: Key): boolean => /^[\d.]/.test(key);
+
 export function useKeypad(initialMinor: number | undefined, bounds: AmountBounds): KeypadAmount {
 	const { feel } = useServices().device;
 	const checks = useChecks();
-	const [expression, setExpression] = useState(
-		initialMinor === undefined ? '' : typedText(initialMinor)
-	);
+	const initial = initialMinor === undefined ? '' : typedText(initialMinor);
+	const [edited, setExpression] = useState<Expression>();
+	const expression = edited ?? initial;
 	const [refusal, setRefusal] = useState<string>();
 	const reading = calculate(expression);
 	const { minor, error } = checks.amount(reading, bounds);
@@ -37,7 +40,7 @@ export function useKeypad(initialMinor: number | undefined, bounds: AmountBounds
 	const press = (key: Key): void => {
 		feel('tap');
 		setRefusal(undefined);
-		setExpression((current) => pressKey(current, key));
+		setExpression((typed) => pressKey(typed ?? (startsNumber(key) ? '' : initial), key));
 	};
 
 	return {

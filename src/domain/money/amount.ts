@@ -14,7 +14,7 @@ export type AmountReading =
 	| { minor: number; problem?: undefined }
 	| { minor?: undefined; problem: AmountProblem };
 
-const NUMBER_WITH_UNIT = /^([^\d.,]*|[^\d.,]*[a-z]\.)([\d.,]*\d[\d.,]*)(\D*)$/i;
+const NUMBER_WITH_UNIT = /^((?:[^\d.,]*[a-z]\.)?[^\d.,]*)([.,]?\d[\d.,]*)([^\d.,]\D*)?$/i;
 /** Western `1,234,567` or Indian `12,34,567`, with either mark. */
 const GROUPED = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
 
@@ -27,8 +27,7 @@ export function readAmount(text: string, { wholeUnits = false } = {}): AmountRea
 	const plain = spaced.replace(/(\d)[\s'’٬](?=\d{3}(?!\d))/g, '$1');
 	if (plain.trim() === '') return { problem: 'missing' };
 
-	const [, before = '', number, after = ''] =
-		NUMBER_WITH_UNIT.exec(plain.replace(/\.\s+/, '.')) ?? [];
+	const [, before = '', number, after = ''] = NUMBER_WITH_UNIT.exec(plain) ?? [];
 	if (number === undefined || /^[km]\s*$/i.test(after)) return { problem: 'unreadable' };
 	if (/[-−]/.test(before)) return { problem: 'notPositive' };
 
