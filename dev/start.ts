@@ -1,10 +1,11 @@
-// `npm run dev`. With `--built` it exports the dev entry once and serves that, as journeys do.
+// `npm run dev`. With `--built`, as for journeys, it serves an export on a database that it drops after.
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
 import { startDevServer } from './server/dev-server';
+import { dropDatabase } from './server/local-database';
 
 const port = Number(process.env.PORT ?? 8081);
 
@@ -39,14 +40,25 @@ function served(): { appUrl: string } {
 }
 
 async function start(): Promise<void> {
-	for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+	const stopping = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+	const built = process.argv.includes('--built');
+	const databaseName = built ? `kelumo_journeys_${process.pid}` : undefined;
 	// Expo takes the page and its icons only from inside the project.
 	cpSync(path.join(__dirname, '../public'), path.join(__dirname, 'public'), { recursive: true });
-	const app = process.argv.includes('--built') ? await exported() : served();
-	const { greeting } = await startDevServer({ port, ...app });
+
+	const server = await startDevServer({
+		port,
+		databaseName,
+		...(built ? await exported() : served()),
+	});
 	console.log(
-		`\n${greeting}\nA sample teen with a year of history is at http://sample.localhost:${port}\n`
+		`\n${server.greeting}\nA sample teen with a year of history is at http://sample.localhost:${port}\n`
 	);
+
+	await stopping;
+	await server.close();
+	if (databaseName) await dropDatabase(databaseName);
+	process.exit();
 }
 
 void start();

@@ -162,7 +162,8 @@ describe('damaged files', () => {
 describe('two tabs', () => {
 	test('saving at the same moment loses neither’s writes', async () => {
 		const { files } = await usedFiles(0);
-		await Promise.all([work(await opened(files), 250), work(await opened(files), 250)]);
+		const tabs = [await opened(files), await opened(files)];
+		await Promise.all(tabs.map((tab) => work(tab, 250)));
 		expect((await opened(files)).notebook?.entries.size).toBe(500);
 	});
 
