@@ -15,9 +15,14 @@ module.exports = {
 	platforms: ['ios', 'android', 'web'],
 	userInterfaceStyle: 'automatic',
 	icon: asset('icon.png'),
-	ios: { bundleIdentifier: 'app.kelumo', supportsTablet: true },
+	ios: {
+		bundleIdentifier: 'app.kelumo',
+		supportsTablet: true,
+		infoPlist: { NSCameraUsageDescription: 'Kelumo uses the camera to scan a parent’s code.' },
+	},
 	android: {
 		package: 'app.kelumo',
+		permissions: ['android.permission.CAMERA'],
 		adaptiveIcon: {
 			foregroundImage: asset('icon-foreground.png'),
 			monochromeImage: asset('icon-foreground.png'),

@@ -21,6 +21,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
 		files: memoryFiles(),
 		flags: memoryKeyValue(),
 		lifecycle: { onForeground: () => () => undefined, onOnline: () => () => undefined },
+		scanner: { load: async () => ({ Viewfinder: () => null }) },
 		secrets: memoryKeyValue(),
 		serverUrl: '',
 		shareSheet: { shareFile: async () => undefined, shareText: async () => 'shared' },

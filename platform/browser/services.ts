@@ -5,6 +5,7 @@ import { asyncStorage, flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
 import { documents } from './documents';
 import { files } from './files';
+import { scanner } from './scanner';
 import { shareSheet } from './share-sheet';
 
 export const browserServices: Services = {
@@ -13,6 +14,7 @@ export const browserServices: Services = {
 	files,
 	flags,
 	lifecycle,
+	scanner,
 	// A browser has no keychain. The page's content security policy keeps foreign scripts out.
 	secrets: asyncStorage('kelumo.secret.'),
 	serverUrl: location.origin,

@@ -6,6 +6,7 @@ import { flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
 import { documents } from './documents';
 import { files } from './files';
+import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { shareSheet } from './share-sheet';
 
@@ -15,6 +16,7 @@ export const phoneServices: Services = {
 	files,
 	flags,
 	lifecycle,
+	scanner,
 	secrets,
 	serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
 	shareSheet,

@@ -3,6 +3,7 @@ import type { DocumentPicker } from './documents';
 import type { FileStore } from './files';
 import type { KeyValueStore } from './key-value';
 import type { Lifecycle } from './lifecycle';
+import type { Scanner } from './scanner';
 import type { ShareSheet } from './share-sheet';
 
 /** All that the app needs from outside itself. An entry point hands these in. */
@@ -13,6 +14,7 @@ export type Services = {
 	/** Small settings that can be lost without harm. */
 	flags: KeyValueStore;
 	lifecycle: Lifecycle;
+	scanner: Scanner;
 	/** Tokens: on this device only, and in no backup. */
 	secrets: KeyValueStore;
 	/** The family server. Nothing calls it until someone creates or joins a family. */

@@ -2,6 +2,9 @@ import type { Day } from '../calendar';
 import type { Moment } from '../notebook/action';
 import type { History, Scope } from './records';
 
+/** From the narrowest to the widest. */
+export const HISTORIES: readonly History[] = ['none', 'fromJoin', 'all'];
+
 /** A choice counts from the moment at which it is made. */
 export function scopeFor(history: History, { today, stamp }: Omit<Moment, 'newId'>): Scope {
 	if (history === 'all') return { history };

@@ -1,6 +1,7 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Languages from 'lucide-react-native/icons/languages';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,6 +67,13 @@ export function WelcomeScreen(): ReactNode {
 					title={t('onboarding.alone.title')}
 					detail={t('onboarding.alone.detail')}
 					onPress={() => ensureNotebook(runtime).catch(() => showSaveFailed(t))}
+				/>
+				<Path
+					icon={ScanLine}
+					tone="saving"
+					title={t('teen.join.title')}
+					detail={t('teen.join.detail')}
+					onPress={() => router.navigate('/join')}
 				/>
 			</View>
 			<LanguageSheet

@@ -1,0 +1,3 @@
+import type { Scanner } from '@/src/services/scanner';
+
+export const scanner: Scanner = { load: () => import('./viewfinder') };

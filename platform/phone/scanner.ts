@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+import type { Scanner } from '@/src/services/scanner';
+
+export const scanner: Scanner = { load: () => import('./viewfinder'), openSettings };

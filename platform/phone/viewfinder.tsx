@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { Camera, VisionCamera, type CameraDevice } from 'react-native-vision-camera';
+import {
+	useBarcodeScannerOutput,
+	type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
+
+import type { CameraProblem, ViewfinderProps } from '@/src/services/scanner';
+
+/** A new array would make the scanner, and with it the camera's session, start again. */
+const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+// The library's `CodeScanner` throws while it has no camera, and its hooks can't tell "none" from "not yet".
+async function findCamera(): Promise<CameraDevice | CameraProblem> {
+	if (VisionCamera.cameraPermissionStatus === 'not-determined')
+		await VisionCamera.requestCameraPermission();
+	if (VisionCamera.cameraPermissionStatus !== 'authorized') return 'refused';
+	const cameras = await VisionCamera.createDeviceFactory();
+	return cameras.getDefaultCamera('back') ?? cameras.getDefaultCamera('front') ?? 'unavailable';
+}
+
+function onAppStateChange(listener: () => void): () => void {
+	const subscription = AppState.addEventListener('change', listener);
+	return () => subscription.remove();
+}
+
+export function Viewfinder({ onRead, onProblem }: ViewfinderProps): ReactNode {
+	const [device, setDevice] = useState<CameraDevice>();
+	const appState = useSyncExternalStore(onAppStateChange, () => AppState.currentState);
+	const output = useBarcodeScannerOutput({
+		barcodeFormats: FORMATS,
+		onBarcodeScanned(barcodes) {
+			for (const { rawValue } of barcodes) if (rawValue) onRead(rawValue);
+		},
+		// One frame failed, and another follows.
+		onError: () => undefined,
+	});
+
+	const report = useEffectEvent(onProblem);
+	useEffect(() => {
+		findCamera().then(
+			(found) => (typeof found === 'string' ? report(found) : setDevice(found)),
+			() => report('unavailable')
+		);
+	}, []);
+
+	if (!device) return null;
+	return (
+		<Camera
+			style={StyleSheet.absoluteFill}
+			device={device}
+			outputs={[output]}
+			isActive={appState === 'active'}
+			// Android's default surface can't be clipped or drawn over.
+			implementationMode="compatible"
+			onError={() => onProblem('unavailable')}
+		/>
+	);
+}
