@@ -34,6 +34,13 @@ module.exports = {
 		['expo-router', { sitemap: false }],
 		'expo-font',
 		'expo-localization',
+		[
+			'expo-image-picker',
+			{
+				photosPermission: 'Kelumo shows the photo you choose on your goal.',
+				microphonePermission: false,
+			},
+		],
 		'expo-background-task',
 		'@react-native-community/datetimepicker',
 		['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

@@ -22,6 +22,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
 		flags: memoryKeyValue(),
 		lifecycle: { onForeground: () => () => undefined, onOnline: () => () => undefined },
 		scanner: { load: async () => ({ Viewfinder: () => null }) },
+		photos: { pick: async () => undefined },
 		secrets: memoryKeyValue(),
 		serverUrl: '',
 		shareSheet: { shareFile: async () => undefined, shareText: async () => 'shared' },

@@ -5,6 +5,7 @@ import { asyncStorage, flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
 import { documents } from './documents';
 import { files } from './files';
+import { photos } from './photos';
 import { scanner } from './scanner';
 import { shareSheet } from './share-sheet';
 
@@ -15,6 +16,7 @@ export const browserServices: Services = {
 	flags,
 	lifecycle,
 	scanner,
+	photos,
 	// A browser has no keychain. The page's content security policy keeps foreign scripts out.
 	secrets: asyncStorage('kelumo.secret.'),
 	serverUrl: location.origin,

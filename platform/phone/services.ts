@@ -6,6 +6,7 @@ import { flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
 import { documents } from './documents';
 import { files } from './files';
+import { photos } from './photos';
 import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { shareSheet } from './share-sheet';
@@ -17,6 +18,7 @@ export const phoneServices: Services = {
 	flags,
 	lifecycle,
 	scanner,
+	photos,
 	secrets,
 	serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
 	shareSheet,

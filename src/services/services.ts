@@ -3,6 +3,7 @@ import type { DocumentPicker } from './documents';
 import type { FileStore } from './files';
 import type { KeyValueStore } from './key-value';
 import type { Lifecycle } from './lifecycle';
+import type { PhotoPicker } from './photos';
 import type { Scanner } from './scanner';
 import type { ShareSheet } from './share-sheet';
 
@@ -15,6 +16,7 @@ export type Services = {
 	flags: KeyValueStore;
 	lifecycle: Lifecycle;
 	scanner: Scanner;
+	photos: PhotoPicker;
 	/** Tokens: on this device only, and in no backup. */
 	secrets: KeyValueStore;
 	/** The family server. Nothing calls it until someone creates or joins a family. */

@@ -3,9 +3,13 @@ import { addDays, localDay, localTime } from '@/src/domain/calendar';
 import { postDue } from '@/src/domain/schedules/post-due';
 
 import type { Runtime } from './runtime';
+import { removeUnusedPhotos } from './unused-photos';
 
 /** Each is safe to repeat, and one that fails is tried again on the next run. */
-const CHORES: ((runtime: Runtime) => Promise<unknown>)[] = [({ store }) => store.commit(postDue)];
+const CHORES: ((runtime: Runtime) => Promise<unknown>)[] = [
+	({ store }) => store.commit(postDue),
+	removeUnusedPhotos,
+];
 
 /** Timers stand still while a device sleeps and know nothing of a new time zone, so none waits long. */
 const LONGEST_WAIT_MS = 60_000;

@@ -100,3 +100,32 @@ export function rankedGoals(
 		.map((goal) => withProgress(contributions, goal, today))
 		.sort((a, b) => b.percent - a.percent);
 }
+
+/** The latest to be archived first. */
+export function archivedGoals(
+	{ goals, contributions }: Pick<Notebook, 'goals' | 'contributions'>,
+	today: Day
+): GoalWithProgress[] {
+	return goals
+		.all()
+		.filter((goal) => goal.archived)
+		.sort(
+			(a, b) =>
+				daysBetween(a.archived?.on ?? today, b.archived?.on ?? today) ||
+				b.updatedAt - a.updatedAt
+		)
+		.map((goal) => withProgress(contributions, goal, today));
+}
+
+/** How much earlier one estimate is than another, as a person would say it. Years go without saying. */
+export function timeGained(
+	sooner: Day,
+	later: Day
+): { unit: 'days' | 'weeks' | 'months'; count: number } | undefined {
+	const days = daysBetween(sooner, later);
+	const weeks = Math.round(days / 7);
+	const months = Math.round(weeks / WEEKS_A_MONTH);
+	if (days <= 0 || months > 24) return undefined;
+	if (days < 14) return { unit: 'days', count: days };
+	return weeks <= 12 ? { unit: 'weeks', count: weeks } : { unit: 'months', count: months };
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FreeToSpend } from '@/src/components/keypad/free-to-spend';
 import { Text } from '@/src/components/ui/text';
 import { monthOf } from '@/src/domain/calendar';
 import { saveEntry, type EntryDraft } from '@/src/domain/entries/actions';
@@ -22,7 +23,6 @@ export function EntryHint({ draft, amountMinor }: Props): ReactNode {
 		amountMinor === undefined
 			? notebook
 			: imagine(notebook, saveEntry({ ...draft, amountMinor }), today);
-	const freeMinor = freeToSpend(after);
 
 	const category = notebook.categories.get(draft.categoryId);
 	const limitMinor = draft.type === 'spend' ? category?.limitMinor : undefined;
@@ -31,11 +31,7 @@ export function EntryHint({ draft, amountMinor }: Props): ReactNode {
 
 	return (
 		<>
-			<Text variant="caption" tone={freeMinor < 0 ? 'caution' : 'soft'} align="center">
-				{t(amountMinor === undefined ? 'entry.free' : 'entry.freeAfter', {
-					amount: formats.money(freeMinor),
-				})}
-			</Text>
+			<FreeToSpend minor={freeToSpend(after)} afterThis={amountMinor !== undefined} />
 			{limitMinor !== undefined && (
 				<Text
 					variant="caption"

@@ -1,10 +1,7 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { FieldError } from '@/src/components/fields/field';
-import { TextBox } from '@/src/components/fields/text-field';
+import { NoteBox } from '@/src/components/fields/note-box';
 import { Chip, ChipStrip } from '@/src/components/ui/chip';
 import { completeNote } from '@/src/domain/entries/habits';
 import { useNotebook } from '@/src/hooks/use-runtime';
@@ -14,7 +11,6 @@ import type { EntryFieldsProps } from './use-entry-fields';
 type Props = EntryFieldsProps & { error?: string; onTyping: (typing: boolean) => void };
 
 export function EntryNote({ fields, onChange, error, onTyping }: Props): ReactNode {
-	const { t } = useTranslation();
 	const entries = useNotebook((notebook) => notebook.entries);
 	// Not tied to the focus: a browser takes that away before a suggestion's press arrives.
 	const [suggesting, setSuggesting] = useState(false);
@@ -22,24 +18,15 @@ export function EntryNote({ fields, onChange, error, onTyping }: Props): ReactNo
 
 	return (
 		<>
-			<View className="gap-1.5 px-5">
-				<TextBox
-					label={t('common.note')}
-					placeholder={t('entry.addNote')}
-					icon={PencilLine}
-					value={fields.note}
-					invalid={error !== undefined}
-					autoComplete="off"
-					enterKeyHint="done"
-					onChange={(note) => {
-						setSuggesting(true);
-						onChange({ note });
-					}}
-					onFocus={() => onTyping(true)}
-					onBlur={() => onTyping(false)}
-				/>
-				{error !== undefined && <FieldError text={error} />}
-			</View>
+			<NoteBox
+				value={fields.note}
+				error={error}
+				onTyping={onTyping}
+				onChange={(note) => {
+					setSuggesting(true);
+					onChange({ note });
+				}}
+			/>
 			{suggestions.length > 0 && (
 				<ChipStrip>
 					{suggestions.map((note) => (

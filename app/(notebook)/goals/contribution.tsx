@@ -1,0 +1,1 @@
+export { ContributionScreen as default } from '@/src/screens/goals/contribution-screen';

@@ -1,0 +1,1 @@
+export { GoalFormScreen as default } from '@/src/screens/goals/goal-form-screen';

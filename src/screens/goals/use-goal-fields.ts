@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+
+import { useChecks } from '@/src/components/fields/use-checks';
+import { ICON_NAMES } from '@/src/components/named-icons';
+import { addMonths, type Day, type DayRange } from '@/src/domain/calendar';
+import type { GoalDraft } from '@/src/domain/goals/actions';
+import type { Id } from '@/src/domain/ids';
+import { LIMITS } from '@/src/domain/limits';
+import { typedText } from '@/src/domain/money/amount';
+import type { Goal } from '@/src/domain/records';
+import { fold } from '@/src/domain/text';
+import { useDraftId } from '@/src/hooks/use-draft-id';
+import { useFormats } from '@/src/i18n/formats-context';
+import type { PickedPhoto } from '@/src/services/photos';
+
+export type GoalFields = {
+	name: string;
+	target: string;
+	hasDeadline: boolean;
+	deadline: Day | undefined;
+	icon: string;
+	photoId: Id | undefined;
+	/** What `photoId` stands for until the goal is saved, so that an abandoned form leaves no file. */
+	newPhoto: PickedPhoto | undefined;
+	visibleToFamily: boolean;
+};
+
+export type GoalFieldsProps = {
+	fields: GoalFields;
+	onChange: (fields: Partial<GoalFields>) => void;
+};
+
+type GoalForm = GoalFieldsProps & {
+	errors: Partial<Record<'name' | 'target' | 'deadline', string>>;
+	deadlines: DayRange;
+	edited: boolean;
+	/** The goal to save. Without one, `errors` now say why. */
+	require: () => GoalDraft | undefined;
+};
+
+const PLAIN_ICON = 'piggy-bank';
+const SUGGESTED_MONTHS = 3;
+const FURTHEST_MONTHS = 50 * 12;
+
+/** "New bike" gets the bike. */
+function useIconFor(goalName: string): string {
+	const { t } = useTranslation();
+	const labels = ICON_NAMES.map((icon) => ` ${fold(t(`common.icons.${icon}`))} `);
+	const words = ` ${fold(goalName)} `;
+	return ICON_NAMES[labels.findIndex((label) => words.includes(label))] ?? PLAIN_ICON;
+}
+
+/** Only edits are held, so a field that is left alone follows what another tab saves. */
+export function useGoalFields(stored: Goal | undefined): GoalForm {
+	const { today, decimalMark } = useFormats();
+	const checks = useChecks();
+	const id = useDraftId(stored?.id);
+	const [edits, setEdits] = useState<Partial<GoalFields>>({});
+	const [submitted, setSubmitted] = useState(false);
+	const suggestedIcon = useIconFor(edits.name ?? '');
+
+	const untouched: GoalFields = {
+		name: stored?.name ?? '',
+		target: stored ? typedText(stored.targetMinor, decimalMark) : '',
+		hasDeadline: stored?.deadline !== undefined,
+		deadline: stored?.deadline ?? addMonths(today, SUGGESTED_MONTHS),
+		icon: stored?.icon ?? suggestedIcon,
+		photoId: stored?.photoId,
+		newPhoto: undefined,
+		visibleToFamily: stored?.visibleToFamily ?? false,
+	};
+	const fields = { ...untouched, ...edits };
+	const { name, icon, photoId, visibleToFamily } = fields;
+
+	const deadlines = { from: today, to: addMonths(today, FURTHEST_MONTHS) };
+	const deadline = fields.hasDeadline ? fields.deadline : undefined;
+	// A deadline that has passed mustn't stand in the way of another edit.
+	const keepsDeadline = deadline !== undefined && deadline === stored?.deadline;
+	const target = checks.amount(fields.target, { maxMinor: LIMITS.amountMinor });
+	const errors = {
+		name: checks.text(name, { maxLength: LIMITS.goalNameLength, required: true }),
+		target: target.error,
+		deadline:
+			fields.hasDeadline && !keepsDeadline ? checks.day(deadline, deadlines) : undefined,
+	};
+
+	return {
+		fields,
+		onChange: (changes) => setEdits((earlier) => ({ ...earlier, ...changes })),
+		errors: submitted ? errors : {},
+		deadlines,
+		edited: !shallow(fields, untouched),
+		require: () => {
+			setSubmitted(true);
+			if (target.minor === undefined || errors.name || errors.deadline) return undefined;
+			return {
+				id,
+				name,
+				targetMinor: target.minor,
+				deadline,
+				icon,
+				photoId,
+				visibleToFamily,
+			};
+		},
+	};
+}
