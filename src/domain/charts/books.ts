@@ -1,5 +1,6 @@
 import type { Notebook } from '../notebook/notebook';
 import type { Goal } from '../records';
+import { hasFlow } from './months';
 
 /** A shared goal brings its own total, because some of its rows may be hidden. */
 export type ChartedGoal = Goal & { savedMinor?: number };
@@ -8,3 +9,8 @@ export type ChartedGoal = Goal & { savedMinor?: number };
 export type Books = Pick<Notebook, 'entries' | 'categories' | 'contributions'> & {
 	goals: { all(): readonly ChartedGoal[] };
 };
+
+export function isBlank({ entries, contributions, goals }: Books): boolean {
+	const saves = contributions.size > 0 || goals.all().some(({ savedMinor }) => savedMinor);
+	return !saves && !entries.pages.some(hasFlow);
+}

@@ -40,7 +40,7 @@ export function savedIn(table: Contributions, goalId: Id): number {
 }
 
 /** The goals that aren't archived, oldest first. */
-export function openGoals(goals: Notebook['goals']): Goal[] {
+export function openGoals(goals: Pick<Notebook['goals'], 'all'>): Goal[] {
 	return goals
 		.all()
 		.filter((goal) => !goal.archived)

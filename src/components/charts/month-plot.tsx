@@ -1,0 +1,150 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Svg } from 'react-native-svg';
+
+import type { Month } from '@/src/domain/calendar';
+import { roundTop } from '@/src/domain/charts/axis';
+import type { Formats } from '@/src/i18n/formats';
+import { useFormats } from '@/src/i18n/formats-context';
+import { useLook } from '@/src/theme/look';
+
+import { ChartText, DIGIT_WIDTH } from './chart-text';
+import { Scrubber, type Reading } from './scrubber';
+import { useReveal } from './use-reveal';
+
+export type PlotProps = {
+	width: number;
+	height: number;
+	labelSize?: number;
+	/** Ends the axis on the highest value, since the gap to a round one would hint at the amounts. */
+	masked?: boolean;
+	/** Makes the plot one to touch, and animates it. A picture has none. */
+	reading?: Reading;
+};
+
+/** Where things go in the plot's SVG. Time runs the way that the language is read. */
+export type Scale = {
+	column: number;
+	x: (index: number) => number;
+	y: (minor: number) => number;
+	topMinor: number;
+};
+
+type Props = PlotProps & {
+	months: readonly Month[];
+	highestMinor: number;
+	draw: (scale: Scale) => ReactNode;
+};
+
+/** Room above and below the gridlines, for a point that sits on one. */
+const MARGIN = 10;
+const GRIDLINES = [1, 0.5, 0];
+const WIDEST_AXIS = 0.28;
+
+/** Initials, or every third name in a language whose months have none. */
+function monthLabels(formats: Formats, months: readonly Month[]): string[] {
+	const initials = months.map((month) => formats.month(month, 'narrow', { year: 'never' }));
+	if (initials.every(({ length }) => length <= 2)) return initials;
+	return months.map((month, index) =>
+		(months.length - index) % 3 === 1 ? formats.month(month, 'short', { year: 'never' }) : ''
+	);
+}
+
+/** The axes and gridlines of a chart with a column for each month. */
+export function MonthPlot({
+	months,
+	highestMinor,
+	width,
+	height,
+	labelSize = 11,
+	masked,
+	reading,
+	draw,
+}: Props): ReactNode {
+	const formats = useFormats();
+	const { rightToLeft } = useLook();
+	const topMinor = masked ? highestMinor : roundTop(highestMinor);
+	const ticks = GRIDLINES.map((share) => ({
+		share,
+		text: formats.money(topMinor * share, { short: true }),
+	}));
+	const digits = Math.max(...ticks.map(({ text }) => text.length)) * DIGIT_WIDTH;
+	const tickSize = Math.min(labelSize, (width * WIDEST_AXIS) / digits);
+	const axisWidth = Math.ceil(tickSize * digits + labelSize * 0.7);
+	const column = (width - axisWidth) / months.length;
+	const scale: Scale = {
+		column,
+		topMinor,
+		x: (index) => ((rightToLeft ? months.length - 1 - index : index) + 0.5) * column,
+		y: (minor) => MARGIN + (1 - Math.min(1, minor / topMinor)) * (height - 2 * MARGIN),
+	};
+	const marks = (
+		<Svg width={width - axisWidth} height={height}>
+			{draw(scale)}
+		</Svg>
+	);
+
+	return (
+		<View className="flex-row" style={{ width }}>
+			<View aria-hidden className="justify-between" style={{ width: axisWidth, height }}>
+				{ticks.map(({ share, text }) => (
+					<ChartText
+						key={share}
+						size={tickSize}
+						tone="soft"
+						style={{ lineHeight: 2 * MARGIN }}
+					>
+						{text}
+					</ChartText>
+				))}
+			</View>
+			<View>
+				<View aria-hidden className="flex-row">
+					{monthLabels(formats, months).map((label, index) => {
+						const read = index === reading?.index;
+						return (
+							<View
+								key={months[index]}
+								className={
+									read ? 'items-center rounded-sm bg-band' : 'items-center'
+								}
+								style={{ width: column, paddingTop: height - 4, paddingBottom: 4 }}
+							>
+								<View style={{ width: column + 3 * labelSize }}>
+									<ChartText
+										size={labelSize}
+										tone={read ? 'ink' : 'soft'}
+										weight={read ? 'semibold' : 'regular'}
+										align="center"
+									>
+										{label}
+									</ChartText>
+								</View>
+							</View>
+						);
+					})}
+				</View>
+				<View aria-hidden className="absolute">
+					{GRIDLINES.map((share) => (
+						<View
+							key={share}
+							className="absolute h-px w-full bg-line"
+							style={{ top: scale.y(topMinor * share) }}
+						/>
+					))}
+					{reading ? <Rising>{marks}</Rising> : <View>{marks}</View>}
+				</View>
+				{reading && <Scrubber {...reading} count={months.length} column={column} />}
+			</View>
+		</View>
+	);
+}
+
+function Rising({ children }: { children: ReactNode }): ReactNode {
+	const shown = useReveal();
+	const style = useAnimatedStyle(() => ({
+		transform: [{ translateY: MARGIN * (shown.get() - 1) }, { scaleY: shown.get() }],
+	}));
+	return <Animated.View style={[{ transformOrigin: 'bottom' }, style]}>{children}</Animated.View>;
+}
