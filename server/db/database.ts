@@ -1,14 +1,31 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Client, Pool } from 'pg';
+import { Client, Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 /** The database, or a transaction in it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const RECLAIM_AFTER_MS = 500;
 const MIGRATION_LOCK = 5_358_660;
+
+/**
+ * Drizzle keeps a connection that breaks as a transaction begins, and socket.io's adapter one that
+ * breaks while it listens. Left alone, each restart of the database would shrink the pool for good.
+ */
+function reclaimBrokenConnections(pool: Pool): void {
+	const checkedOut = new Set<PoolClient>();
+	pool.on('acquire', (client) => checkedOut.add(client));
+	pool.on('release', (_error, client) => checkedOut.delete(client));
+	pool.on('connect', (client) =>
+		client.once('end', () => {
+			if (!checkedOut.has(client)) return;
+			setTimeout(() => checkedOut.has(client) && client.release(true), RECLAIM_AFTER_MS);
+		})
+	);
+}
 
 export function openPool(connectionString: string, max: number, log: Logger): Pool {
 	const pool = new Pool({
@@ -21,6 +38,7 @@ export function openPool(connectionString: string, max: number, log: Logger): Po
 	// The pool listens for idle connections; one in use reports to its next query instead.
 	pool.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
 	pool.on('connect', (client) => client.on('error', () => undefined));
+	reclaimBrokenConnections(pool);
 	return pool;
 }
 

@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool, PoolClient } from 'pg';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 
@@ -28,23 +28,13 @@ const RELAY_CONNECTIONS = 3;
 /** The adapter listens again within three seconds of the database's return. */
 const RELAY_RECOVERY_MS = 4_000;
 
-/**
- * The adapter relays events between processes over a connection that it keeps checked out. When
- * that breaks it takes another, but neither hands the old one back nor replays what it missed.
- */
+/** The adapter relays events between processes, and doesn't replay those it missed while cut off. */
 function watchRelay(pool: Pool, onRecovered: () => void): void {
-	const checkedOut = new Set<PoolClient>();
 	let broken = false;
-	pool.on('acquire', (client) => checkedOut.add(client));
-	pool.on('release', (_error, client) => checkedOut.delete(client));
 	pool.on('connect', (client) => {
 		if (broken) void sleep(RELAY_RECOVERY_MS, undefined, { ref: false }).then(onRecovered);
 		broken = false;
-		client.once('end', () => {
-			if (!checkedOut.has(client)) return;
-			broken = true;
-			client.release(true);
-		});
+		client.once('error', () => (broken = true));
 	});
 }
 
