@@ -17,6 +17,7 @@ import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 
+import { PrivacyChip, PrivacyHint } from './entry-privacy';
 import type { EntryFieldsProps } from './use-entry-fields';
 
 /** The chips for what most entries leave alone. */
@@ -32,6 +33,7 @@ export function EntryOptions({
 	const contributions = useNotebook((notebook) => notebook.contributions);
 	const sheets = useSheets<'date' | 'goal' | 'repeat'>();
 	const goal = goals.get(fields.goalId ?? '');
+	const draft = { ...fields, createdAt: stored?.createdAt };
 	const choices = openGoals(goals).map(({ id, name, icon, targetMinor }) => ({
 		value: id,
 		label: name,
@@ -59,6 +61,7 @@ export function EntryOptions({
 						onPress={() => sheets.show('goal')}
 					/>
 				)}
+				<PrivacyChip draft={draft} onChange={(shared) => onChange({ shared })} />
 				{!stored && (
 					<Chip
 						icon={RepeatIcon}
@@ -70,6 +73,7 @@ export function EntryOptions({
 					/>
 				)}
 			</ChipStrip>
+			<PrivacyHint draft={draft} repeats={fields.repeat !== undefined} />
 			<DaySheet
 				{...sheets.props('date')}
 				value={fields.date}

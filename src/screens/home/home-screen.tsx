@@ -14,6 +14,7 @@ import { dismissSkipped } from '@/src/domain/schedules/post-due';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 
+import { FamilyNotices } from '../family-notices/family-notices';
 import { AgainChips } from './again-chips';
 import { BalanceHeader } from './balance-header';
 import { SpendOn } from './spend-on';
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactNode {
 							/>
 						</Notice>
 					)}
+					<FamilyNotices />
 					<SpendOn />
 					<AgainChips />
 					<TopGoals inviting={!empty} />

@@ -30,6 +30,7 @@ export function ProfileRows(): ReactNode {
 	const save = useSave();
 	const profile = useNotebook((notebook) => notebook.profile);
 	const appearance = useNotebook(({ preferences }) => preferences.appearance);
+	const inFamily = useNotebook(({ membership }) => membership !== null);
 	const sheets = useSheets<'name' | 'language' | 'currency' | 'appearance'>();
 	const language = closestLanguage(profile.language);
 
@@ -79,6 +80,7 @@ export function ProfileRows(): ReactNode {
 			<NameSheet
 				{...sheets.props('name')}
 				value={profile.displayName}
+				required={inFamily}
 				onSave={(displayName) => save(updateProfile({ displayName }))}
 			/>
 			<LanguageSheet

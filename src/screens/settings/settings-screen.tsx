@@ -5,6 +5,7 @@ import { TabHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
 
+import { FamilyRows } from './family-rows';
 import { ProfileRows } from './profile-rows';
 
 export function SettingsScreen(): ReactNode {
@@ -13,6 +14,8 @@ export function SettingsScreen(): ReactNode {
 		<Screen tab header={<TabHeader title={t('common.tabs.settings')} />}>
 			<Band title={t('settings.sections.you')} />
 			<ProfileRows />
+			<Band title={t('settings.sections.family')} />
+			<FamilyRows />
 		</Screen>
 	);
 }

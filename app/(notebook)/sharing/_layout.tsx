@@ -1,0 +1,1 @@
+export { SharingLayout as default } from '@/src/screens/sharing/sharing-layout';

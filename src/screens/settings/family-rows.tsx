@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { failureText } from '@/src/components/family/failure-text';
+import { confirm } from '@/src/components/ui/confirm';
+import { showToast } from '@/src/components/ui/toast';
+import type { Sharing } from '@/src/domain/family/records';
+import { useFamily } from '@/src/hooks/use-family';
+import { useNotebook, useRuntime } from '@/src/hooks/use-runtime';
+import { useFormats } from '@/src/i18n/formats-context';
+
+import { LeavingNotice } from '../family-notices/leaving-notice';
+import { scopeName } from '../sharing/scope-name';
+import { SettingsRow } from './settings-row';
+
+/** For a child in a family, and for anyone who could join one. */
+export function FamilyRows(): ReactNode {
+	const { t } = useTranslation();
+	const sharing = useNotebook((notebook) => notebook.sharing);
+	const alone = useNotebook(({ membership }) => membership === null);
+	if (!alone) return sharing && <ChildRows sharing={sharing} />;
+	return (
+		<>
+			<LeavingNotice className="mx-5 mt-3" />
+			<SettingsRow
+				icon={ScanLine}
+				tone="saving"
+				title={t('teen.join.title')}
+				detail={t('teen.join.detail')}
+				onPress={() => router.navigate('/join')}
+			/>
+		</>
+	);
+}
+
+function ChildRows({ sharing }: { sharing: Sharing }): ReactNode {
+	const { t } = useTranslation();
+	const formats = useFormats();
+	const { family } = useRuntime();
+	const members = useFamily(({ seat }) => seat.view?.members);
+
+	const leave = async (): Promise<void> => {
+		const agreed = await confirm({
+			title: t('teen.leave.question'),
+			message: t('teen.leave.message'),
+			action: t('teen.leave.title'),
+			destructive: true,
+		});
+		if (!agreed) return;
+		const result = await family.run('leave');
+		showToast(
+			result.ok
+				? { text: t('teen.leave.done') }
+				: { text: failureText(t, result.failure), failed: true }
+		);
+	};
+
+	return (
+		<>
+			<SettingsRow
+				icon={Eye}
+				tone="saving"
+				title={t('teen.preview.title')}
+				onPress={() => router.navigate('/sharing/preview')}
+			/>
+			<SettingsRow
+				icon={ShieldCheck}
+				tone="saving"
+				title={t('teen.sharing')}
+				value={
+					sharing.phase === 'restored'
+						? t('teen.paused')
+						: scopeName(t, formats, sharing.scope)
+				}
+				onPress={() => router.navigate('/sharing')}
+			/>
+			<SettingsRow
+				icon={Users}
+				tone="saving"
+				title={t('teen.members.title')}
+				value={members && formats.number(members.length)}
+				onPress={() => router.navigate('/sharing/members')}
+			/>
+			<SettingsRow
+				icon={LogOut}
+				tone="danger"
+				title={t('teen.leave.title')}
+				onPress={leave}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,10 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useNotebook } from '@/src/hooks/use-runtime';
+
+/** These screens are a child's. If the seat ends while one is open, Home says why. */
+export function SharingLayout(): ReactNode {
+	const isChild = useNotebook(({ sharing }) => sharing !== null);
+	return isChild ? <Stack screenOptions={{ headerShown: false }} /> : <Redirect href="/" />;
+}
