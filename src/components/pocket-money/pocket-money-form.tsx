@@ -20,7 +20,7 @@ const PERIODS = ['weekly', 'monthly'] as const;
 export function PocketMoneyForm({ form }: { form: PocketMoneyFormState }): ReactNode {
 	const { t } = useTranslation();
 	const { today } = useFormats();
-	const { fields, errors, change, payments } = form;
+	const { fields, errors, onChange, payments } = form;
 	const regular = fields.mode === 'regular';
 	return (
 		<View className="gap-4">
@@ -28,7 +28,7 @@ export function PocketMoneyForm({ form }: { form: PocketMoneyFormState }): React
 				label={t('common.categories.pocketMoney')}
 				options={MODES.map((value) => ({ value, label: t(`planning.modes.${value}`) }))}
 				value={fields.mode}
-				onChange={(mode) => change({ mode })}
+				onChange={(mode) => onChange({ mode })}
 			/>
 			{fields.mode === 'disabled' ? (
 				<Notice text={t('planning.nothingAdded')} />
@@ -38,7 +38,7 @@ export function PocketMoneyForm({ form }: { form: PocketMoneyFormState }): React
 						label={t('common.amount')}
 						hint={t('planning.noRealMoney')}
 						value={fields.amount}
-						onChange={(amount) => change({ amount })}
+						onChange={(amount) => onChange({ amount })}
 						error={errors.amount}
 					/>
 					{regular && (
@@ -50,14 +50,14 @@ export function PocketMoneyForm({ form }: { form: PocketMoneyFormState }): React
 									label: t(`common.periods.${value}`),
 								}))}
 								value={fields.period}
-								onChange={(period) => change({ period })}
+								onChange={(period) => onChange({ period })}
 							/>
 						</Field>
 					)}
 					<DateField
 						label={t(regular ? 'planning.startDate' : 'common.date')}
 						value={fields.date}
-						onChange={(date) => change({ date })}
+						onChange={(date) => onChange({ date })}
 						allowed={allowedEntryDays(today)}
 						error={errors.date}
 					/>

@@ -1,6 +1,3 @@
-import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
-
 import type { Day } from '@/src/domain/calendar';
 import { allowedEntryDays } from '@/src/domain/entries/actions';
 import { LIMITS } from '@/src/domain/limits';
@@ -12,6 +9,7 @@ import { nextDue, type Schedule } from '@/src/domain/schedules/schedule';
 import { useFormats } from '@/src/i18n/formats-context';
 
 import { useChecks } from '../fields/use-checks';
+import { useEdits } from '../fields/use-edits';
 
 type Rule = PocketMoneyPlan & { lastPaid?: Day };
 type Choice = Pick<PocketMoneyPlan, 'mode' | 'period'>;
@@ -20,7 +18,7 @@ type Fields = Choice & { amount: string; date: Day | undefined };
 export type PocketMoneyFormState = {
 	fields: Fields;
 	errors: { amount?: string; date?: string };
-	change: (fields: Partial<Fields>) => void;
+	onChange: (fields: Partial<Fields>) => void;
 	edited: boolean;
 	/** What the fields would pay, once they are complete. */
 	payments?: { schedule: Schedule; amountMinor: number };
@@ -48,19 +46,15 @@ export function usePocketMoneyForm(
 ): PocketMoneyFormState {
 	const { today, currency, decimalMark } = useFormats();
 	const checks = useChecks();
-	const [edits, setEdits] = useState<Partial<Fields>>({});
-	const [submitted, setSubmitted] = useState(false);
-
-	const withEdits = (changes: Partial<Fields>): Fields => {
-		const chosen = {
-			mode: rule ? (scheduleOf(rule) ? rule.mode : 'disabled') : 'regular',
-			period: rule?.period ?? 'weekly',
-			amount: rule ? typedText(rule.amountMinor, decimalMark) : '',
-			...changes,
-		} as const;
-		return { date: suggestedDate(rule, chosen, today), ...chosen };
+	const stored: Choice = {
+		mode: rule ? (scheduleOf(rule) ? rule.mode : 'disabled') : 'regular',
+		period: rule?.period ?? 'weekly',
 	};
-	const fields = withEdits(edits);
+	const { fields, onChange, edited, submitted, submit } = useEdits<Fields>((edits) => ({
+		...stored,
+		amount: rule ? typedText(rule.amountMinor, decimalMark) : '',
+		date: suggestedDate(rule, { ...stored, ...edits }, today),
+	}));
 	const { mode, period, date } = fields;
 	const amount = checks.amount(fields.amount, { maxMinor: LIMITS.amountMinor });
 	const dateError = checks.day(date, allowedEntryDays(today));
@@ -83,12 +77,9 @@ export function usePocketMoneyForm(
 	return {
 		fields,
 		errors: submitted ? { amount: amount.error, date: dateError } : {},
-		change: (changes) => setEdits((earlier) => ({ ...earlier, ...changes })),
-		edited: !shallow(fields, withEdits({})),
+		onChange,
+		edited,
 		payments: schedule && { schedule, amountMinor: plan.amountMinor },
-		require: () => {
-			setSubmitted(true);
-			return plan;
-		},
+		require: () => submit(plan),
 	};
 }

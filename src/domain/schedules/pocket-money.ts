@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { derivedId } from '../ids';
+import { derivedId, type Id } from '../ids';
 import { created, type Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
 import type { PocketMoneyPlan, PocketMoneyRule } from '../records';
@@ -17,6 +17,18 @@ export function scheduleOf(plan: PocketMoneyPlan & { lastPaid?: Day }): Schedule
 /** The one rule in force, extras aside. */
 export function currentRule(rules: Rules): PocketMoneyRule | undefined {
 	return rules.all().find(({ mode, origin }) => mode !== 'disabled' && origin !== 'extra');
+}
+
+function regularRuleId(profileId: Id): Id {
+	return derivedId(profileId, 'pocket-money');
+}
+
+/** The teen's own regular rule, running or stopped. */
+export function ownRegularRule({
+	pocketMoneyRules,
+	profile,
+}: Notebook): PocketMoneyRule | undefined {
+	return pocketMoneyRules.get(regularRuleId(profile.id));
 }
 
 export function nextPocketMoney(rules: Rules, today: Day): Day | undefined {
@@ -37,7 +49,7 @@ export function setOwnPocketMoney(plan: PocketMoneyPlan): Action {
 	return ({ pocketMoneyRules, profile }, moment) => {
 		const current = currentRule(pocketMoneyRules);
 		if (current?.origin === 'parent') return {};
-		const id = plan.mode === 'oneOff' ? moment.newId() : derivedId(profile.id, 'pocket-money');
+		const id = plan.mode === 'oneOff' ? moment.newId() : regularRuleId(profile.id);
 		const rule: PocketMoneyRule = {
 			...created(moment, id),
 			origin: 'own',

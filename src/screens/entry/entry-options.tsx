@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DaySheet } from '@/src/components/fields/day-sheet';
-import { GoalPicture } from '@/src/components/goals/goal-picture';
+import { GoalSheet } from '@/src/components/goals/goal-sheet';
 import { Chip, ChipStrip } from '@/src/components/ui/chip';
 import { OptionSheet } from '@/src/components/ui/option-sheet';
 import { useSheets } from '@/src/components/ui/use-sheets';
 import { allowedEntryDays } from '@/src/domain/entries/actions';
-import { openGoals, savedIn } from '@/src/domain/goals/savings';
+import { openGoals } from '@/src/domain/goals/savings';
 import type { Entry } from '@/src/domain/records';
 import { REPEAT_PERIODS } from '@/src/domain/schedules/repeats';
 import { useNotebook, useToday } from '@/src/hooks/use-runtime';
@@ -34,15 +34,6 @@ export function EntryOptions({
 	const sheets = useSheets<'date' | 'goal' | 'repeat'>();
 	const goal = goals.get(fields.goalId ?? '');
 	const draft = { ...fields, createdAt: stored?.createdAt };
-	const choices = openGoals(goals).map(({ id, name, icon, targetMinor }) => ({
-		value: id,
-		label: name,
-		detail: t('common.goalProgress.savedOf', {
-			saved: formats.money(savedIn(contributions, id), { short: true }),
-			target: formats.money(targetMinor, { short: true }),
-		}),
-		leading: <GoalPicture icon={icon} size={40} />,
-	}));
 
 	return (
 		<>
@@ -53,7 +44,7 @@ export function EntryOptions({
 					active={fields.date !== today}
 					onPress={() => sheets.show('date')}
 				/>
-				{(goal !== undefined || choices.length > 0) && (
+				{(goal !== undefined || openGoals(goals).length > 0) && (
 					<Chip
 						icon={Target}
 						label={goal?.name ?? t('common.goal')}
@@ -80,10 +71,11 @@ export function EntryOptions({
 				allowed={allowedEntryDays(today)}
 				onChoose={(date) => onChange({ date })}
 			/>
-			<OptionSheet
+			<GoalSheet
 				{...sheets.props('goal')}
 				title={t(fields.type === 'income' ? 'entry.putIntoGoal' : 'entry.payFromGoal')}
-				options={[{ value: undefined, label: t('entry.noGoal') }, ...choices]}
+				goals={goals}
+				contributions={contributions}
 				value={fields.goalId}
 				onChoose={(goalId) => onChange({ goalId })}
 			/>

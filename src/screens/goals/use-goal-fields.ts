@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
 
 import { useChecks } from '@/src/components/fields/use-checks';
+import { useEdits } from '@/src/components/fields/use-edits';
 import { ICON_NAMES } from '@/src/components/named-icons';
 import { addMonths, type Day, type DayRange } from '@/src/domain/calendar';
 import type { GoalDraft } from '@/src/domain/goals/actions';
@@ -45,33 +44,30 @@ const SUGGESTED_MONTHS = 3;
 const FURTHEST_MONTHS = 50 * 12;
 
 /** "New bike" gets the bike. */
-function useIconFor(goalName: string): string {
+function useIconSuggestion(): (goalName: string) => string {
 	const { t } = useTranslation();
 	const labels = ICON_NAMES.map((icon) => ` ${fold(t(`common.icons.${icon}`))} `);
-	const words = ` ${fold(goalName)} `;
-	return ICON_NAMES[labels.findIndex((label) => words.includes(label))] ?? PLAIN_ICON;
+	return (goalName) => {
+		const words = ` ${fold(goalName)} `;
+		return ICON_NAMES[labels.findIndex((label) => words.includes(label))] ?? PLAIN_ICON;
+	};
 }
 
-/** Only edits are held, so a field that is left alone follows what another tab saves. */
 export function useGoalFields(stored: Goal | undefined): GoalForm {
 	const { today, decimalMark } = useFormats();
 	const checks = useChecks();
 	const id = useDraftId(stored?.id);
-	const [edits, setEdits] = useState<Partial<GoalFields>>({});
-	const [submitted, setSubmitted] = useState(false);
-	const suggestedIcon = useIconFor(edits.name ?? '');
-
-	const untouched: GoalFields = {
+	const iconFor = useIconSuggestion();
+	const { fields, onChange, edited, submitted, submit } = useEdits<GoalFields>((edits) => ({
 		name: stored?.name ?? '',
 		target: stored ? typedText(stored.targetMinor, decimalMark) : '',
 		hasDeadline: stored?.deadline !== undefined,
 		deadline: stored?.deadline ?? addMonths(today, SUGGESTED_MONTHS),
-		icon: stored?.icon ?? suggestedIcon,
+		icon: stored?.icon ?? iconFor(edits.name ?? ''),
 		photoId: stored?.photoId,
 		newPhoto: undefined,
 		visibleToFamily: stored?.visibleToFamily ?? false,
-	};
-	const fields = { ...untouched, ...edits };
+	}));
 	const { name, icon, photoId, visibleToFamily } = fields;
 
 	const deadlines = { from: today, to: addMonths(today, FURTHEST_MONTHS) };
@@ -86,24 +82,17 @@ export function useGoalFields(stored: Goal | undefined): GoalForm {
 			fields.hasDeadline && !keepsDeadline ? checks.day(deadline, deadlines) : undefined,
 	};
 
+	const draft =
+		target.minor === undefined || errors.name || errors.deadline
+			? undefined
+			: { id, name, targetMinor: target.minor, deadline, icon, photoId, visibleToFamily };
+
 	return {
 		fields,
-		onChange: (changes) => setEdits((earlier) => ({ ...earlier, ...changes })),
+		onChange,
 		errors: submitted ? errors : {},
 		deadlines,
-		edited: !shallow(fields, untouched),
-		require: () => {
-			setSubmitted(true);
-			if (target.minor === undefined || errors.name || errors.deadline) return undefined;
-			return {
-				id,
-				name,
-				targetMinor: target.minor,
-				deadline,
-				icon,
-				photoId,
-				visibleToFamily,
-			};
-		},
+		edited,
+		require: () => submit(draft),
 	};
 }

@@ -6,6 +6,7 @@ import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
 
 import { FamilyRows } from './family-rows';
+import { PlanningRows } from './planning-rows';
 import { ProfileRows } from './profile-rows';
 
 export function SettingsScreen(): ReactNode {
@@ -14,6 +15,8 @@ export function SettingsScreen(): ReactNode {
 		<Screen tab header={<TabHeader title={t('common.tabs.settings')} />}>
 			<Band title={t('settings.sections.you')} />
 			<ProfileRows />
+			<Band title={t('settings.sections.money')} />
+			<PlanningRows />
 			<Band title={t('settings.sections.family')} />
 			<FamilyRows />
 		</Screen>

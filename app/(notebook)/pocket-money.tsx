@@ -1,0 +1,1 @@
+export { PocketMoneyScreen as default } from '@/src/screens/pocket-money/pocket-money-screen';

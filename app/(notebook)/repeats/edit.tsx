@@ -1,0 +1,1 @@
+export { RepeatFormScreen as default } from '@/src/screens/repeats/repeat-form-screen';

@@ -1,0 +1,1 @@
+export { RepeatsScreen as default } from '@/src/screens/repeats/repeats-screen';
