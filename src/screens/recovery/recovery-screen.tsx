@@ -11,6 +11,8 @@ import { EmptyState } from '@/src/components/ui/states';
 import { useRuntime } from '@/src/hooks/use-runtime';
 import { showSaveFailed } from '@/src/hooks/use-save';
 
+import { FoundBackup, RestoreFromFile } from '../backup/restore-offers';
+
 /** Stands in for the whole app while the notebook's files can't be read. */
 export function RecoveryScreen(): ReactNode {
 	const { t } = useTranslation();
@@ -48,20 +50,22 @@ export function RecoveryScreen(): ReactNode {
 		? t('common.damaged.lost', { count: lostSteps })
 		: t('common.damaged.unreadable');
 	return (
-		<Screen>
+		<Screen className="gap-2 px-5">
 			<EmptyState
 				icon={LifeBuoy}
 				tone="caution"
 				title={t('common.damaged.title')}
 				message={`${outlook} ${t('common.damaged.kept')}`}
 			>
-				<Button
-					kind={lastGood ? 'primary' : 'secondary'}
-					label={t(lastGood ? 'common.damaged.openRest' : 'common.damaged.startOver')}
-					onPress={recover}
-				/>
 				{tryAgain}
 			</EmptyState>
+			<FoundBackup />
+			<Button
+				kind={lastGood ? 'primary' : 'secondary'}
+				label={t(lastGood ? 'common.damaged.openRest' : 'common.damaged.startOver')}
+				onPress={recover}
+			/>
+			<RestoreFromFile />
 		</Screen>
 	);
 }
