@@ -26,6 +26,7 @@ export function memoryFiles(disk = new Map<string, string | Uint8Array>()) {
 		async remove(path) {
 			disk.delete(path);
 		},
+		clear: async () => disk.clear(),
 		imageUri: async (path) =>
 			`data:image/jpeg;base64,${Buffer.from(read(path)).toString('base64')}`,
 	};

@@ -25,6 +25,18 @@ async function read(path: string): Promise<Content> {
 const otherTabs = new BroadcastChannel('kelumo.files');
 const imageUris = new Map<string, string>();
 
+function forgetImage(path: string): void {
+	URL.revokeObjectURL(imageUris.get(path) ?? '');
+	imageUris.delete(path);
+}
+
+function announceRemoval(path: string): void {
+	forgetImage(path);
+	otherTabs.postMessage(path);
+}
+
+otherTabs.addEventListener('message', (event: MessageEvent<string>) => forgetImage(event.data));
+
 /** The same files as on a phone, in IndexedDB. */
 export const files: FileStore = {
 	async list(folder) {
@@ -53,10 +65,14 @@ export const files: FileStore = {
 	},
 	async remove(path) {
 		await (await database()).delete('files', path);
-		URL.revokeObjectURL(imageUris.get(path) ?? '');
-		imageUris.delete(path);
-		otherTabs.postMessage(path);
+		announceRemoval(path);
 	},
+	async clear() {
+		const { store, done } = (await database()).transaction('files', 'readwrite');
+		const [paths] = await Promise.all([store.getAllKeys(), store.clear(), done]);
+		paths.forEach(announceRemoval);
+	},
+	persist: () => navigator.storage.persist().catch(() => false),
 	async imageUri(path) {
 		const uri =
 			imageUris.get(path) ??

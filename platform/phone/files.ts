@@ -1,10 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { NOTEBOOK_FOLDER } from '@/src/db/stored-file';
 import type { FileStore } from '@/src/services/files';
 
 const UNFINISHED = 'writing.tmp';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
+
+function removeIfOurs(cached: File | Directory): void {
+	try {
+		cached.delete();
+	} catch {
+		// iOS keeps folders of its own among an app's caches.
+	}
+}
 
 export const files: FileStore = {
 	async list(folder) {
@@ -28,6 +37,13 @@ export const files: FileStore = {
 	async remove(path) {
 		const file = fileAt(path);
 		if (file.exists) file.delete();
+	},
+	async clear() {
+		Paths.cache.list().forEach(removeIfOurs);
+		// The notebook goes last, so that an erase that is cut short can be asked for again.
+		const folders = Paths.document.list().filter((item) => item instanceof Directory);
+		for (const folder of folders) if (folder.name !== NOTEBOOK_FOLDER) folder.delete();
+		folders.find(({ name }) => name === NOTEBOOK_FOLDER)?.delete();
 	},
 	imageUri: async (path) => fileAt(path).uri,
 };

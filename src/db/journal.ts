@@ -113,10 +113,7 @@ export class Journal {
 	}
 
 	async erase(): Promise<void> {
-		for (const name of await this.files.list(DAMAGED_FOLDER)) {
-			await this.files.remove(`${DAMAGED_FOLDER}/${name}`);
-		}
-		await this.removeBelow(Infinity);
+		await this.files.clear();
 		this.head = undefined;
 	}
 

@@ -60,6 +60,8 @@ export function worthKeeping(
 	);
 	return {
 		always,
-		ifRoom: recent.filter((backup) => latest.flat().includes(backup) && !always.includes(backup)),
+		ifRoom: recent.filter(
+			(backup) => latest.flat().includes(backup) && !always.includes(backup)
+		),
 	};
 }

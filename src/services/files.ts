@@ -9,6 +9,10 @@ export type FileStore = {
 	create(path: string, content: string | Uint8Array): Promise<boolean>;
 	/** A missing file is not an error. */
 	remove(path: string): Promise<void>;
+	/** Removes every file, and the temporary copies that picking and sharing leave. */
+	clear(): Promise<void>;
+	/** Asks a browser not to clear the files by itself. Resolves to whether it agrees. */
+	persist?: () => Promise<boolean>;
 	/** An address that an `Image` can show. */
 	imageUri(path: string): Promise<string>;
 	/** Calls back when another browser tab creates or removes a file. Returns the way to stop. */

@@ -2,12 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Journal, type Opened } from '@/src/db/journal';
 import { localDay } from '@/src/domain/calendar';
+import { keepSeatOf } from '@/src/domain/family/restore';
 import type { Id } from '@/src/domain/ids';
-import type { Action, Moment } from '@/src/domain/notebook/action';
+import { sequence, type Action, type Moment } from '@/src/domain/notebook/action';
+import { mend } from '@/src/domain/notebook/mend';
 import { newNotebook } from '@/src/domain/notebook/new-notebook';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { runAction, type Outcome } from '@/src/domain/notebook/run-action';
-import { settleEverything } from '@/src/domain/notebook/settle';
 import type { Profile } from '@/src/domain/records';
 import type { FileStore } from '@/src/services/files';
 
@@ -95,11 +96,20 @@ export class NotebookStore {
 		});
 	}
 
+	/** Goes back to an earlier notebook, mending it. The phone keeps its own seat in the family. */
+	restore(notebook: Notebook): Promise<void> {
+		return this.replace(notebook, (restored, moment) => {
+			const state = this.state.getState();
+			const current = state.status === 'damaged' ? state.lastGood : this.notebook;
+			return sequence(mend, keepSeatOf(current))(restored, moment);
+		});
+	}
+
 	/** Moves on from damaged files with all that could be read or, failing that, a new notebook. */
 	async recover(profile: Pick<Profile, 'currency' | 'language'>): Promise<void> {
 		const state = this.state.getState();
 		if (state.status !== 'damaged') return;
-		await this.replace(state.lastGood ?? newNotebook(profile, this.moment()), settleEverything);
+		await this.restore(state.lastGood ?? newNotebook(profile, this.moment()));
 	}
 
 	erase(): Promise<void> {

@@ -35,3 +35,17 @@ export function newNotebook(
 		pledgeAnswers: [],
 	});
 }
+
+/** Whether the notebook holds nothing that its owner would miss. */
+export function isUnused({
+	entries,
+	goals,
+	pocketMoneyRules,
+	repeats,
+	categories,
+}: Notebook): boolean {
+	return (
+		entries.size + goals.size + pocketMoneyRules.size + repeats.size === 0 &&
+		categories.all().every(({ name, limitMinor }) => !name && !limitMinor)
+	);
+}

@@ -85,11 +85,6 @@ export function settle(before: Notebook, requested: Change, moment: Moment): Set
 	};
 }
 
-/** Puts every record through the rules again, for a notebook that is missing some of its steps. */
-export const settleEverything: Action = ({ entries, contributions, repeats }) => ({
-	put: { entries: entries.all(), contributions: contributions.all(), repeats: repeats.all() },
-});
-
 /** The notebook as an action would leave it, for a form that shows what saving would do. */
 export function imagine(notebook: Notebook, action: Action, today: Day): Notebook {
 	let serial = 0;

@@ -47,7 +47,10 @@ export async function openZip(bytes: Uint8Array, expected: string): Promise<Read
 		const part = zip.file(name) as ZipPart | null;
 		if (!part) throw new BackupError('damaged');
 		sizes.delete(name);
-		const room = [...sizes.values()].reduce<number>((left, size) => left - size, BACKUP_LIMITS.bytes);
+		const room = [...sizes.values()].reduce<number>(
+			(left, size) => left - size,
+			BACKUP_LIMITS.bytes
+		);
 		let size = 0;
 		const content = await drain(part.internalStream('uint8array'), (chunk, share) => {
 			within(room, (size += chunk.length));

@@ -27,11 +27,20 @@ export function BackupRows({ backups = [] }: { backups?: KeptBackup[] }): ReactN
 						chevron
 						title={daily ? when : t('backup.beforeRestore')}
 						detail={daily ? undefined : when}
-						value={t('backup.entries', { count: entries, number: formats.number(entries) })}
+						value={t('backup.entries', {
+							count: entries,
+							number: formats.number(entries),
+						})}
 						leading={
-							<Disc glyph={daily ? CalendarCheck : Undo2} tone={daily ? 'soft' : 'saving'} size={40} />
+							<Disc
+								glyph={daily ? CalendarCheck : Undo2}
+								tone={daily ? 'soft' : 'saving'}
+								size={40}
+							/>
 						}
-						onPress={() => router.push({ pathname: '/restore', params: { copy: name } })}
+						onPress={() =>
+							router.push({ pathname: '/restore', params: { copy: name } })
+						}
 					/>
 				);
 			})}

@@ -38,7 +38,11 @@ export function BackupScreen(): ReactNode {
 						label={t('backup.protect.action')}
 						onPress={() => router.push('/backup/protect')}
 					/>
-					<Button kind="secondary" label={t('backup.restore.fromFile')} onPress={pickBackup} />
+					<Button
+						kind="secondary"
+						label={t('backup.restore.fromFile')}
+						onPress={pickBackup}
+					/>
 				</>
 			}
 		>

@@ -38,7 +38,9 @@ export function ProtectScreen(): ReactNode {
 		const problem = problemOf(error);
 		feel('error');
 		if (!problem) return showSaveFailed(t);
-		const text = t(problem === 'tooLarge' ? 'backup.refused.tooLarge.title' : 'common.damaged.title');
+		const text = t(
+			problem === 'tooLarge' ? 'backup.refused.tooLarge.title' : 'common.damaged.title'
+		);
 		showToast({ text, failed: true });
 	};
 	const create = (): void => {
@@ -58,7 +60,11 @@ export function ProtectScreen(): ReactNode {
 			header={<BackHeader title={t('backup.title')} />}
 			footer={<JobButton label={t('backup.protect.action')} share={share} onPress={create} />}
 		>
-			<LeadIn icon={FileLock} title={t('backup.protect.title')} message={t('backup.protect.about')} />
+			<LeadIn
+				icon={FileLock}
+				title={t('backup.protect.title')}
+				message={t('backup.protect.about')}
+			/>
 			<PasswordField
 				label={t('backup.password.label')}
 				hint={lengthRule}

@@ -25,7 +25,9 @@ export function FoundBackup(): ReactNode {
 				plain
 				chevron
 				title={t('backup.restore.bringBack')}
-				detail={t('backup.restore.madeAt', { when: formats.instant(new Date(latest.madeAt)) })}
+				detail={t('backup.restore.madeAt', {
+					when: formats.instant(new Date(latest.madeAt)),
+				})}
 				leading={<Disc glyph={ArchiveRestore} tone="income" size={46} />}
 			/>
 		</Card>

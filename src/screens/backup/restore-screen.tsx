@@ -84,7 +84,11 @@ function Restoring({ source }: { source: Source }): ReactNode {
 	const label = t('common.loading');
 	return (
 		<RestoreFrame
-			footer={step.share ? <ProgressBar tone="brand" percent={step.share * 100} label={label} /> : null}
+			footer={
+				step.share ? (
+					<ProgressBar tone="brand" percent={step.share * 100} label={label} />
+				) : null
+			}
 		>
 			<Loading label={label} />
 		</RestoreFrame>

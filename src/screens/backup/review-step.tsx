@@ -54,11 +54,17 @@ export function ReviewStep({ backup }: { backup: Restorable }): ReactNode {
 	};
 
 	return (
-		<RestoreFrame footer={<JobButton label={t('backup.restore.action')} share={share} onPress={restore} />}>
+		<RestoreFrame
+			footer={
+				<JobButton label={t('backup.restore.action')} share={share} onPress={restore} />
+			}
+		>
 			<LeadIn
 				icon={ArchiveRestore}
 				title={backup.notebook.profile.displayName || t('backup.restore.bringBack')}
-				message={t('backup.restore.madeAt', { when: formats.instant(new Date(backup.madeAt)) })}
+				message={t('backup.restore.madeAt', {
+					when: formats.instant(new Date(backup.madeAt)),
+				})}
 			/>
 			<View className="flex-row flex-wrap gap-3">
 				<Contents title={t('backup.restore.thisBackup')} notebook={backup.notebook} />

@@ -14,7 +14,13 @@ import { SettingsRow } from '../settings/settings-row';
 
 export function BackupRow(): ReactNode {
 	const { t } = useTranslation();
-	return <SettingsRow icon={ShieldCheck} title={t('backup.title')} onPress={() => router.push('/backup')} />;
+	return (
+		<SettingsRow
+			icon={ShieldCheck}
+			title={t('backup.title')}
+			onPress={() => router.push('/backup')}
+		/>
+	);
 }
 
 export function EraseRow(): ReactNode {
@@ -31,9 +37,20 @@ export function EraseRow(): ReactNode {
 		});
 		if (!agreed) return;
 		await eraseEverything(runtime).then(
-			() => showToast({ text: t('backup.erase.done'), detail: role && t('backup.erase.leaving') }),
-			() => showToast({ text: t('common.crash.title'), detail: t('common.tryAgain'), failed: true })
+			() =>
+				showToast({
+					text: t('backup.erase.done'),
+					detail: role && t('backup.erase.leaving'),
+				}),
+			() =>
+				showToast({
+					text: t('common.crash.title'),
+					detail: t('common.tryAgain'),
+					failed: true,
+				})
 		);
 	});
-	return <SettingsRow icon={Trash} tone="danger" title={t('backup.erase.title')} onPress={erase} />;
+	return (
+		<SettingsRow icon={Trash} tone="danger" title={t('backup.erase.title')} onPress={erase} />
+	);
 }

@@ -36,7 +36,9 @@ export function UnlockStep({ file, onUnlocked, onRefused }: Props): ReactNode {
 		);
 
 	return (
-		<RestoreFrame footer={<JobButton label={t('common.continue')} share={share} onPress={unlock} />}>
+		<RestoreFrame
+			footer={<JobButton label={t('common.continue')} share={share} onPress={unlock} />}
+		>
 			<LeadIn icon={FileLock} title={t('backup.restore.enterPassword')} message={file.name} />
 			<PasswordField
 				label={t('backup.password.label')}

@@ -8,7 +8,8 @@ export function useKeptBackups(): KeptBackup[] | undefined {
 	const { services, store } = useRuntime();
 	const [backups, setBackups] = useState<KeptBackup[]>();
 	useEffect(() => {
-		const list = (): void => void listBackups(services.files).then(setBackups, () => setBackups([]));
+		const list = (): void =>
+			void listBackups(services.files).then(setBackups, () => setBackups([]));
 		list();
 		// Each backup, restore and erase changes the notebook too.
 		return store.state.subscribe(list);

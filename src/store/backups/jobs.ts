@@ -21,7 +21,10 @@ import { backupOf, dropOutdated, keep, readKept } from './keep';
 
 /** A backup that has been read whole and checked. Nothing on the device has changed yet. */
 export type Restorable = Omit<Backup, 'notebook'> & { notebook: Notebook };
-export type LockedFile = { name: string; unlock: (password: string, pause: Pause) => Promise<Restorable> };
+export type LockedFile = {
+	name: string;
+	unlock: (password: string, pause: Pause) => Promise<Restorable>;
+};
 
 const restorable = (backup: Backup): Restorable => ({
 	...backup,
