@@ -5,10 +5,12 @@ import type { Services } from '@/src/services/services';
 
 import { memoryFiles } from './memory-files';
 import { memoryKeyValue } from './memory-key-value';
+import { nodeCipher } from './node-cipher';
 
 /** A device in memory, in Ireland, at noon on the day that `TestNotebook` starts on. */
 export function testServices(overrides: Partial<Services> = {}): Services {
 	return {
+		cipher: nodeCipher,
 		device: {
 			newId: randomUUID,
 			sha256: async (text) => createHash('sha256').update(text).digest('base64'),

@@ -3,6 +3,7 @@ import type { Services } from '@/src/services/services';
 import { device } from '../common/device';
 import { asyncStorage, flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
+import { cipher } from './cipher';
 import { documents } from './documents';
 import { files } from './files';
 import { photos } from './photos';
@@ -10,6 +11,7 @@ import { scanner } from './scanner';
 import { shareSheet } from './share-sheet';
 
 export const browserServices: Services = {
+	cipher,
 	device,
 	documents,
 	files,

@@ -4,6 +4,7 @@ import type { Services } from '@/src/services/services';
 import { device } from '../common/device';
 import { flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
+import { cipher } from './cipher';
 import { documents } from './documents';
 import { files } from './files';
 import { photos } from './photos';
@@ -12,6 +13,7 @@ import { secrets } from './secrets';
 import { shareSheet } from './share-sheet';
 
 export const phoneServices: Services = {
+	cipher,
 	device,
 	documents,
 	files,

@@ -1,3 +1,4 @@
+import type { Cipher } from './cipher';
 import type { Device } from './device';
 import type { DocumentPicker } from './documents';
 import type { FileStore } from './files';
@@ -9,6 +10,7 @@ import type { ShareSheet } from './share-sheet';
 
 /** All that the app needs from outside itself. An entry point hands these in. */
 export type Services = {
+	cipher: Cipher;
 	device: Device;
 	documents: DocumentPicker;
 	files: FileStore;
