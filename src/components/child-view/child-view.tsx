@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import type { EntryFilter } from '@/src/domain/entries/search';
+
+import { EntryBrowser } from '../entries/entry-browser';
+import { PartTabs } from './part-tabs';
+import { SharedGoals, type SharedGoalsProps } from './shared-goals';
+import { NoSharedEntries, SharedOverview } from './shared-overview';
+
+const PARTS = ['overview', 'transactions', 'goals'] as const;
+
+type Props = SharedGoalsProps & {
+	/** A parent's own controls: under the overview's totals, and under the goals. */
+	inOverview?: ReactNode;
+	underGoals?: ReactNode;
+};
+
+/** All that a child shares, read-only. It fills its parent and scrolls by itself. */
+export function ChildView({ inOverview, underGoals, ...goals }: Props): ReactNode {
+	const { t } = useTranslation();
+	const { shared } = goals;
+	const [part, setPart] = useState<(typeof PARTS)[number]>('overview');
+	const [filter, setFilter] = useState<EntryFilter>({});
+	const showEntries = (wanted: EntryFilter): void => {
+		setFilter(wanted);
+		setPart('transactions');
+	};
+
+	return (
+		<View className="flex-1">
+			<PartTabs
+				parts={PARTS.map((value) => ({
+					value,
+					label: t(
+						value === 'overview' ? 'parent.child.overview' : `common.tabs.${value}`
+					),
+				}))}
+				value={part}
+				onChange={setPart}
+			/>
+			{part === 'transactions' && shared.entries.size > 0 ? (
+				<View className="flex-1 pt-3">
+					<EntryBrowser book={shared} filter={filter} onFilter={setFilter} />
+				</View>
+			) : (
+				<ScrollView key={part} contentContainerClassName="grow py-4">
+					{part === 'overview' && (
+						<SharedOverview shared={shared} onSeeAll={() => showEntries({})}>
+							{inOverview}
+						</SharedOverview>
+					)}
+					{part === 'transactions' && <NoSharedEntries />}
+					{part === 'goals' && (
+						<>
+							<SharedGoals {...goals} />
+							{underGoals}
+						</>
+					)}
+				</ScrollView>
+			)}
+		</View>
+	);
+}

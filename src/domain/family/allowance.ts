@@ -1,0 +1,35 @@
+import type { Day } from '../calendar';
+import type { Id } from '../ids';
+import { scheduleOf, type ParentRule } from '../schedules/pocket-money';
+import { dueDates, nextDue } from '../schedules/schedule';
+
+/** One child's pocket money as a parent sees it. */
+export type Allowance<Rule> = {
+	/** The one rule, whether or not it still pays. */
+	rule?: Rule;
+	paying: boolean;
+	next?: Day;
+	/** The rule's payments that the child's phone has yet to post. */
+	dueCount: number;
+	/** The extras that it has yet to post, earliest first. */
+	extras: Rule[];
+};
+
+export function allowanceOf<Rule extends ParentRule & { childId: Id }>(
+	rules: readonly Rule[],
+	childId: Id,
+	today: Day
+): Allowance<Rule> {
+	const own = rules.filter((rule) => rule.childId === childId);
+	const rule = own.find(({ origin }) => origin === 'parent');
+	const schedule = rule && scheduleOf(rule);
+	return {
+		rule,
+		paying: schedule !== undefined,
+		next: schedule && nextDue(schedule, today),
+		dueCount: schedule ? dueDates(schedule, today).dates.length : 0,
+		extras: own
+			.filter((extra) => extra.origin === 'extra' && scheduleOf(extra))
+			.sort((a, b) => a.startDate.localeCompare(b.startDate)),
+	};
+}

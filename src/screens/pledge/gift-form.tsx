@@ -1,0 +1,82 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FieldError } from '@/src/components/fields/field';
+import { TextBox } from '@/src/components/fields/text-field';
+import { useChecks } from '@/src/components/fields/use-checks';
+import { Button } from '@/src/components/ui/button';
+import { BackHeader } from '@/src/components/ui/header';
+import { Notice } from '@/src/components/ui/states';
+import { Text } from '@/src/components/ui/text';
+import { LIMITS } from '@/src/domain/limits';
+import { useKeypad } from '@/src/hooks/use-keypad';
+import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
+
+import { KeypadScreen } from '../keypad/keypad-screen';
+
+type Gift = { amountMinor: number; note?: string };
+
+/** The form closes when `onSubmit` or `undo.onPress` resolves to true. */
+type Props = {
+	title: string;
+	hint: string;
+	action: string;
+	stored?: Gift;
+	onSubmit: (gift: Gift) => Promise<boolean>;
+	undo?: { label: string; onPress: () => Promise<boolean> };
+};
+
+/** An amount and a note from a grown-up to a child: a promise, or an extra. */
+export function GiftForm({ title, hint, action, stored, onSubmit, undo }: Props): ReactNode {
+	const { t } = useTranslation();
+	const amount = useKeypad(stored?.amountMinor, { maxMinor: LIMITS.amountMinor });
+	const [note, setNote] = useState(stored?.note ?? '');
+	const [typing, setTyping] = useState(false);
+	const noteError = useChecks().text(note, { maxLength: LIMITS.noteLength });
+	const leave = useLeaveGuard(
+		amount.minor !== stored?.amountMinor || note !== (stored?.note ?? '')
+	);
+
+	return (
+		<KeypadScreen
+			header={<BackHeader title={title} />}
+			amount={amount}
+			hint={
+				<Text tone="soft" align="center">
+					{hint}
+				</Text>
+			}
+			typing={typing}
+			action={action}
+			onSubmit={async (amountMinor) =>
+				!noteError && (await onSubmit({ amountMinor, note })) && leave()
+			}
+		>
+			<View className="gap-2 px-5">
+				<TextBox
+					label={t('common.note')}
+					placeholder={t('entry.addNote')}
+					icon={PencilLine}
+					value={note}
+					onChange={setNote}
+					invalid={noteError !== undefined}
+					autoComplete="off"
+					enterKeyHint="done"
+					onFocus={() => setTyping(true)}
+					onBlur={() => setTyping(false)}
+				/>
+				{noteError !== undefined && <FieldError text={noteError} />}
+				<Notice text={t('relative.noMoney')} />
+				{undo && (
+					<Button
+						kind="quietDestructive"
+						label={undo.label}
+						onPress={async () => (await undo.onPress()) && leave()}
+					/>
+				)}
+			</View>
+		</KeypadScreen>
+	);
+}
