@@ -6,6 +6,15 @@ const { light, dark } = require('./src/theme/palette.json');
 // Absolute, because the dev project reads this file too.
 const asset = (name) => path.join(__dirname, 'assets', name);
 
+// The server's links open the app. Phones verify that only over HTTPS.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const linkHosts = serverUrl.startsWith('https:') ? [new URL(serverUrl).hostname] : [];
+const LINK_PATHS = [{ path: '/join' }, { pathPrefix: '/r/' }, { pathPrefix: '/p/' }];
+
+// The plugin insists on a scheme, and iOS builds need its pods even without a client id.
+const googleIosClient = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unset';
+const iosUrlScheme = `com.googleusercontent.apps.${googleIosClient.split('.')[0]}`;
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
 	name: 'Kelumo',
@@ -18,11 +27,19 @@ module.exports = {
 	ios: {
 		bundleIdentifier: 'app.kelumo',
 		supportsTablet: true,
+		usesAppleSignIn: true,
+		associatedDomains: linkHosts.map((host) => `applinks:${host}`),
 		infoPlist: { NSCameraUsageDescription: 'Kelumo uses the camera to scan a parent’s code.' },
 	},
 	android: {
 		package: 'app.kelumo',
 		permissions: ['android.permission.CAMERA'],
+		intentFilters: linkHosts.map((host) => ({
+			action: 'VIEW',
+			autoVerify: true,
+			category: ['BROWSABLE', 'DEFAULT'],
+			data: LINK_PATHS.map((paths) => ({ scheme: 'https', host, ...paths })),
+		})),
 		adaptiveIcon: {
 			foregroundImage: asset('icon-foreground.png'),
 			monochromeImage: asset('icon-foreground.png'),
@@ -34,6 +51,9 @@ module.exports = {
 		['expo-router', { sitemap: false }],
 		'expo-font',
 		'expo-localization',
+		'expo-apple-authentication',
+		'expo-web-browser',
+		['react-native-nitro-google-signin', { iosUrlScheme }],
 		[
 			'expo-image-picker',
 			{

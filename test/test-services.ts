@@ -28,6 +28,7 @@ export function testServices(overrides: Partial<Services> = {}): Services {
 		secrets: memoryKeyValue(),
 		serverUrl: '',
 		shareSheet: { shareFile: async () => undefined, shareText: async () => 'shared' },
+		signIn: { returnTo: 'app', ask: async () => 'cancelled' },
 		...overrides,
 	};
 }

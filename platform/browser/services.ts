@@ -9,6 +9,7 @@ import { files } from './files';
 import { photos } from './photos';
 import { scanner } from './scanner';
 import { shareSheet } from './share-sheet';
+import { signIn } from './sign-in';
 
 export const browserServices: Services = {
 	cipher,
@@ -23,4 +24,5 @@ export const browserServices: Services = {
 	secrets: asyncStorage('kelumo.secret.'),
 	serverUrl: location.origin,
 	shareSheet,
+	signIn,
 };

@@ -11,6 +11,7 @@ import { photos } from './photos';
 import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { shareSheet } from './share-sheet';
+import { signIn } from './sign-in';
 
 export const phoneServices: Services = {
 	cipher,
@@ -24,4 +25,5 @@ export const phoneServices: Services = {
 	secrets,
 	serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
 	shareSheet,
+	signIn,
 };

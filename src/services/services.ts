@@ -7,6 +7,7 @@ import type { Lifecycle } from './lifecycle';
 import type { PhotoPicker } from './photos';
 import type { Scanner } from './scanner';
 import type { ShareSheet } from './share-sheet';
+import type { SignIn } from './sign-in';
 
 /** All that the app needs from outside itself. An entry point hands these in. */
 export type Services = {
@@ -24,4 +25,5 @@ export type Services = {
 	/** The family server. Nothing calls it until someone creates or joins a family. */
 	serverUrl: string;
 	shareSheet: ShareSheet;
+	signIn: SignIn;
 };
