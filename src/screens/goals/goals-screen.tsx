@@ -21,6 +21,8 @@ import { usePhotoUri } from '@/src/hooks/use-photo-uri';
 import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 
+import { Pledges } from '../pledges/pledges';
+
 export function GoalsScreen(): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
@@ -52,6 +54,7 @@ export function GoalsScreen(): ReactNode {
 					})}
 				</Text>
 			)}
+			<Pledges />
 			{open.map((goal) => (
 				<OwnGoalCard key={goal.id} goal={goal} />
 			))}

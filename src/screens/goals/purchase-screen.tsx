@@ -27,6 +27,7 @@ import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 import { categoryName } from '@/src/i18n/names';
 
+import { PrivacyChip, PrivacyHint } from '../entry/entry-privacy';
 import { KeypadScreen } from '../keypad/keypad-screen';
 import { NotFoundScreen } from '../shell/lost-screens';
 
@@ -48,10 +49,12 @@ function PurchaseForm({ goal }: { goal: Goal }): ReactNode {
 	const amount = useKeypad(goal.targetMinor, { maxMinor: LIMITS.amountMinor });
 	const [categoryId, setCategoryId] = useState<Id>('');
 	const category = notebook.categories.get(categoryId) ?? presetCategory(notebook, 'other');
+	const [shared, setShared] = useState(true);
+	const draft = { date: today, goalId: goal.id, shared };
 	const leave = useLeaveGuard(false);
 
 	const buy = (amountMinor: number): Action =>
-		buyGoal(goal.id, { id, amountMinor, categoryId: category.id, shared: true });
+		buyGoal(goal.id, { id, amountMinor, categoryId: category.id, shared });
 	const after =
 		amount.minor === undefined ? notebook : imagine(notebook, buy(amount.minor), today);
 
@@ -84,7 +87,9 @@ function PurchaseForm({ goal }: { goal: Goal }): ReactNode {
 						label={categoryName(t, category)}
 						onPress={() => sheets.show('category')}
 					/>
+					<PrivacyChip draft={draft} onChange={setShared} />
 				</ChipStrip>
+				<PrivacyHint draft={draft} />
 				<Notice text={t('goals.buy.explanation')} className="mx-5" />
 			</View>
 			<CategorySheet

@@ -1,0 +1,48 @@
+import Eye from 'lucide-react-native/icons/eye';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChildView } from '@/src/components/child-view/child-view';
+import { BackHeader } from '@/src/components/ui/header';
+import { Screen } from '@/src/components/ui/screen';
+import { Notice } from '@/src/components/ui/states';
+import { photoPath } from '@/src/db/photos';
+import { whatParentsSee } from '@/src/domain/family/shared-notebook';
+import type { Id } from '@/src/domain/ids';
+import { useNotebook, useServices, useToday } from '@/src/hooks/use-runtime';
+
+import { SharingStatus } from '../family-notices/sharing-status';
+
+/** The parent's own Child View, on the copies that this phone would send. */
+export function PreviewScreen(): ReactNode {
+	const { t } = useTranslation();
+	const shared = whatParentsSee(useNotebook(), useToday());
+	const pictures = useOwnPictures();
+	return (
+		<Screen
+			scroll={false}
+			header={<BackHeader title={t('teen.preview.title')} />}
+			className="gap-2"
+		>
+			<Notice icon={Eye} text={t('teen.preview.intro')} className="mx-5" />
+			<SharingStatus />
+			<ChildView shared={shared} pictures={pictures} />
+		</Screen>
+	);
+}
+
+function useOwnPictures(): Record<Id, string> {
+	const { files } = useServices();
+	const goals = useNotebook((notebook) => notebook.goals);
+	const [pictures, setPictures] = useState<Record<Id, string>>({});
+	useEffect(() => {
+		for (const { photoId, visibleToFamily } of goals.all()) {
+			if (photoId === undefined || !visibleToFamily) continue;
+			files.imageUri(photoPath(photoId)).then(
+				(uri) => setPictures((earlier) => ({ ...earlier, [photoId]: uri })),
+				() => undefined
+			);
+		}
+	}, [files, goals]);
+	return pictures;
+}
