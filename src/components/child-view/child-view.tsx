@@ -4,12 +4,14 @@ import { ScrollView, View } from 'react-native';
 
 import type { EntryFilter } from '@/src/domain/entries/search';
 
+import { ChartsPanel } from '../charts/charts-panel';
 import { EntryBrowser } from '../entries/entry-browser';
+import { Notice } from '../ui/states';
 import { PartTabs } from './part-tabs';
 import { SharedGoals, type SharedGoalsProps } from './shared-goals';
 import { NoSharedEntries, SharedOverview } from './shared-overview';
 
-const PARTS = ['overview', 'transactions', 'goals'] as const;
+const PARTS = ['overview', 'transactions', 'goals', 'charts'] as const;
 
 type Props = SharedGoalsProps & {
 	/** A parent's own controls: under the overview's totals, and under the goals. */
@@ -56,6 +58,15 @@ export function ChildView({ inOverview, underGoals, ...goals }: Props): ReactNod
 						<>
 							<SharedGoals {...goals} />
 							{underGoals}
+						</>
+					)}
+					{part === 'charts' && (
+						<>
+							<Notice text={t('parent.child.sharedOnly')} className="mx-5 mb-2" />
+							<ChartsPanel
+								books={shared}
+								onOpenEntries={(slice) => showEntries({ ...slice, type: 'spend' })}
+							/>
 						</>
 					)}
 				</ScrollView>

@@ -17,14 +17,24 @@ import { useFormats } from '@/src/i18n/formats-context';
 
 import { LeavingNotice } from '../family-notices/leaving-notice';
 import { scopeName } from '../sharing/scope-name';
+import { ParentRows } from './parent-rows';
+import { RelativeRow } from './relative-row';
 import { SettingsRow } from './settings-row';
 
-/** For a child in a family, and for anyone who could join one. */
 export function FamilyRows(): ReactNode {
+	return (
+		<>
+			<OwnSeatRows />
+			<RelativeRow />
+		</>
+	);
+}
+
+function OwnSeatRows(): ReactNode {
 	const { t } = useTranslation();
 	const sharing = useNotebook((notebook) => notebook.sharing);
 	const alone = useNotebook(({ membership }) => membership === null);
-	if (!alone) return sharing && <ChildRows sharing={sharing} />;
+	if (!alone) return sharing ? <ChildRows sharing={sharing} /> : <ParentRows />;
 	return (
 		<>
 			<LeavingNotice className="mx-5 mt-3" />
@@ -34,6 +44,13 @@ export function FamilyRows(): ReactNode {
 				title={t('teen.join.title')}
 				detail={t('teen.join.detail')}
 				onPress={() => router.navigate('/join')}
+			/>
+			<SettingsRow
+				icon={Users}
+				tone="income"
+				title={t('parent.create.title')}
+				detail={t('parent.create.detail')}
+				onPress={() => router.navigate('/create-family')}
 			/>
 		</>
 	);

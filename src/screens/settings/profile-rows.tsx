@@ -20,6 +20,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { closestLanguage, LANGUAGES } from '@/src/i18n/languages';
 
 import { SettingsRow } from './settings-row';
+import { useOwnName } from './use-own-name';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 const EXAMPLE_MINOR = 20_00;
@@ -31,6 +32,7 @@ export function ProfileRows(): ReactNode {
 	const profile = useNotebook((notebook) => notebook.profile);
 	const appearance = useNotebook(({ preferences }) => preferences.appearance);
 	const inFamily = useNotebook(({ membership }) => membership !== null);
+	const [name, rename] = useOwnName();
 	const sheets = useSheets<'name' | 'language' | 'currency' | 'appearance'>();
 	const language = closestLanguage(profile.language);
 
@@ -53,7 +55,7 @@ export function ProfileRows(): ReactNode {
 				icon={User}
 				tone="brand"
 				title={t('common.name')}
-				value={profile.displayName || t('settings.noName')}
+				value={name || t('settings.noName')}
 				onPress={() => sheets.show('name')}
 			/>
 			<SettingsRow
@@ -77,12 +79,7 @@ export function ProfileRows(): ReactNode {
 				value={t(`settings.appearance.${appearance}`)}
 				onPress={() => sheets.show('appearance')}
 			/>
-			<NameSheet
-				{...sheets.props('name')}
-				value={profile.displayName}
-				required={inFamily}
-				onSave={(displayName) => save(updateProfile({ displayName }))}
-			/>
+			<NameSheet {...sheets.props('name')} value={name} required={inFamily} onSave={rename} />
 			<LanguageSheet
 				{...sheets.props('language')}
 				value={language}

@@ -1,8 +1,9 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Languages from 'lucide-react-native/icons/languages';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +18,7 @@ import { Screen } from '@/src/components/ui/screen';
 import { Card } from '@/src/components/ui/section';
 import { Text } from '@/src/components/ui/text';
 import { useSheets } from '@/src/components/ui/use-sheets';
+import { useFamily } from '@/src/hooks/use-family';
 import { useNotebookStatus, useRuntime } from '@/src/hooks/use-runtime';
 import { showSaveFailed } from '@/src/hooks/use-save';
 import { currencyName } from '@/src/i18n/currency-names';
@@ -33,7 +35,11 @@ export function WelcomeScreen(): ReactNode {
 	const formats = useFormats();
 	const { language, currency } = useStore(runtime.locale);
 	const sheets = useSheets<'language' | 'currency'>();
+	const token = useFamily(({ relativeLinks }) => relativeLinks.at(-1));
+	const { own } = useLocalSearchParams<{ own?: string }>();
 	if (useNotebookStatus() !== 'empty') return <Redirect href="/" />;
+	// A relative goes back to the goals they follow, unless they came for a notebook of their own.
+	if (token && !own) return <Redirect href={{ pathname: '/r/[token]', params: { token } }} />;
 
 	return (
 		<Screen className="justify-center gap-5 px-5 pt-4">
@@ -74,6 +80,13 @@ export function WelcomeScreen(): ReactNode {
 					title={t('teen.join.title')}
 					detail={t('teen.join.detail')}
 					onPress={() => router.navigate('/join')}
+				/>
+				<Path
+					icon={Users}
+					tone="income"
+					title={t('parent.create.title')}
+					detail={t('parent.create.detail')}
+					onPress={() => router.navigate('/create-family')}
 				/>
 			</View>
 			<LanguageSheet
