@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+
+import { useChecks } from '@/src/components/fields/use-checks';
+import type { CategoryDraft } from '@/src/domain/categories';
+import { leastUsedColour, nameToStore, twinOf } from '@/src/domain/category-edits';
+import { LIMITS } from '@/src/domain/limits';
+import { typedText } from '@/src/domain/money/amount';
+import type { Category } from '@/src/domain/records';
+import { useDraftId } from '@/src/hooks/use-draft-id';
+import { useNotebook } from '@/src/hooks/use-runtime';
+import { useFormats } from '@/src/i18n/formats-context';
+import { categoryName } from '@/src/i18n/names';
+
+type Fields = Pick<Category, 'icon' | 'colour' | 'kind'> & { name: string; limit: string };
+
+type CategoryFields = {
+	fields: Fields;
+	change: (part: Partial<Fields>) => void;
+	changed: boolean;
+	errors: { name?: string; limit?: string };
+	/** What to save. Without it, `errors` now say why. */
+	require: () => CategoryDraft | undefined;
+};
+
+export function useCategoryFields(
+	stored: Category | undefined,
+	newKind: Category['kind']
+): CategoryFields {
+	const { t } = useTranslation();
+	const { decimalMark } = useFormats();
+	const checks = useChecks();
+	const categories = useNotebook((notebook) => notebook.categories.all());
+	const id = useDraftId(stored?.id);
+	const nameOf = (category: Pick<Category, 'name' | 'preset'>): string =>
+		categoryName(t, category);
+	const [initial] = useState((): Fields => ({
+		name: stored ? nameOf(stored) : '',
+		icon: stored?.icon ?? 'star',
+		colour: stored?.colour ?? leastUsedColour(categories),
+		kind: stored?.kind ?? newKind,
+		limit: stored?.limitMinor ? typedText(stored.limitMinor, decimalMark) : '',
+	}));
+	const [fields, setFields] = useState(initial);
+	const [tried, setTried] = useState(false);
+	const { name, icon, colour, kind, limit } = fields;
+
+	const twin = twinOf(categories, { id, name, kind }, nameOf);
+	const nameError =
+		checks.text(name, { maxLength: LIMITS.categoryNameLength, required: true }) ??
+		(twin && t(twin.archived ? 'categories.nameArchived' : 'categories.nameTaken'));
+	const limited = kind !== 'income' && limit.trim() !== '';
+	const amount = limited ? checks.amount(limit, { maxMinor: LIMITS.amountMinor }) : undefined;
+
+	return {
+		fields,
+		change: (part) => setFields((current) => ({ ...current, ...part })),
+		changed: !shallow(fields, initial),
+		errors: tried ? { name: nameError, limit: amount?.error } : {},
+		require: () => {
+			setTried(true);
+			if (nameError ?? amount?.error) return undefined;
+			return {
+				id,
+				icon,
+				colour,
+				kind,
+				name: nameToStore(name, stored, nameOf),
+				limitMinor: amount?.minor,
+			};
+		},
+	};
+}
