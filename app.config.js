@@ -62,6 +62,8 @@ module.exports = {
 			},
 		],
 		'expo-background-task',
+		require('./plugins/without-push'),
+		['expo-notifications', { icon: asset('notification.png'), color: light.brand }],
 		'@react-native-community/datetimepicker',
 		['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
 		[

@@ -1,6 +1,7 @@
 import type { Services } from '@/src/services/services';
 
 import { device } from '../common/device';
+import { donationPage } from '../common/donation-page';
 import { asyncStorage, flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
 import { cipher } from './cipher';
@@ -15,6 +16,7 @@ export const browserServices: Services = {
 	cipher,
 	device,
 	documents,
+	donations: donationPage(process.env.EXPO_PUBLIC_DONATION_URL),
 	files,
 	flags,
 	lifecycle,

@@ -2,11 +2,13 @@ import './plural-rules';
 import type { Services } from '@/src/services/services';
 
 import { device } from '../common/device';
+import { donationPage } from '../common/donation-page';
 import { flags } from '../common/flags';
 import { lifecycle } from '../common/lifecycle';
 import { cipher } from './cipher';
 import { documents } from './documents';
 import { files } from './files';
+import { notifications } from './notifications';
 import { photos } from './photos';
 import { scanner } from './scanner';
 import { secrets } from './secrets';
@@ -17,9 +19,11 @@ export const phoneServices: Services = {
 	cipher,
 	device,
 	documents,
+	donations: donationPage(process.env.EXPO_PUBLIC_DONATION_URL),
 	files,
 	flags,
 	lifecycle,
+	notifications,
 	scanner,
 	photos,
 	secrets,

@@ -1,9 +1,11 @@
 import type { Cipher } from './cipher';
 import type { Device } from './device';
 import type { DocumentPicker } from './documents';
+import type { DonationService } from './donation';
 import type { FileStore } from './files';
 import type { KeyValueStore } from './key-value';
 import type { Lifecycle } from './lifecycle';
+import type { Notifications } from './notifier';
 import type { PhotoPicker } from './photos';
 import type { Scanner } from './scanner';
 import type { ShareSheet } from './share-sheet';
@@ -14,10 +16,14 @@ export type Services = {
 	cipher: Cipher;
 	device: Device;
 	documents: DocumentPicker;
+	/** Absent until there is somewhere to donate. */
+	donations?: DonationService;
 	files: FileStore;
 	/** Small settings that can be lost without harm. */
 	flags: KeyValueStore;
 	lifecycle: Lifecycle;
+	/** Absent in a browser, which can't notify while the app is closed. */
+	notifications?: Notifications;
 	scanner: Scanner;
 	photos: PhotoPicker;
 	/** Tokens: on this device only, and in no backup. */

@@ -8,6 +8,7 @@ import { removeUnusedPhotos } from './unused-photos';
 /** Each is safe to repeat, and one that fails is tried again on the next run. */
 const CHORES: ((runtime: Runtime) => Promise<unknown>)[] = [
 	({ store }) => store.commit(postDue),
+	({ reminders }) => reminders.refresh(),
 	removeUnusedPhotos,
 ];
 

@@ -6,6 +6,7 @@ import type { Services } from '@/src/services/services';
 import { FamilyStore } from './family-store';
 import { createLocaleStore, type LocaleStore } from './locale-store';
 import { NotebookStore } from './notebook-store';
+import { ReminderKeeper } from './reminder-keeper';
 
 /** The running app without its screens, which is all that the background task has. */
 export type Runtime = {
@@ -13,6 +14,7 @@ export type Runtime = {
 	store: NotebookStore;
 	family: FamilyStore;
 	locale: LocaleStore;
+	reminders: ReminderKeeper;
 	today: StoreApi<Day>;
 };
 
@@ -24,6 +26,7 @@ export function createRuntime(services: Services): Runtime {
 		store,
 		family: new FamilyStore(store, { ...services, newId: device.newId, now: device.now }),
 		locale: createLocaleStore(services, store),
+		reminders: new ReminderKeeper(store, services),
 		today: createStore(() => localDay(device.now())),
 	};
 }

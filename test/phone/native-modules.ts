@@ -11,3 +11,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 	__esModule: true,
 	...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// FlashList's own `jestSetup` gives these sizes too, but replaces the list with an export that it lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+	const sized = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
+	return {
+		...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+		measureParentSize: sized(900),
+		measureFirstChildLayout: sized(900),
+		measureItemLayout: sized(100),
+	};
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BackHeader } from '@/src/components/ui/header';
+import { Disc, type Glyph } from '@/src/components/ui/icon';
+import { Screen } from '@/src/components/ui/screen';
+import { Text } from '@/src/components/ui/text';
+import { useAnnouncement } from '@/src/components/ui/use-announcement';
+
+type Props = {
+	icon: Glyph;
+	title: string;
+	message: string;
+	footer: ReactNode;
+	children?: ReactNode;
+};
+
+/** The frame that the question and its endings share. */
+export function SupportPage({ icon, title, message, footer, children }: Props): ReactNode {
+	const { t } = useTranslation();
+	useAnnouncement(title);
+	return (
+		<Screen
+			header={<BackHeader title={t('donation.title')} />}
+			footer={footer}
+			className={children ? 'gap-3 px-5' : 'justify-center px-5'}
+		>
+			<View className="items-center gap-2 pb-4 pt-8">
+				<Disc glyph={icon} size={112} />
+				<Text
+					role="heading"
+					aria-level={2}
+					variant="title"
+					align="center"
+					className="mt-3 max-w-full"
+				>
+					{title}
+				</Text>
+				<Text tone="soft" align="center" className="w-full max-w-84">
+					{message}
+				</Text>
+			</View>
+			{children}
+		</Screen>
+	);
+}
