@@ -1,15 +1,14 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChildView } from '@/src/components/child-view/child-view';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Notice } from '@/src/components/ui/states';
-import { photoPath } from '@/src/db/photos';
 import { whatParentsSee } from '@/src/domain/family/shared-notebook';
-import type { Id } from '@/src/domain/ids';
-import { useNotebook, useServices, useToday } from '@/src/hooks/use-runtime';
+import { usePhotoUris } from '@/src/hooks/use-photo-uri';
+import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 
 import { SharingStatus } from '../family-notices/sharing-status';
 
@@ -17,7 +16,7 @@ import { SharingStatus } from '../family-notices/sharing-status';
 export function PreviewScreen(): ReactNode {
 	const { t } = useTranslation();
 	const shared = whatParentsSee(useNotebook(), useToday());
-	const pictures = useOwnPictures();
+	const pictures = usePhotoUris(shared.goals.all().flatMap(({ photoId }) => photoId ?? []));
 	return (
 		<Screen
 			scroll={false}
@@ -29,20 +28,4 @@ export function PreviewScreen(): ReactNode {
 			<ChildView shared={shared} pictures={pictures} />
 		</Screen>
 	);
-}
-
-function useOwnPictures(): Record<Id, string> {
-	const { files } = useServices();
-	const goals = useNotebook((notebook) => notebook.goals);
-	const [pictures, setPictures] = useState<Record<Id, string>>({});
-	useEffect(() => {
-		for (const { photoId, visibleToFamily } of goals.all()) {
-			if (photoId === undefined || !visibleToFamily) continue;
-			files.imageUri(photoPath(photoId)).then(
-				(uri) => setPictures((earlier) => ({ ...earlier, [photoId]: uri })),
-				() => undefined
-			);
-		}
-	}, [files, goals]);
-	return pictures;
 }
