@@ -42,7 +42,8 @@ export function Scrubber({ label, index, text, onChange, count, column }: Props)
 	return (
 		<View
 			accessible
-			role="slider"
+			// iOS makes only this spelling adjustable; a browser turns it into "slider".
+			accessibilityRole="adjustable"
 			tabIndex={0}
 			aria-label={label}
 			aria-valuemin={1}

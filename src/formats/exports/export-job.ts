@@ -5,6 +5,7 @@ import type { Ledger } from '@/src/domain/notebook/ledger';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Entry } from '@/src/domain/records';
 import type { Formats } from '@/src/i18n/formats';
+import { closestLanguage, LANGUAGES } from '@/src/i18n/languages';
 
 /** What to export, and in whose words and numbers. */
 export type ExportJob = { notebook: Notebook; range: DayRange; t: TFunction; formats: Formats };
@@ -31,4 +32,8 @@ export function typeNames(t: TFunction): Record<Entry['type'] | 'adjustment', st
 		income: t('common.types.income'),
 		adjustment: t('export.adjustment'),
 	};
+}
+
+export function isRightToLeft({ formats }: ExportJob): boolean {
+	return LANGUAGES[closestLanguage(formats.locale)].rightToLeft ?? false;
 }
