@@ -29,6 +29,8 @@ export function testServices(overrides: Partial<Services> = {}): Services {
 		serverUrl: '',
 		shareSheet: { shareFile: async () => undefined, shareText: async () => 'shared' },
 		signIn: { returnTo: 'app', ask: async () => 'cancelled' },
+		printer: { sharePdf: async () => undefined },
+		snapshots: { take: async () => new Uint8Array() },
 		...overrides,
 	};
 }

@@ -1,3 +1,5 @@
 import { lazyScreen } from '@/src/components/ui/lazy-screen';
 
-export default lazyScreen(async () => (await import('@/src/screens/share/share-screen')).ShareScreen);
+export default lazyScreen(
+	async () => (await import('@/src/screens/share/share-screen')).ShareScreen
+);

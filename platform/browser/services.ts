@@ -8,9 +8,11 @@ import { cipher } from './cipher';
 import { documents } from './documents';
 import { files } from './files';
 import { photos } from './photos';
+import { printer } from './printer';
 import { scanner } from './scanner';
 import { shareSheet } from './share-sheet';
 import { signIn } from './sign-in';
+import { snapshots } from './snapshots';
 
 export const browserServices: Services = {
 	cipher,
@@ -26,5 +28,7 @@ export const browserServices: Services = {
 	secrets: asyncStorage('kelumo.secret.'),
 	serverUrl: location.origin,
 	shareSheet,
+	printer,
+	snapshots,
 	signIn,
 };

@@ -10,10 +10,12 @@ import { documents } from './documents';
 import { files } from './files';
 import { notifications } from './notifications';
 import { photos } from './photos';
+import { printer } from './printer';
 import { scanner } from './scanner';
 import { secrets } from './secrets';
 import { shareSheet } from './share-sheet';
 import { signIn } from './sign-in';
+import { snapshots } from './snapshots';
 
 export const phoneServices: Services = {
 	cipher,
@@ -29,5 +31,7 @@ export const phoneServices: Services = {
 	secrets,
 	serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
 	shareSheet,
+	printer,
+	snapshots,
 	signIn,
 };

@@ -7,9 +7,11 @@ import type { KeyValueStore } from './key-value';
 import type { Lifecycle } from './lifecycle';
 import type { Notifications } from './notifier';
 import type { PhotoPicker } from './photos';
+import type { Printer } from './printer';
 import type { Scanner } from './scanner';
 import type { ShareSheet } from './share-sheet';
 import type { SignIn } from './sign-in';
+import type { Snapshots } from './snapshots';
 
 /** All that the app needs from outside itself. An entry point hands these in. */
 export type Services = {
@@ -31,5 +33,7 @@ export type Services = {
 	/** The family server. Nothing calls it until someone creates or joins a family. */
 	serverUrl: string;
 	shareSheet: ShareSheet;
+	printer: Printer;
+	snapshots: Snapshots;
 	signIn: SignIn;
 };

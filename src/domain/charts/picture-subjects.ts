@@ -3,7 +3,14 @@ import { withProgress } from '../goals/progress';
 import type { Notebook } from '../notebook/notebook';
 import { hasFlow, monthlyFlow, type MonthFlow } from './months';
 import { hasSavings, savingsGrowth, type SavingsPoint } from './savings-growth';
-import { pagesWithin, spendingSlices, totalsOf, wholeMonth, type Slice, type Totals } from './spending';
+import {
+	pagesWithin,
+	spendingSlices,
+	totalsOf,
+	wholeMonth,
+	type Slice,
+	type Totals,
+} from './spending';
 
 /** All that a picture is given. There is no person's or goal's name, no photo and no note in it. */
 export type Subject =
@@ -19,7 +26,11 @@ export type PictureRequest = Partial<Record<'picture' | 'month' | 'goal' | 'from
 function goalSubjects(notebook: Notebook, id: string, today: Day): Subject[] {
 	const goal = notebook.goals.get(id);
 	if (!goal) return [];
-	const { icon, targetMinor, percent, ...progress } = withProgress(notebook.contributions, goal, today);
+	const { icon, targetMinor, percent, ...progress } = withProgress(
+		notebook.contributions,
+		goal,
+		today
+	);
 	// Buying the thing empties its goal.
 	const savedMinor = goal.archived?.achieved ? targetMinor : progress.savedMinor;
 	return [{ kind: 'goal', icon, percent, savedMinor, targetMinor }];
@@ -28,11 +39,17 @@ function goalSubjects(notebook: Notebook, id: string, today: Day): Subject[] {
 function summarySubjects(notebook: Notebook, range: DayRange): Subject[] {
 	if (!isDay(range.from) || !isDay(range.to)) return [];
 	const totals = totalsOf(pagesWithin(notebook.entries, range));
-	return hasFlow(totals) ? [{ kind: 'summary', range, totals, slices: spendingSlices(notebook, range) }] : [];
+	return hasFlow(totals)
+		? [{ kind: 'summary', range, totals, slices: spendingSlices(notebook, range) }]
+		: [];
 }
 
 /** The pictures to choose from. One that would be empty is left out. */
-export function pictureSubjects(notebook: Notebook, request: PictureRequest, today: Day): Subject[] {
+export function pictureSubjects(
+	notebook: Notebook,
+	request: PictureRequest,
+	today: Day
+): Subject[] {
 	const { picture, goal = '', month: wanted = '', from = '', to = '' } = request;
 	if (picture === 'goal') return goalSubjects(notebook, goal, today);
 	if (picture === 'summary') return summarySubjects(notebook, { from, to });

@@ -15,7 +15,13 @@ import { signedAmount } from '@/src/domain/notebook/ledger';
 import { categoryName } from '@/src/i18n/names';
 import { PALETTES } from '@/src/theme/colours';
 
-import { entryHeader, exportedEntries, isRightToLeft, typeNames, type ExportJob } from './export-job';
+import {
+	entryHeader,
+	exportedEntries,
+	isRightToLeft,
+	typeNames,
+	type ExportJob,
+} from './export-job';
 
 type Workbook = Sheet<FileContent>[];
 type Table = { name: string; header: string[]; widths: number[]; rows: Row[] };
@@ -87,7 +93,10 @@ function monthsTable({ notebook, range, t }: ExportJob): Table {
 		],
 		widths: [16, 18, 18, 18, 18],
 		rows: [
-			...pages.map((page) => [date(firstDayOf(page.month), 'mmm yyyy'), ...figures(totalsOf([page]))]),
+			...pages.map((page) => [
+				date(firstDayOf(page.month), 'mmm yyyy'),
+				...figures(totalsOf([page])),
+			]),
 			total.map((cell) => ({ ...cell, fontWeight: 'bold', topBorderStyle: 'thin' })),
 		],
 	};
@@ -95,13 +104,23 @@ function monthsTable({ notebook, range, t }: ExportJob): Table {
 
 export function* buildWorkbook(job: ExportJob): Work<Workbook> {
 	const tables = [yield* entriesTable(job), goalsTable(job), monthsTable(job)];
-	return tables.map(({ name, header, widths, rows }) => ({
+	return tables.map(({ name, header, widths, rows }, place) => ({
 		sheet: name,
 		stickyRowsCount: 1,
+		autoFilter: place === 0 && {
+			from: { row: 1, column: 1 },
+			to: { row: rows.length + 1, column: header.length },
+		},
 		rightToLeft: isRightToLeft(job),
-		columns: header.map(({ length }, index) => ({ width: Math.max(widths[index] ?? 0, length + 4) })),
+		columns: header.map(({ length }, index) => ({
+			width: Math.max(widths[index] ?? 0, length + 4),
+		})),
 		data: [
-			header.map((value): Cell => ({ value, fontWeight: 'bold', backgroundColor: PALETTES.light.band })),
+			header.map((value): Cell => ({
+				value,
+				fontWeight: 'bold',
+				backgroundColor: PALETTES.light.band,
+			})),
 			...rows,
 		],
 	}));

@@ -24,7 +24,10 @@ function escaped(text: string): string {
 }
 
 function totals({ notebook, range, t, formats }: ExportJob, pages: readonly MonthPage[]): string {
-	const earlier = pagesWithin(notebook.entries, { from: LIMITS.earliestDay, to: addDays(range.from, -1) });
+	const earlier = pagesWithin(notebook.entries, {
+		from: LIMITS.earliestDay,
+		to: addDays(range.from, -1),
+	});
 	const openingMinor = sumOf(earlier, (page) => page.netMinor);
 	const closingMinor = openingMinor + sumOf(pages, (page) => page.netMinor);
 	const { incomeMinor, spendMinor, adjustedMinor } = totalsOf(pages);
@@ -60,7 +63,8 @@ function monthsChart({ t, formats }: ExportJob, pages: readonly MonthPage[]): st
 	const months = pages.filter(hasFlow);
 	if (months.length < 2) return '';
 	const highestMinor = Math.max(...months.flatMap((page) => [page.incomeMinor, page.spendMinor]));
-	const bar = (minor: number): string => `<i style="width:${Math.ceil((minor / highestMinor) * 100)}%"></i>`;
+	const bar = (minor: number): string =>
+		`<i style="width:${Math.ceil((minor / highestMinor) * 100)}%"></i>`;
 	const rows = months.map(
 		({ month, incomeMinor, spendMinor }) => `<tr>
 <td>${formats.month(month, 'long', WITH_YEAR)}</td>
@@ -77,14 +81,19 @@ function monthsChart({ t, formats }: ExportJob, pages: readonly MonthPage[]): st
 }
 
 /** A table for each month, whose head repeats on every page that it reaches. */
-function* entryTables({ notebook, range, t, formats }: ExportJob, pages: readonly MonthPage[]): Work<string> {
+function* entryTables(
+	{ notebook, range, t, formats }: ExportJob,
+	pages: readonly MonthPage[]
+): Work<string> {
 	const own = (text: string): string => `<td class="own">${escaped(text)}`;
 	const day = remembering((date) => `<tr><td>${formats.day(date, 'short', { year: 'never' })}`);
 	const category = remembering((id) => own(categoryName(t, notebook.categories.get(id))));
 	const note = remembering(own);
 	const goal = remembering((id) => {
 		const name = notebook.goals.get(id)?.name;
-		return name ? `<small>${escaped(t('common.goal'))} · <bdi>${escaped(name)}</bdi></small>` : '';
+		return name
+			? `<small>${escaped(t('common.goal'))} · <bdi>${escaped(name)}</bdi></small>`
+			: '';
 	});
 	const amount = remembering((text) => {
 		const minor = Number(text);
@@ -93,9 +102,14 @@ function* entryTables({ notebook, range, t, formats }: ExportJob, pages: readonl
 
 	const rows = new Map<string, string[]>(pages.map(({ month }) => [month, []]));
 	yield* inSteps(exportedEntries(notebook.entries, range), (entry) => {
-		const what = entry.source === 'adjustment' ? own(t('export.adjustment')) : category(entry.categoryId);
+		const what =
+			entry.source === 'adjustment'
+				? own(t('export.adjustment'))
+				: category(entry.categoryId);
 		const words = note(entry.note ?? '') + (entry.goalId ? goal(entry.goalId) : '');
-		rows.get(monthOf(entry.date))?.push(day(entry.date) + what + words + amount(`${signedAmount(entry)}`));
+		rows.get(monthOf(entry.date))?.push(
+			day(entry.date) + what + words + amount(`${signedAmount(entry)}`)
+		);
 	});
 
 	const [income, spending] = [t('charts.in'), t('charts.out')].map(escaped);

@@ -5,7 +5,13 @@ import { View } from 'react-native';
 import { Button } from '@/src/components/ui/button';
 import { ProgressBar } from '@/src/components/ui/progress';
 
-export function ExportProgress({ share, onCancel }: { share: number; onCancel: () => void }): ReactNode {
+export function ExportProgress({
+	share,
+	onCancel,
+}: {
+	share: number;
+	onCancel: () => void;
+}): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<View className="flex-row items-center gap-2">

@@ -45,12 +45,14 @@ export function ExportScreen(): ReactNode {
 	const count = range ? exportedEntries(notebook.entries, range).length : 0;
 	// Adjustments alone make a file, but no picture.
 	const empty =
-		range && (format === 'image' ? !pagesWithin(notebook.entries, range).some(hasFlow) : count === 0);
+		range &&
+		(format === 'image' ? !pagesWithin(notebook.entries, range).some(hasFlow) : count === 0);
 	const busy = progress !== undefined;
 
 	const submit = (): void => {
 		if (!range) return;
-		if (format === 'image') router.navigate({ pathname: '/share', params: { picture: 'summary', ...range } });
+		if (format === 'image')
+			router.navigate({ pathname: '/share', params: { picture: 'summary', ...range } });
 		else start(format, { notebook, range, t, formats });
 	};
 	const chip = (name: Period | 'custom', active: boolean, onPress: () => void): ReactNode => (
@@ -71,9 +73,17 @@ export function ExportScreen(): ReactNode {
 				<>
 					{empty && <Notice text={t('export.emptyRange')} />}
 					{failed && !empty && <Notice tone="danger" text={t('export.failed')} />}
-					{typeof progress === 'number' && progress > 0 && <ExportProgress share={progress} onCancel={cancel} />}
+					{typeof progress === 'number' && progress > 0 && (
+						<ExportProgress share={progress} onCancel={cancel} />
+					)}
 					<Button
-						label={t(busy ? 'export.working' : format === 'image' ? 'export.preview' : 'export.title')}
+						label={t(
+							busy
+								? 'export.working'
+								: format === 'image'
+									? 'export.preview'
+									: 'export.title'
+						)}
 						busy={busy}
 						disabled={!range || empty}
 						onPress={submit}
@@ -91,7 +101,11 @@ export function ExportScreen(): ReactNode {
 				)}
 			</Band>
 			<View className="gap-4 px-5 pt-4">
-				<View role="radiogroup" aria-label={t('export.dates')} className="flex-row flex-wrap gap-2">
+				<View
+					role="radiogroup"
+					aria-label={t('export.dates')}
+					className="flex-row flex-wrap gap-2"
+				>
 					{PERIODS.map((each) =>
 						chip(each, !custom && each === period, () => {
 							setPeriod(each);

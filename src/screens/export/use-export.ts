@@ -27,7 +27,9 @@ export function useExport(): Exporter {
 		const { signal } = running.current;
 		setFailed(false);
 		setProgress(0);
-		await shareExport(services, format, job, signal, setProgress).catch(() => setFailed(!signal.aborted));
+		await shareExport(services, format, job, signal, setProgress).catch(() =>
+			setFailed(!signal.aborted)
+		);
 		setProgress(undefined);
 	});
 	return { progress, failed, start, cancel: () => running.current?.abort() };

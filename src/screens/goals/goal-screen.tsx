@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ContributionRow } from '@/src/components/goals/contribution-row';
+import { IconButton } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
@@ -38,6 +40,16 @@ export function GoalScreen(): ReactNode {
 			scroll={false}
 			header={
 				<BackHeader title={goal.name}>
+					<IconButton
+						label={t('charts.share.title')}
+						icon={Share}
+						onPress={() =>
+							router.navigate({
+								pathname: '/share',
+								params: { picture: 'goal', goal: id },
+							})
+						}
+					/>
 					<GoalMenu goal={goal} onDeleting={() => setDeleted(stored)} />
 				</BackHeader>
 			}

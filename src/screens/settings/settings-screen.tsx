@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,13 @@ export function SettingsScreen(): ReactNode {
 			<RemindersRow />
 			<Band title={t('settings.sections.family')} />
 			<FamilyRows />
+			<Band title={t('settings.sections.data')} />
+			<SettingsRow
+				icon={FileUp}
+				tone="brand"
+				title={t('export.title')}
+				onPress={() => router.navigate('/export')}
+			/>
 			<Band title={t('settings.sections.about')} />
 			<AboutRows />
 		</Screen>

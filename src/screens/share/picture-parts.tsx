@@ -53,7 +53,10 @@ export function PictureLegend({ slices }: { slices: readonly Slice[] }): ReactNo
 			<View className="flex-1">
 				{column((slice) => (
 					<>
-						<View className="size-3.5 rounded-full" style={{ backgroundColor: sliceColour(slice, scheme) }} />
+						<View
+							className="size-3.5 rounded-full"
+							style={{ backgroundColor: sliceColour(slice, scheme) }}
+						/>
 						<ChartText size={21} numberOfLines={1} className="flex-1">
 							{sliceName(t, slice)}
 						</ChartText>

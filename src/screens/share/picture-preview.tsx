@@ -28,7 +28,9 @@ export function PicturePreview({ subject, masked, width, ref }: Props): ReactNod
 			<View style={{ transform: [{ scale }] }}>
 				<View ref={ref} collapsable={false} className="bg-band" style={PICTURE}>
 					{/* Masking the formatter leaves nothing inside a way to write an amount. */}
-					<FormatsContext value={masked ? { ...formats, money: mask, typedMoney: mask } : formats}>
+					<FormatsContext
+						value={masked ? { ...formats, money: mask, typedMoney: mask } : formats}
+					>
 						<Picture subject={subject} masked={masked} />
 					</FormatsContext>
 				</View>

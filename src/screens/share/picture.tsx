@@ -31,7 +31,9 @@ export function Picture({ subject, masked }: { subject: Subject; masked: boolean
 		case 'spending': {
 			const slices = foldSlices(subject.slices, LEGEND_ROWS);
 			return (
-				<PictureFrame title={t('charts.share.myMonth', { month: formats.month(subject.month) })}>
+				<PictureFrame
+					title={t('charts.share.myMonth', { month: formats.month(subject.month) })}
+				>
 					<Donut slices={slices} size={272} />
 					<PictureLegend slices={slices} />
 				</PictureFrame>
@@ -42,8 +44,14 @@ export function Picture({ subject, masked }: { subject: Subject; masked: boolean
 				<PictureFrame title={t('charts.share.myYear')} subtitle={year}>
 					<FlowBars {...plot} flow={subject.flow} />
 					<View className="flex-row gap-5">
-						<FlowTotal type="income" minor={sumOf(subject.flow, (each) => each.incomeMinor)} />
-						<FlowTotal type="spend" minor={sumOf(subject.flow, (each) => each.spendMinor)} />
+						<FlowTotal
+							type="income"
+							minor={sumOf(subject.flow, (each) => each.incomeMinor)}
+						/>
+						<FlowTotal
+							type="spend"
+							minor={sumOf(subject.flow, (each) => each.spendMinor)}
+						/>
 					</View>
 				</PictureFrame>
 			);
@@ -85,7 +93,10 @@ export function Picture({ subject, masked }: { subject: Subject; masked: boolean
 		case 'summary': {
 			const slices = foldSlices(subject.slices, LEGEND_ROWS + 1);
 			return (
-				<PictureFrame title={t('charts.share.myMoney')} subtitle={rangeName(t, formats, subject.range)}>
+				<PictureFrame
+					title={t('charts.share.myMoney')}
+					subtitle={rangeName(t, formats, subject.range)}
+				>
 					<View className="flex-row items-center gap-6">
 						{slices.length > 0 && <Donut slices={slices} size={208} />}
 						<View className="gap-3">

@@ -12,7 +12,11 @@ import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { EmptyState, Notice } from '@/src/components/ui/states';
 import { SwitchRow } from '@/src/components/ui/switch-row';
-import { pictureSubjects, type PictureRequest, type Subject } from '@/src/domain/charts/picture-subjects';
+import {
+	pictureSubjects,
+	type PictureRequest,
+	type Subject,
+} from '@/src/domain/charts/picture-subjects';
 import { useNotebook, useServices, useToday } from '@/src/hooks/use-runtime';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
 import type { Services } from '@/src/services/services';
@@ -27,13 +31,21 @@ const TALLEST_PREVIEW = 0.53;
 
 async function sharePicture(services: Services, view: View, kind: Subject['kind']): Promise<void> {
 	const content = await services.snapshots.take(view, PNG_WIDTH);
-	await services.shareSheet.shareFile({ name: `kelumo-${kind}.png`, mimeType: 'image/png', content });
+	await services.shareSheet.shareFile({
+		name: `kelumo-${kind}.png`,
+		mimeType: 'image/png',
+		content,
+	});
 }
 
 export function ShareScreen(): ReactNode {
 	const { t } = useTranslation();
 	const services = useServices();
-	const subjects = pictureSubjects(useNotebook(), useLocalSearchParams<PictureRequest>(), useToday());
+	const subjects = pictureSubjects(
+		useNotebook(),
+		useLocalSearchParams<PictureRequest>(),
+		useToday()
+	);
 	const picture = useRef<View>(null);
 	const [chosen, setChosen] = useState<Subject['kind']>();
 	const [showAmounts, setShowAmounts] = useState(false);
@@ -77,7 +89,9 @@ export function ShareScreen(): ReactNode {
 			className="gap-3"
 			footer={
 				<>
-					{status === 'failed' && <Notice tone="danger" text={t('charts.share.failed')} />}
+					{status === 'failed' && (
+						<Notice tone="danger" text={t('charts.share.failed')} />
+					)}
 					<Button label={t('charts.share.action')} busy={busy} onPress={share} />
 				</>
 			}
@@ -85,16 +99,18 @@ export function ShareScreen(): ReactNode {
 			{subjects.length > 1 && (
 				<View role="radiogroup" aria-label={t('common.tabs.charts')}>
 					<ChipStrip>
-						{CHARTS.filter((chart) => subjects.some(({ kind }) => kind === chart)).map((kind) => (
-							<Chip
-								key={kind}
-								role="radio"
-								aria-checked={kind === subject.kind}
-								active={kind === subject.kind}
-								label={t(`charts.${kind}`)}
-								onPress={() => choose(kind)}
-							/>
-						))}
+						{CHARTS.filter((chart) => subjects.some(({ kind }) => kind === chart)).map(
+							(kind) => (
+								<Chip
+									key={kind}
+									role="radio"
+									aria-checked={kind === subject.kind}
+									active={kind === subject.kind}
+									label={t(`charts.${kind}`)}
+									onPress={() => choose(kind)}
+								/>
+							)
+						)}
 					</ChipStrip>
 				</View>
 			)}
