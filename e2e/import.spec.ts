@@ -1,0 +1,92 @@
+import type { Page } from '@playwright/test';
+
+import { TestNotebook } from '@/test/test-notebook';
+
+import { openNotebook, today } from './support/notebook';
+import { balance, button, text } from './support/steps';
+import { expect, test } from './support/test';
+
+async function choose(page: Page, name: string, lines: string[]) {
+	const choosing = page.waitForEvent('filechooser');
+	await button(page, /^Choose a(nother)? file/).click();
+	const buffer = Buffer.from(lines.join('\r\n'));
+	await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+const row = (page: Page, name: string) => page.getByRole('checkbox', { name });
+
+test('check 6: a row like an existing entry is flagged and unticked, and only the others are imported', async ({
+	page,
+}) => {
+	const teen = new TestNotebook(today());
+	teen.spend(450, { date: '2026-03-04', note: 'Lunch' });
+	await openNotebook(page, teen.notebook, '/import');
+	const statement = [
+		'Date;Description;Amount',
+		'04.03.2026;Lunch;-4,50',
+		'05.03.2026;Bus;-2,00',
+		'06.03.2026;Babysitting;20,00',
+	];
+	await choose(page, 'march.csv', statement);
+
+	await expect(row(page, 'Lunch')).toContainText('Possible duplicate');
+	await expect(row(page, 'Lunch')).not.toBeChecked();
+	await expect(row(page, 'Bus')).toBeChecked();
+	await button(page, 'Confirm').click();
+	await expect(balance(page)).toHaveText('€13.50');
+
+	await page.goto('/import');
+	await choose(page, 'march again.csv', statement);
+	await expect(row(page, 'Bus')).toContainText('Already imported');
+	await expect(button(page, 'Confirm')).toBeDisabled();
+});
+
+test('an OFX file under any name is imported with a category for the whole shop, and can be undone', async ({
+	page,
+}) => {
+	await openNotebook(page, new TestNotebook(today()).notebook, '/import');
+	await choose(page, 'download.txt', [
+		'OFXHEADER:100',
+		'<OFX><STMTRS><CURDEF>EUR',
+		'<STMTTRN><DTPOSTED>20260301000000[0:GMT]<TRNAMT>-4,50<NAME>KIOSK 12</STMTTRN>',
+		'<STMTTRN><DTPOSTED>20260309<TRNAMT>-3,00<NAME>KIOSK 31</STMTTRN>',
+		'</STMTRS></OFX>',
+	]);
+	await button(page, 'Category of KIOSK 12: Other').click();
+	await page.getByRole('radio', { name: 'Snacks' }).click();
+	await button(page, 'Change all').click();
+	await expect(row(page, 'KIOSK 12')).toContainText('1 Mar 2026 · Snacks');
+	await expect(row(page, 'KIOSK 31')).toContainText('Snacks');
+	await button(page, 'Confirm').click();
+	await expect(balance(page)).toHaveText('−€7.50');
+
+	await page.goto('/import');
+	await button(page, 'Undo the import of download.txt').click();
+	await button(page, 'Undo import').click();
+	await expect(text(page, 'Past imports')).toBeHidden();
+	await button(page, 'Back').click();
+	await expect(balance(page)).toHaveText('€0.00');
+});
+
+test('a QIF file asks about its dates and lists the row that it skips', async ({ page }) => {
+	await openNotebook(page, new TestNotebook(today()).notebook, '/import');
+	await choose(page, 'card.qif', [
+		'!Type:Bank',
+		'D04/03/2026',
+		'T-9.00',
+		'PCinema',
+		'^',
+		'D04/03/2026',
+		'Tabc',
+		'PBakery',
+	]);
+	await expect(page.getByRole('radio', { name: '4 March 2026' })).toBeChecked();
+	await page.getByRole('radio', { name: '3 April 2026' }).click();
+	await expect(row(page, 'Cinema')).toContainText('3 Apr 2026');
+
+	await button(page, 'Show').click();
+	await expect(text(page, 'Line 6')).toBeVisible();
+	await expect(text(page, 'Can’t read the amount')).toBeVisible();
+	await button(page, 'Confirm').click();
+	await expect(balance(page)).toHaveText('−€9.00');
+});
