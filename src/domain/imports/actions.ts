@@ -3,6 +3,7 @@ import { derivedId, type Id } from '../ids';
 import type { Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
 import type { Category, Entry } from '../records';
+import { withCounts } from './adjustments';
 import type { ImportBatch, ImportLayout, ShopCategory } from './records';
 import type { ReviewRow } from './review';
 import { typeOf } from './statement-row';
@@ -58,7 +59,7 @@ export function confirmImport(plan: ImportPlan): Action {
 			categoryId: existing.has(categoryId) ? categoryId : other.id,
 			date: payment.date,
 			note: payment.description || undefined,
-			source: 'import',
+			source: payment.isAdjustment ? 'adjustment' : 'import',
 			importHash: hash,
 			importBatchId: id,
 			shared,
@@ -74,7 +75,7 @@ export function confirmImport(plan: ImportPlan): Action {
 		};
 		return {
 			put: {
-				entries,
+				entries: withCounts(notebook.entries, entries),
 				categories,
 				importBatches: [batch],
 				importLayouts: plan.layout ? [plan.layout] : [],

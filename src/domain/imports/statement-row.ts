@@ -11,6 +11,8 @@ export type StatementRow = {
 	description: string;
 	/** The file's own name for its category. */
 	category?: string;
+	/** From "Count my money", in Kelumo's own export. */
+	isAdjustment?: boolean;
 };
 
 export function typeOf(row: Pick<StatementRow, 'amountMinor'>): EntryType {

@@ -18,6 +18,8 @@ export type Draft = {
 	description: string;
 	category?: string;
 	currency?: string;
+	/** From Kelumo's own export, where the description is a note to keep exactly. */
+	isOwn?: boolean;
 	skip?: SkipReason;
 };
 
@@ -30,8 +32,8 @@ export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> 
 	const statesBalance = remembering(
 		(text) => text.length <= LONGEST_LABEL && CELL.balance.foundIn(text)
 	);
-	const fault = ({ date, amountMinor, description }: Draft): SkipReason | undefined => {
-		if (statesBalance(description)) return 'balance';
+	const fault = ({ date, amountMinor, description, isOwn }: Draft): SkipReason | undefined => {
+		if (!isOwn && statesBalance(description)) return 'balance';
 		if (date === undefined) return 'badDate';
 		if (amountMinor === undefined) return 'badAmount';
 		if (date < LIMITS.earliestDay || date > latest) return 'farDate';
@@ -54,12 +56,15 @@ function currenciesOf(drafts: readonly Draft[], own: string | undefined): string
 		.map(([currency]) => currency);
 }
 
+function fitted(text: string): string {
+	if (text.length <= LIMITS.noteLength) return text;
+	// The cut must not leave half an emoji.
+	return text.slice(0, LIMITS.noteLength).replace(/[ \ud800-\udbff]+$/, '');
+}
+
 /** One line that fits a note, without padding or control characters. */
 function tidy(text: string): string {
-	const line = text.replace(/[\s\p{Cc}]{2,}|[\p{Cc}\u00a0]/gu, ' ').trim();
-	if (line.length <= LIMITS.noteLength) return line;
-	// The cut must not leave half an emoji.
-	return line.slice(0, LIMITS.noteLength).replace(/[ \ud800-\udbff]+$/, '');
+	return fitted(text.replace(/[\s\p{Cc}]{2,}|[\p{Cc}\u00a0]/gu, ' ').trim());
 }
 
 /** Sorts marked drafts into rows and skipped rows. Nothing is converted, so one currency is kept. */
@@ -86,7 +91,7 @@ export function assemble(
 	for (const draft of drafts) {
 		const { line, date, amountMinor, category, currency } = draft;
 		if (!draft.skip && date && amountMinor && (!currency || currency === chosen)) {
-			const description = tidy(draft.description);
+			const description = draft.isOwn ? fitted(draft.description) : tidy(draft.description);
 			statement.rows.push({ line, date, amountMinor, description, category });
 		} else {
 			const text = tidy(draft.cells.filter(Boolean).join(' · '));

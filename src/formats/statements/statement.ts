@@ -2,9 +2,13 @@ import type { Day } from '@/src/domain/calendar';
 import type { Answers, Columns } from '@/src/domain/imports/records';
 import type { StatementRow } from '@/src/domain/imports/statement-row';
 
-export type Statement = { rows: StatementRow[]; skipped: Skipped[]; questions: Question[] } & {
+export type Statement = {
+	rows: StatementRow[];
+	skipped: Skipped[];
+	questions: Question[];
 	/** The ISO code of the rows' currency, if the file names it. */
 	currency?: string;
+	isOwnExport?: boolean;
 };
 
 export type SkipReason =

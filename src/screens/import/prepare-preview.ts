@@ -8,6 +8,7 @@ import { reviewRows, type ReviewRow } from '@/src/domain/imports/review';
 import { stretch } from '@/src/domain/imports/work';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Category } from '@/src/domain/records';
+import { paced, type Pause } from '@/src/formats/pace';
 import type { CsvFile } from '@/src/formats/statements/csv/read-csv';
 import { isTooBig } from '@/src/formats/statements/limits';
 import {
@@ -17,8 +18,6 @@ import {
 } from '@/src/formats/statements/open-statement';
 import type { DateOrder, Refusal, Statement } from '@/src/formats/statements/statement';
 import type { PickedDocument } from '@/src/services/documents';
-
-import { paced, type Pause } from './pace';
 
 export type Surroundings = {
 	notebook: Notebook;
@@ -55,7 +54,7 @@ export async function previewOf(source: Source, around: Surroundings): Promise<P
 	const hashes = await importHashes(statement.rows, around.digest, (share) =>
 		pause(0.5 + share * 0.3)
 	);
-	const isOwnExport = false;
+	const { isOwnExport = false } = statement;
 	const categories = fileCategories(notebook, statement.rows, around.categoryName, isOwnExport);
 	const rows = await paced(
 		stretch(0.8, 1, reviewRows(notebook, statement.rows, hashes, categories)),

@@ -31,7 +31,9 @@ export function PreviewRow({ row, categories, onTick, onCategory }: Props): Reac
 	const { day } = useFormats();
 	const { payment, ticked, duplicate } = row;
 	const category = categories.get(row.categoryId);
-	const name = payment.description || t('import.preview.noDescription');
+	const name =
+		payment.description ||
+		t(payment.isAdjustment ? 'export.adjustment' : 'import.preview.noDescription');
 	return (
 		<View className="min-h-16 flex-row items-center gap-3 border-b border-line px-5 py-2">
 			<Touchable
@@ -52,7 +54,7 @@ export function PreviewRow({ row, categories, onTick, onCategory }: Props): Reac
 					role="checkbox"
 					aria-checked={ticked}
 					title={name}
-					titleLines={1}
+					titleLines={2}
 					titleTone={ticked ? 'ink' : 'soft'}
 					detail={
 						<>

@@ -15,7 +15,10 @@ export function SharingSwitch({ rows, shared, onShare }: Props): ReactNode {
 	if (!scope) return null;
 	const count = rows.filter(
 		({ ticked, payment }) =>
-			shared && ticked && inScope({ date: payment.date, createdAt: Infinity }, scope)
+			shared &&
+			ticked &&
+			!payment.isAdjustment &&
+			inScope({ date: payment.date, createdAt: Infinity }, scope)
 	).length;
 	return (
 		<SwitchRow

@@ -12,6 +12,7 @@ import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { applyFees } from './fees';
 import { findTable, type Table } from './find-table';
 import { guessColumns } from './guess-columns';
+import { isOwnExport, OWN_COLUMNS, readOwnExport } from './own-export';
 import { readDates } from './read-dates';
 import { readMoney } from './read-money';
 import { rowFaults } from './row-faults';
@@ -26,6 +27,7 @@ export type CsvFile = Table & {
 	/** A cell from each column, to show what it holds. */
 	examples: string[];
 	dateColumns: number[];
+	isOwnExport: boolean;
 };
 
 /** With room for titles and footers. */
@@ -42,9 +44,11 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 	const { security, quantity, transfer } = TEXT_HEADER;
 	const hasTrades = used.some(security.starts) && used.some(quantity.foundIn);
 	if (hasTrades && !table.header.some(transfer.foundIn)) return 'investment';
+	const isOwn = isOwnExport(table);
 	return {
 		...table,
-		...guessColumns(surveys),
+		...(isOwn ? { columns: OWN_COLUMNS, sure: true } : guessColumns(surveys)),
+		isOwnExport: isOwn,
 		examples: surveys.map(({ values }) => values[0]?.slice(0, 80) ?? ''),
 		dateColumns: surveys
 			.filter(({ holds, name }) => holds === 'dates' && HEADER.date.foundIn(name))
@@ -53,6 +57,7 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 }
 
 export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
+	if (file.isOwnExport && !options.columns) return yield* readOwnExport(file, options);
 	const { header, rows } = file;
 	const columns = options.columns ?? file.columns;
 	const cellsAt = (index: number | undefined): string[] =>

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { takeSeat } from '@/src/domain/family/membership';
 import { scopeFor } from '@/src/domain/family/scope';
 import type { Services } from '@/src/services/services';
 import { memoryFiles } from '@/test/memory-files';
@@ -122,8 +123,17 @@ test('possible duplicates show what they resemble, and can be ticked together', 
 
 test('a child is told how many rows parents will see, and can keep them all private', async () => {
 	const teen = new TestNotebook();
-	JOIN;
+	const id = teen.notebook.profile.id;
+	const scope = scopeFor('fromJoin', { today: teen.today, stamp: 1 });
 	const store = await choose(STATEMENT, teen.notebook);
+	await act(() =>
+		store.commit(
+			takeSeat(
+				{ familyId: id, memberId: id, role: 'child' },
+				{ scope, phase: 'live', accepted: id, unanswered: [], knownAdults: [] }
+			)
+		)
+	);
 	await tap(/Your parents will see 1 of these/, 'switch');
 	expect(screen.getByText('Your parents won’t see any of these.')).toBeOnTheScreen();
 	await tap('Confirm');
