@@ -11,6 +11,8 @@ const COMPILED = [
 	'nativewind',
 	'lucide-react-native',
 	'uuid',
+	'@exodus',
+	'htmlparser2|entities|dom(handler|utils|elementtype|-serializer)',
 	'd3-',
 	'country-to-currency',
 ];

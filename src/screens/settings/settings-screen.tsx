@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
@@ -33,6 +34,12 @@ export function SettingsScreen(): ReactNode {
 			<Band title={t('settings.sections.family')} />
 			<FamilyRows />
 			<Band title={t('settings.sections.data')} />
+			<SettingsRow
+				icon={FileDown}
+				tone="income"
+				title={t('import.title')}
+				onPress={() => router.navigate('/import')}
+			/>
 			<SettingsRow
 				icon={FileUp}
 				tone="brand"
