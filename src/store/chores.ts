@@ -2,6 +2,7 @@ import { NOTEBOOK_FOLDER } from '@/src/db/stored-file';
 import { addDays, localDay, localTime } from '@/src/domain/calendar';
 import { postDue } from '@/src/domain/schedules/post-due';
 
+import { backUpIfDue } from './backups/daily';
 import type { Runtime } from './runtime';
 import { removeUnusedPhotos } from './unused-photos';
 
@@ -14,6 +15,8 @@ const CHORES: ((runtime: Runtime) => Promise<unknown>)[] = [
 
 /** Timers stand still while a device sleeps and know nothing of a new time zone, so none waits long. */
 const LONGEST_WAIT_MS = 60_000;
+/** The daily backup lets the first screen settle. */
+const BACKUP_DELAY_MS = 2000;
 
 /** What happens on open, on foreground, at midnight and in the daily background task. */
 export async function runChores(runtime: Runtime): Promise<void> {
@@ -30,7 +33,13 @@ export async function runChores(runtime: Runtime): Promise<void> {
 /** Runs the chores now and whenever they may be due again. Returns the way to stop. */
 export function keepCurrent(runtime: Runtime): () => void {
 	const { device, files, lifecycle } = runtime.services;
-	const run = (): void => void runChores(runtime).catch(() => undefined);
+	let backupTimer: ReturnType<typeof setTimeout>;
+	const backUp = (): void => void backUpIfDue(runtime).catch(() => undefined);
+	const run = (): void => {
+		runChores(runtime).catch(() => undefined);
+		clearTimeout(backupTimer);
+		backupTimer = setTimeout(backUp, BACKUP_DELAY_MS);
+	};
 
 	let timer: ReturnType<typeof setTimeout>;
 	const watchClock = (): void => {
@@ -49,6 +58,7 @@ export function keepCurrent(runtime: Runtime): () => void {
 	});
 	return () => {
 		clearTimeout(timer);
+		clearTimeout(backupTimer);
 		stopForeground();
 		stopOtherTabs?.();
 	};

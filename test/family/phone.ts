@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { localDay } from '@/src/domain/calendar';
 import { presetCategory } from '@/src/domain/categories';
 import { saveEntry, type EntryDraft } from '@/src/domain/entries/actions';
-import { keepSeatOf } from '@/src/domain/family/restore';
 import { saveGoal, type GoalDraft } from '@/src/domain/goals/actions';
 import type { Action } from '@/src/domain/notebook/action';
 import type { Notebook } from '@/src/domain/notebook/notebook';
@@ -115,7 +114,7 @@ export class Phone {
 	}
 
 	restore(backup: Notebook) {
-		return this.notebooks.replace(backup, keepSeatOf(this.notebooks.notebook));
+		return this.notebooks.restore(backup);
 	}
 
 	/** The notes of the entries that this parent's phone shows of a child, in alphabetical order. */
