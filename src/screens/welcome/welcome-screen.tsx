@@ -27,6 +27,7 @@ import { LANGUAGES } from '@/src/i18n/languages';
 import { ensureNotebook } from '@/src/store/runtime';
 import type { Tone } from '@/src/theme/colours';
 
+import { FoundBackup, RestoreFromFile } from '../backup/restore-offers';
 import { WelcomePicture } from './welcome-picture';
 
 export function WelcomeScreen(): ReactNode {
@@ -67,6 +68,7 @@ export function WelcomeScreen(): ReactNode {
 				/>
 			</View>
 			<View className="gap-3">
+				<FoundBackup />
 				<Path
 					icon={User}
 					tone="brand"
@@ -88,6 +90,7 @@ export function WelcomeScreen(): ReactNode {
 					detail={t('parent.create.detail')}
 					onPress={() => router.navigate('/create-family')}
 				/>
+				<RestoreFromFile />
 			</View>
 			<LanguageSheet
 				{...sheets.props('language')}
