@@ -9,6 +9,7 @@ import { TabHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
 
+import { BackupRow, EraseRow } from '../backup/settings-rows';
 import { AboutRows } from './about-rows';
 import { FamilyRows } from './family-rows';
 import { PlanningRows } from './planning-rows';
@@ -34,6 +35,7 @@ export function SettingsScreen(): ReactNode {
 			<Band title={t('settings.sections.family')} />
 			<FamilyRows />
 			<Band title={t('settings.sections.data')} />
+			<BackupRow />
 			<SettingsRow
 				icon={FileDown}
 				tone="income"
@@ -46,6 +48,7 @@ export function SettingsScreen(): ReactNode {
 				title={t('export.title')}
 				onPress={() => router.navigate('/export')}
 			/>
+			<EraseRow />
 			<Band title={t('settings.sections.about')} />
 			<AboutRows />
 		</Screen>
