@@ -105,7 +105,11 @@ export async function startDevServer(
 	);
 	app.attach?.(server.http);
 	await listen(server.http, port, process.env.HOST);
-	if (!solo) await seedSampleFamily(`http://127.0.0.1:${port}`, issuer);
+	if (!solo) {
+		await seedSampleFamily(`http://127.0.0.1:${port}`, issuer).catch(({ message }: Error) =>
+			console.warn(`The sample family could not be set up: ${message}`)
+		);
+	}
 
 	return {
 		greeting: solo ? apologise(port, database) : greet(port),

@@ -69,7 +69,7 @@ export const children = pgTable('children', {
 	deviceHash: text().notNull(),
 	currency: text().notNull(),
 	scope: json().$type<Scope>().notNull(),
-	/** Rises whenever the shared copies are wiped, which tells readers to drop theirs. */
+	/** Changes whenever the shared copies are wiped, which tells readers to drop theirs. */
 	epoch: integer().notNull().default(1),
 	lastBatchId: uuid().notNull(),
 	/** At least as many as the child's shared records, so that they rarely need counting. */

@@ -17,7 +17,7 @@ import { networkOf } from './rate-limits';
 import { Refusal } from './refusal';
 
 /** Whoever makes a call that needs no session. */
-export type Visitor = { network: string };
+type Visitor = { network: string };
 
 export type Handler<Name extends CallName> = (
 	context: Context,

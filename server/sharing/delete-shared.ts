@@ -1,4 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { randomInt } from 'node:crypto';
+
+import { eq } from 'drizzle-orm';
 
 import { children, pictures, sharedRecords } from '../db/schema';
 import { deleteMember } from '../families/members';
@@ -15,7 +17,8 @@ export const deleteShared: Handler<'deleteShared'> = async (context, input, call
 	const { batchId, after, history, from, since } = input;
 	const set = {
 		scope: { history, from, since },
-		epoch: sql`${children.epoch} + 1`,
+		// Not a count, which would repeat itself after the database is restored from a backup.
+		epoch: randomInt(2, 2 ** 31),
 		recordsAtMost: 0,
 	};
 	await applyInTurn(context, caller, { batchId, after, revisions: 1, set }, async (tx) => {

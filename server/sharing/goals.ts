@@ -4,6 +4,7 @@ import type { Copy } from '@/src/domain/family/copy-schemas';
 import type { Role } from '@/src/domain/family/records';
 import type { Id } from '@/src/domain/ids';
 import type { OpenGoal } from '@/src/protocol/family-view';
+import { API_LIMITS } from '@/src/protocol/limits';
 
 import type { Database } from '../db/database';
 import { sharedRecords } from '../db/schema';
@@ -28,7 +29,8 @@ export async function goalsKnownTo(
 				isNotNull(sharedRecords.copy)
 			)
 		)
-		.orderBy(sharedRecords.id);
+		.orderBy(sharedRecords.id)
+		.limit(API_LIMITS.goalsListed);
 	return rows
 		.map(({ id, childId, copy }) => ({ ...(copy as Copy<'goal'>), id, childId }))
 		.filter(({ archived }) => role !== 'relative' || !archived)

@@ -41,8 +41,9 @@ function readChanges(sent: unknown[]): (SharedChange | undefined)[] {
 async function applyReport(tx: Database, childId: Id, { kind, id, copy }: Report): Promise<void> {
 	if (kind === 'payment') return recordPayment(tx, { childId, id, ...copy });
 	if (kind === 'answer') return recordAnswer(tx, { childId, id, ...copy });
-	await tx.update(members).set({ displayName: copy.displayName }).where(eq(members.id, childId));
-	await tx.update(children).set({ currency: copy.currency }).where(eq(children.id, childId));
+	const { displayName, currency } = copy;
+	if (displayName) await tx.update(members).set({ displayName }).where(eq(members.id, childId));
+	await tx.update(children).set({ currency }).where(eq(children.id, childId));
 }
 
 export const sync: Handler<'sync'> = async (context, { changes: sent, ...link }, caller) => {

@@ -79,7 +79,7 @@ export const familyViewSchema = z.object({
 	/** Every child for a parent, and only themselves for a child. So too `rules`. */
 	children: z.array(childSchema),
 	rules: z.array(parentRuleSchema),
-	/** The ones that a grown-up made or a child was made, newest first. */
+	/** The ones that a grown-up made or a child was made: open ones first, then newest first. */
 	pledges: z.array(pledgeSchema),
 	/** For grown-ups: the visible goals that aren't archived. */
 	goals: z.array(openGoalSchema),

@@ -7,6 +7,8 @@ export const API_LIMITS = {
 	recordsPerPage: 5_000,
 	/** Removed records count too, until sharing is next reset. */
 	recordsPerChild: 250_000,
+	/** Visible goals, in one family's view. */
+	goalsListed: 1_000,
 	batchBytes: 2 * 1024 * 1024,
 	/** Any other JSON body. */
 	bodyBytes: 16 * 1024,

@@ -78,7 +78,11 @@ export const sharedChangeSchema = z.discriminatedUnion('kind', [
 		'answer',
 		z.object({ state: z.enum(['received', 'declined']), amountMinor: field.amount })
 	),
-	change('profile', z.object({ displayName: memberName, currency: field.currency })),
+	// A name that was cleared leaves the family the old one, and doesn't hold up the currency.
+	change(
+		'profile',
+		z.object({ displayName: memberName.optional().catch(undefined), currency: field.currency })
+	),
 ]);
 
 export type SharedRecord = z.infer<typeof sharedRecordSchema>;

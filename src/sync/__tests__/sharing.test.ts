@@ -206,7 +206,7 @@ describe('staying in step', () => {
 	it('shows a parent the last copy when offline, in the child’s currency', async () => {
 		const { parent, teen } = await world.family();
 		await teen.spend('lunch');
-		await teen.commit(updateProfile({ currency: 'JPY' }));
+		await teen.commit(updateProfile({ currency: 'JPY', displayName: '' }));
 		await settle(teen, parent);
 		parent.network.cut();
 		await parent.restart();

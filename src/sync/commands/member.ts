@@ -1,3 +1,5 @@
+import { readSecret, writeSecret } from '../keyring';
+import { SeatFiles } from '../seat-files';
 import type { Parts } from './parts';
 
 export type MemberCommands = {
@@ -9,12 +11,18 @@ export type MemberCommands = {
 	leaveAll(): Promise<void>;
 };
 
-export function memberCommands({ ownSeat, relativeSeats, departures }: Parts): MemberCommands {
+export function memberCommands(parts: Parts): MemberCommands {
+	const { ownSeat, relativeSeats, departures, notebooks, secrets, files } = parts;
+
 	async function leave(): Promise<void> {
-		const connection = await ownSeat.current();
-		if (!connection) return;
-		await departures.add(connection.seat.token);
-		await ownSeat.giveUp();
+		await ownSeat.current();
+		// The token is there even when the notebook is too damaged to open.
+		const seat = await readSecret(secrets, 'seat');
+		if (!seat) return;
+		await departures.add(seat.token);
+		if (notebooks.notebook) await ownSeat.giveUp();
+		await new SeatFiles(files, seat.memberId).remove();
+		await writeSecret(secrets, 'seat', undefined);
 	}
 
 	return {

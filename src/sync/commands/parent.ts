@@ -7,6 +7,9 @@ import type { Api } from '../api';
 import { ParentConnection } from '../parent-connection';
 import type { Parts } from './parts';
 
+/** Mail is in the parent's language, unless the invitee's is given. */
+type Invitee = Pick<Input<'invite'>, 'role' | 'label' | 'email'> & { language?: string };
+
 /** These need the network, and resolve once the seat's view shows what they did. */
 export type ParentCommands = {
 	/** A nonce for a native sign-in sheet, and the address that starts the browser flow. */
@@ -19,7 +22,7 @@ export type ParentCommands = {
 	/** A code that gives a child's new phone the old seat. */
 	issueSeatCode(childId: Id): Promise<Code>;
 	/** The link can be had only from this reply, or by renewing it. */
-	invite(input: Pick<Input<'invite'>, 'role' | 'label' | 'email'>): Promise<IssuedLink>;
+	invite(invitee: Invitee): Promise<IssuedLink>;
 	renewInvitation(invitationId: Id, email?: string): Promise<IssuedLink>;
 	revokeInvitation(invitationId: Id): Promise<unknown>;
 	removeMember(memberId: Id): Promise<unknown>;
@@ -64,9 +67,13 @@ export function parentCommands({ visitor, ownSeat, departures, notebooks }: Part
 			manage((api, familyId) => api.call('renewCode', { familyId, language: language() })),
 		issueSeatCode: (childId) =>
 			manage((api) => api.call('issueSeatCode', { childId, language: language() })),
-		invite: (input) =>
+		invite: (invitee) =>
 			manage((api, familyId) =>
-				api.call('invite', { ...input, familyId, language: language() })
+				api.call('invite', {
+					...invitee,
+					familyId,
+					language: invitee.language ?? language(),
+				})
 			),
 		renewInvitation: (invitationId, email) =>
 			manage((api) =>
