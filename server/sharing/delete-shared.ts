@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
-import { children, pictures, sharedRecords } from '../db/schema';
+import { pictures, sharedRecords } from '../db/schema';
 import { deleteMember } from '../families/members';
 import type { Handler } from '../http/calls';
 import { Refusal } from '../http/refusal';

@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll } from 'vitest';
 
 import type { History } from '@/src/domain/family/records';
 
+import { tokenOf } from './callers';
 import { startNetwork, type Network } from './network';
 import { Phone } from './phone';
 import { startTestServer, type TestServer } from './test-server';
