@@ -132,8 +132,9 @@ test('a long list has no gaps, keeps its place behind other screens, and shows a
 	const place = await offset();
 	expect(place).toBeGreaterThan(100_000);
 
-	await openTab(page, 'Home');
-	await openTab(page, 'Transactions');
+	await button(page, 'Add transaction').click();
+	await tapKeys(page, '1');
+	await button(page, 'Close').click();
 	await expect.poll(offset).toBe(place);
 	expect(await rows(page).count()).toBeLessThan(80);
 

@@ -17,6 +17,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 
 import { ADD_BUTTON_CLEARANCE } from '../ui/add-button';
+import { AsleepWhenCovered } from '../ui/asleep-when-covered';
 import { Band } from '../ui/section';
 import { Text } from '../ui/text';
 
@@ -43,33 +44,38 @@ type Props = {
 
 export function DayList({ rows, renderEntry, subject, revealId }: Props): ReactNode {
 	const list = useRef<FlashListRef<DayRow>>(null);
-	const [length, setLength] = useState(STRETCH);
+	const [reached, setReached] = useState(0);
+	const index = revealId ? rows.findIndex((row) => keyOf(row) === revealId) : -1;
+	const length = Math.max(reached, index) + STRETCH;
 
 	useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [subject]);
 
-	const reveal = useEffectEvent((id: Id) => {
-		const index = rows.slice(0, length).findIndex((row) => keyOf(row) === id);
+	const reveal = useEffectEvent(() => {
 		if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
 	});
 	useEffect(() => {
-		if (revealId) reveal(revealId);
+		if (revealId) reveal();
 	}, [revealId]);
 
 	return (
-		<FlashList
-			ref={list}
-			testID="day-list"
-			data={rows.slice(0, length)}
-			keyExtractor={keyOf}
-			getItemType={typeOf}
-			renderItem={({ item }) => ('id' in item ? renderEntry(item) : <DayBand {...item} />)}
-			onEndReached={() => length < rows.length && setLength(length + STRETCH)}
-			onEndReachedThreshold={SCREENS_AHEAD}
-			maintainVisibleContentPosition={NO_ANCHOR}
-			contentContainerStyle={ROOM_AT_END}
-			keyboardShouldPersistTaps="handled"
-			onScrollBeginDrag={() => Keyboard.dismiss()}
-		/>
+		<AsleepWhenCovered>
+			<FlashList
+				ref={list}
+				testID="day-list"
+				data={rows.slice(0, length)}
+				keyExtractor={keyOf}
+				getItemType={typeOf}
+				renderItem={({ item }) =>
+					'id' in item ? renderEntry(item) : <DayBand {...item} />
+				}
+				onEndReached={() => length < rows.length && setReached(length)}
+				onEndReachedThreshold={SCREENS_AHEAD}
+				maintainVisibleContentPosition={NO_ANCHOR}
+				contentContainerStyle={ROOM_AT_END}
+				keyboardShouldPersistTaps="handled"
+				onScrollBeginDrag={() => Keyboard.dismiss()}
+			/>
+		</AsleepWhenCovered>
 	);
 }
 

@@ -61,7 +61,9 @@ export function EntryBrowser({ book, filter, onFilter, renderEntry, revealId }: 
 						icon={SearchX}
 						tone="soft"
 						title={t('common.nothingFound')}
-						message={t('transactions.noMatch')}
+						message={t(
+							applied.query ? 'transactions.noMatch' : 'transactions.noneInFilter'
+						)}
 					>
 						<Button kind="secondary" {...showAll} />
 					</EmptyState>

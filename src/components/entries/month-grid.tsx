@@ -21,7 +21,10 @@ export function MonthGrid(props: Props): ReactNode {
 
 function Year({ year, entries, value, onChoose }: Props & { year: string }): ReactNode {
 	const formats = useFormats();
-	const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
+	const newest = entries.pages[0]?.month ?? '';
+	const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index)).filter(
+		(month) => month <= newest
+	);
 	return (
 		<View className="gap-1 px-4 pt-3">
 			<SectionLabel className="px-1">{formats.digits(year)}</SectionLabel>
