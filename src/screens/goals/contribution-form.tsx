@@ -34,6 +34,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 
 import { KeypadScreen } from '../keypad/keypad-screen';
+import { KeypadRing } from './keypad-ring';
 
 type Props = { goal: Goal; kind: ContributionDraft['kind']; stored?: Contribution };
 
@@ -128,7 +129,8 @@ export function ContributionForm({ goal, kind, stored }: Props): ReactNode {
 			action={stored ? t('common.save') : action}
 			onSubmit={submit}
 		>
-			<View className="grow justify-end gap-2.5 pt-2">
+			<KeypadRing goal={goal} savedMinor={afterMinor} />
+			<View className="gap-2.5 pt-2">
 				<ChipStrip>
 					<Chip
 						icon={Calendar}

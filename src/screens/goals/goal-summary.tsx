@@ -18,8 +18,8 @@ import { estimateName } from '@/src/i18n/names';
 import { Celebration } from './celebration';
 
 const RING_SIZE = 140;
-/** A longer amount wouldn't fit a small phone in the largest type. */
-const LONGEST_LARGE_AMOUNT = 9;
+/** A longer one wouldn't fit a small phone in the largest type. */
+const LONGEST_LARGE_HEADLINE = 9;
 
 type Props = { goal: GoalWithProgress };
 
@@ -31,7 +31,7 @@ export function GoalSummary({ goal }: Props): ReactNode {
 	const sharing = useNotebook((notebook) => notebook.sharing !== null);
 	const bought = goal.archived?.achieved;
 	const target = formats.money(goal.targetMinor, { short: true });
-	const saved = bought ? target : formats.money(goal.savedMinor, { short: true });
+	const headline = bought ? t('goals.buy.done') : formats.money(goal.savedMinor, { short: true });
 
 	return (
 		<>
@@ -50,8 +50,12 @@ export function GoalSummary({ goal }: Props): ReactNode {
 					accessible
 					className="mt-2 flex-row flex-wrap items-baseline justify-center gap-x-2 self-stretch"
 				>
-					<Text variant={saved.length > LONGEST_LARGE_AMOUNT ? 'title' : 'display'}>
-						{saved}
+					<Text
+						variant={headline.length > LONGEST_LARGE_HEADLINE ? 'title' : 'display'}
+						align="center"
+						className="max-w-full"
+					>
+						{headline}
 					</Text>
 					{!bought && <Text tone="soft">{t('goals.ofTarget', { target })}</Text>}
 				</View>

@@ -30,6 +30,7 @@ import { categoryName } from '@/src/i18n/names';
 import { PrivacyChip, PrivacyHint } from '../entry/entry-privacy';
 import { KeypadScreen } from '../keypad/keypad-screen';
 import { NotFoundScreen } from '../shell/lost-screens';
+import { KeypadRing } from './keypad-ring';
 
 /** "I bought it", for `?goal=`. */
 export function PurchaseScreen(): ReactNode {
@@ -78,7 +79,8 @@ function PurchaseForm({ goal }: { goal: Goal }): ReactNode {
 				(await save(buy(minor), { done: t('goals.buy.done') })) && leave()
 			}
 		>
-			<View className="grow justify-end gap-2.5 pt-2">
+			<KeypadRing goal={goal} savedMinor={goal.targetMinor} />
+			<View className="gap-2.5 pt-2">
 				<ChipStrip>
 					<Chip
 						dropdown

@@ -28,6 +28,7 @@ import { useSave } from '@/src/hooks/use-save';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
 import { categoryName } from '@/src/i18n/names';
 
+import { PrivacyChip } from '../entry/entry-privacy';
 import { NotFoundScreen } from '../shell/lost-screens';
 import { useRepeatFields } from './use-repeat-fields';
 
@@ -50,6 +51,7 @@ function RepeatForm({ stored }: { stored: Repeat }): ReactNode {
 	const open = openGoals(goals);
 	const goal = open.find(({ id }) => id === fields.goalId);
 	const goalLabel = t(stored.type === 'income' ? 'entry.putIntoGoal' : 'entry.payFromGoal');
+	const privacy = { date: dates.from, shared: fields.shared };
 
 	const submit = useSingleFlight(async () => {
 		const repeat = form.require();
@@ -61,7 +63,11 @@ function RepeatForm({ stored }: { stored: Repeat }): ReactNode {
 	return (
 		<Screen
 			className="gap-4 px-5 pt-1"
-			header={<BackHeader title={t('planning.repeats.one')} />}
+			header={
+				<BackHeader title={t('planning.repeats.one')}>
+					<PrivacyChip draft={privacy} onChange={(shared) => onChange({ shared })} />
+				</BackHeader>
+			}
 			footer={<Button label={t('common.save')} onPress={submit} />}
 		>
 			<AmountField
