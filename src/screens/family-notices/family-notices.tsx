@@ -21,17 +21,26 @@ import { pledgeTitle } from '../pledges/pledge-title';
 import { useOpenPledges } from '../pledges/use-open-pledges';
 import { LeavingNotice } from './leaving-notice';
 import { Prompt } from './prompt';
-import { SharingStatus } from './sharing-status';
+import { OfflineStatus, ReviewPrompt } from './sharing-status';
 
-/** What Home has to say about the family. On most days that is nothing. */
-export function FamilyNotices(): ReactNode {
+/** What goes first on Home, because sharing isn't as the teen may think it is. */
+export function FamilyAlerts(): ReactNode {
 	return (
 		<>
 			<LostSeat />
 			<LeavingNotice className="mx-5" />
-			<SharingStatus />
+			<ReviewPrompt />
+		</>
+	);
+}
+
+/** These come and go by themselves, so they sit below the one-tap chips and never move them. */
+export function FamilyNews(): ReactNode {
+	return (
+		<>
 			<NewAdults />
 			<WaitingPledges />
+			<OfflineStatus />
 		</>
 	);
 }

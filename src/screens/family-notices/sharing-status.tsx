@@ -15,12 +15,10 @@ import { useNotebook } from '@/src/hooks/use-runtime';
 
 import { Prompt } from './prompt';
 
-/** Speaks up only while the family's copies are behind the notebook, and can't catch up. */
-export function SharingStatus(): ReactNode {
+export function ReviewPrompt(): ReactNode {
 	const { t } = useTranslation();
 	const needsReview = useFamily(({ restoreReview }) => restoreReview !== undefined);
-	const offline = useFamily(({ seat }) => seat.connection === 'offline');
-	if (!needsReview) return offline && <OfflineStatus />;
+	if (!needsReview) return null;
 	return (
 		<Prompt icon={Pause} title={t('teen.review.title')} message={t('teen.review.intro')}>
 			<Button
@@ -32,7 +30,15 @@ export function SharingStatus(): ReactNode {
 	);
 }
 
-function OfflineStatus(): ReactNode {
+/** Speaks up only while the family's copies are behind the notebook for want of a network. */
+export function OfflineStatus(): ReactNode {
+	const stuck = useFamily(
+		({ seat, restoreReview }) => seat.connection === 'offline' && !restoreReview
+	);
+	return stuck && <WhatWaits />;
+}
+
+function WhatWaits(): ReactNode {
 	const { t } = useTranslation();
 	const phase = useNotebook(({ sharing }) => sharing?.phase);
 	const count = useNotebook(changesWaiting);

@@ -14,7 +14,7 @@ import { dismissSkipped } from '@/src/domain/schedules/post-due';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 
-import { FamilyNotices } from '../family-notices/family-notices';
+import { FamilyAlerts, FamilyNews } from '../family-notices/family-notices';
 import { AgainChips } from './again-chips';
 import { BalanceHeader } from './balance-header';
 import { SpendOn } from './spend-on';
@@ -50,9 +50,10 @@ export function HomeScreen(): ReactNode {
 							/>
 						</Notice>
 					)}
-					<FamilyNotices />
+					<FamilyAlerts />
 					<SpendOn />
 					<AgainChips />
+					<FamilyNews />
 					<TopGoals inviting={!empty} />
 					{empty && (
 						<EmptyState

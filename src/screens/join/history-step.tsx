@@ -13,6 +13,7 @@ import type { History } from '@/src/domain/family/records';
 import { HISTORIES } from '@/src/domain/family/scope';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { useToday } from '@/src/hooks/use-runtime';
+import { useFormats } from '@/src/i18n/formats-context';
 
 import { JoinStep, type StepControls } from './join-step';
 
@@ -61,13 +62,14 @@ export function HistoryStep({ notebook, value, onChange, ...controls }: Props): 
 /** How much of the past each choice takes along, where it takes any. */
 function useDetails(notebook: Notebook | undefined): Partial<Record<History, string>> {
 	const { t } = useTranslation();
+	const { number } = useFormats();
 	const today = useToday();
 	const counted = (
 		history: History,
 		key: 'includesToday' | 'includesAll'
 	): string | undefined => {
 		const count = notebook && effectOfChoosing(notebook, history, today).shared;
-		return count ? t(`teen.history.${key}`, { count }) : undefined;
+		return count ? t(`teen.history.${key}`, { count, number: number(count) }) : undefined;
 	};
 	return { fromJoin: counted('fromJoin', 'includesToday'), all: counted('all', 'includesAll') };
 }

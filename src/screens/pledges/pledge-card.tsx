@@ -66,7 +66,7 @@ export function PledgeCard({ pledge, locked, onReceive, onPostpone, onDecline }:
 				<Button
 					kind="secondary"
 					label={t('teen.pledge.postpone')}
-					className="min-w-28 shrink grow"
+					className="min-w-28 shrink grow bg-canvas"
 					onPress={() => {
 						setUnfolded(false);
 						onPostpone();

@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { failureText } from '@/src/components/family/failure-text';
 import { confirm } from '@/src/components/ui/confirm';
-import { showToast } from '@/src/components/ui/toast';
 import type { Sharing } from '@/src/domain/family/records';
 import { useFamily } from '@/src/hooks/use-family';
+import { useReport } from '@/src/hooks/use-report';
 import { useNotebook, useRuntime } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 
@@ -60,6 +59,7 @@ function ChildRows({ sharing }: { sharing: Sharing }): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const { family } = useRuntime();
+	const report = useReport();
 	const members = useFamily(({ seat }) => seat.view?.members);
 
 	const leave = async (): Promise<void> => {
@@ -69,13 +69,7 @@ function ChildRows({ sharing }: { sharing: Sharing }): ReactNode {
 			action: t('teen.leave.title'),
 			destructive: true,
 		});
-		if (!agreed) return;
-		const result = await family.run('leave');
-		showToast(
-			result.ok
-				? { text: t('teen.leave.done') }
-				: { text: failureText(t, result.failure), failed: true }
-		);
+		if (agreed) report(await family.run('leave'), t('teen.leave.done'));
 	};
 
 	return (
@@ -87,7 +81,7 @@ function ChildRows({ sharing }: { sharing: Sharing }): ReactNode {
 				onPress={() => router.navigate('/sharing/preview')}
 			/>
 			<SettingsRow
-				icon={ShieldCheck}
+				icon={SlidersHorizontal}
 				tone="saving"
 				title={t('teen.sharing')}
 				value={

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,25 +18,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { scopeName } from './scope-name';
 
 type Option = HistoryEffect & { history: History };
-
-function describe(t: TFunction, { history, added, deleted }: Option): string {
-	if (deleted > 0) return t('teen.history.deletes', { count: deleted });
-	return added > 0
-		? t('teen.history.adds', { count: added })
-		: t(`teen.history.about.${history}`);
-}
-
-async function agreesTo(t: TFunction, { history, added, deleted }: Option): Promise<boolean> {
-	if (added + deleted === 0) return true;
-	const narrows = deleted > 0;
-	return confirm({
-		title: t('teen.history.question', { choice: t(`teen.history.${history}`) }),
-		message: narrows
-			? t('teen.history.narrowing', { count: deleted })
-			: t('teen.history.widening', { count: added }),
-		action: t(narrows ? 'teen.history.narrow' : 'teen.history.widen'),
-	});
-}
+type CountKey = 'current' | 'adds' | 'deletes' | 'widening' | 'narrowing';
 
 /** A choice counts from when it is made, so one made on an earlier day gets a card of its own. */
 export function HistoryCards({ scope }: { scope: Scope }): ReactNode {
@@ -51,12 +32,24 @@ export function HistoryCards({ scope }: { scope: Scope }): ReactNode {
 		history,
 		...(history === 'all' ? everything : effectOfChoosing(notebook, history, today)),
 	}));
-	const seenNow = t('teen.history.current', { count: everything.shared - everything.added });
 	const dated = (scope.from ?? today) !== today;
 
-	const choose = async (option: Option): Promise<void> => {
-		if (!(await agreesTo(t, option))) return;
-		await save(chooseHistory(option.history), { done: t('common.saved'), undoable: false });
+	const counted = (key: CountKey, count: number): string =>
+		t(`teen.history.${key}`, { count, number: formats.number(count) });
+	const seenNow = counted('current', everything.shared - everything.added);
+	const describe = ({ history, added, deleted }: Option): string => {
+		if (deleted > 0) return counted('deletes', deleted);
+		return added > 0 ? counted('adds', added) : t(`teen.history.about.${history}`);
+	};
+
+	const choose = async ({ history, added, deleted }: Option): Promise<void> => {
+		const question = {
+			title: t('teen.history.question', { choice: t(`teen.history.${history}`) }),
+			message: deleted > 0 ? counted('narrowing', deleted) : counted('widening', added),
+			action: t(deleted > 0 ? 'teen.history.narrow' : 'teen.history.widen'),
+		};
+		if (added + deleted > 0 && !(await confirm(question))) return;
+		await save(chooseHistory(history), { done: t('common.saved'), undoable: false });
 	};
 
 	return (
@@ -75,7 +68,7 @@ export function HistoryCards({ scope }: { scope: Scope }): ReactNode {
 					<ChoiceCard
 						key={option.history}
 						title={t(`teen.history.${option.history}`)}
-						detail={checked ? seenNow : describe(t, option)}
+						detail={checked ? seenNow : describe(option)}
 						checked={checked}
 						onPress={() => {
 							if (!checked || option.deleted > 0) void choose(option);

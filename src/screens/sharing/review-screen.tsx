@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { failureText } from '@/src/components/family/failure-text';
 import { Button } from '@/src/components/ui/button';
 import { goBack } from '@/src/components/ui/go-back';
 import { BackHeader } from '@/src/components/ui/header';
@@ -16,11 +15,12 @@ import { Card, SectionLabel } from '@/src/components/ui/section';
 import { EmptyState, Loading } from '@/src/components/ui/states';
 import { SwitchRow } from '@/src/components/ui/switch-row';
 import { Text } from '@/src/components/ui/text';
-import { showToast } from '@/src/components/ui/toast';
 import type { RestoreReview } from '@/src/domain/family/restore';
 import { useFamily } from '@/src/hooks/use-family';
+import { useReport } from '@/src/hooks/use-report';
 import { useNotebook, useRuntime } from '@/src/hooks/use-runtime';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
+import { useFormats } from '@/src/i18n/formats-context';
 
 /** After a restore or on a new phone: what to do where the notebook and the family's copies differ. */
 export function ReviewScreen(): ReactNode {
@@ -44,14 +44,13 @@ export function ReviewScreen(): ReactNode {
 
 function ReviewForm({ review }: { review: RestoreReview }): ReactNode {
 	const { t } = useTranslation();
-	const { family, services } = useRuntime();
+	const { family } = useRuntime();
+	const report = useReport();
 	const [bringBackNewer, setBringBackNewer] = useState(true);
 	const [shareUnshared, setShareUnshared] = useState(false);
 
 	const finish = useSingleFlight(async () => {
-		const result = await family.run('finishRestore', { bringBackNewer, shareUnshared });
-		services.device.feel(result.ok ? 'success' : 'error');
-		if (!result.ok) showToast({ text: failureText(t, result.failure), failed: true });
+		report(await family.run('finishRestore', { bringBackNewer, shareUnshared }));
 	});
 
 	return (
@@ -86,6 +85,7 @@ type DifferenceProps = {
 
 function Difference({ review, kind, value, onChange }: DifferenceProps): ReactNode {
 	const { t } = useTranslation();
+	const { number } = useFormats();
 	const { entries, goals } = review[kind];
 	if (entries + goals === 0) return null;
 	return (
@@ -94,7 +94,7 @@ function Difference({ review, kind, value, onChange }: DifferenceProps): ReactNo
 			{entries > 0 && (
 				<Row
 					plain
-					title={t('teen.review.entries', { count: entries })}
+					title={t('teen.review.entries', { count: entries, number: number(entries) })}
 					leading={<Disc glyph={NotebookPen} size={40} />}
 				/>
 			)}

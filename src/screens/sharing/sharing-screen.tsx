@@ -15,7 +15,7 @@ import { openGoals } from '@/src/domain/goals/savings';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 
-import { SharingStatus } from '../family-notices/sharing-status';
+import { OfflineStatus, ReviewPrompt } from '../family-notices/sharing-status';
 import { HistoryCards } from './history-cards';
 
 export function SharingScreen(): ReactNode {
@@ -34,7 +34,8 @@ export function SharingScreen(): ReactNode {
 			}
 			className="gap-4"
 		>
-			<SharingStatus />
+			<ReviewPrompt />
+			<OfflineStatus />
 			<Band title={t('teen.history.title')} />
 			{scope && <HistoryCards scope={scope} />}
 			<ShownGoals />
