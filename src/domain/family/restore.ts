@@ -130,6 +130,31 @@ export function reviewRestore(
 	};
 }
 
+/** A notebook started afresh has default categories of its own, which give way to their twins. */
+function adoptCategories({ shared }: Held): Action {
+	return ({ categories, entries, repeats }) => {
+		const missing = shared.categories.all().filter(({ id }) => !categories.has(id));
+		const twins = new Map<Id, Id>();
+		for (const { id, preset } of categories.all()) {
+			const twin = preset && missing.find((category) => category.preset === preset);
+			if (twin) twins.set(id, twin.id);
+		}
+		const moved = <Row extends { categoryId: Id }>(rows: readonly Row[]): Row[] =>
+			rows.flatMap((row) => {
+				const categoryId = twins.get(row.categoryId);
+				return categoryId ? { ...row, categoryId } : [];
+			});
+		return {
+			put: {
+				categories: missing,
+				entries: moved(entries.all()),
+				repeats: moved(repeats.all()),
+			},
+			remove: { categories: [...twins.keys()] },
+		};
+	};
+}
+
 function bringBack(held: Held): Action {
 	return (notebook) => {
 		const { entries, goals, contributions } = newerOnServer(notebook, held);
@@ -140,10 +165,7 @@ function bringBack(held: Held): Action {
 				own?.goalId && held.shared.goals.has(own.goalId) ? undefined : own?.goalId;
 			return { ...own, ...entry, note: entry.note, goalId: entry.goalId ?? hiddenGoalId };
 		});
-		const categories = held.shared.categories
-			.all()
-			.filter(({ id }) => !notebook.categories.has(id));
-		return { put: { entries: merged, goals, contributions, categories } };
+		return { put: { entries: merged, goals, contributions } };
 	};
 }
 
@@ -169,7 +191,7 @@ export function finishRestore(held: Held, choice: RestoreChoice): Action {
 		const sharing = underNarrowerScope(notebook, held);
 		if (sharing?.phase !== 'restored') return {};
 		return sequence(
-			...(choice.bringBackNewer ? [bringBack(held)] : []),
+			...(choice.bringBackNewer ? [adoptCategories(held), bringBack(held)] : []),
 			...(choice.shareUnshared ? [] : [hideWhatIsBeyond(held)]),
 			() => ({ set: { sharing: { ...sharing, phase: 'resetting' } } })
 		)(notebook, moment);

@@ -141,6 +141,31 @@ it('gives a new phone the old seat, signs the old phone out and pays nothing twi
 	]).toEqual([2, undefined]);
 });
 
+it('brings shared entries to a new phone that has no backup, without doubling its categories', async () => {
+	const { parent, teen: lostPhone } = await world.family();
+	await lostPhone.spend('old lunch');
+	await settle(lostPhone);
+	const newPhone = await world.phone();
+	await newPhone.spend('new lunch');
+	const { size } = newPhone.notebook.categories;
+
+	await world.join(
+		newPhone,
+		parent,
+		'all',
+		(await parent.run('issueSeatCode', lostPhone.id)).code
+	);
+	await newPhone.run('finishRestore', CAUTIOUS);
+	await settle(newPhone, parent);
+
+	const { entries, categories } = newPhone.notebook;
+	expect(entries.all().map(({ categoryId }) => categories.get(categoryId)?.preset)).toEqual([
+		'food',
+		'food',
+	]);
+	expect([categories.size, parent.notesOf(newPhone)]).toEqual([size, ['old lunch']]);
+});
+
 it('doesn’t rejoin a family by restoring a backup from before leaving it', async () => {
 	const { parent, teen } = await world.family();
 	const backup = teen.notebook;

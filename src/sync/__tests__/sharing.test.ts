@@ -194,6 +194,19 @@ describe('staying in step', () => {
 		await expect.poll(() => changesWaiting(teen.notebook), SOON).toBe(0);
 	});
 
+	it('lets two tabs send at once without taking each other for a restore', async () => {
+		const { parent, teen } = await world.family();
+		const tab = await world.phone({ onboard: false });
+		await Object.assign(tab, { files: teen.files, secrets: teen.secrets }).restart();
+		for (let round = 0; round < 8; round++) {
+			await Promise.all([teen.spend('here'), tab.spend('there')]);
+			await Promise.all([settle(teen), settle(tab)]);
+		}
+
+		await settle(parent);
+		expect(parent.notesOf(teen)).toHaveLength(16);
+	});
+
 	it('shares an Undo like any other change', async () => {
 		const { parent, teen } = await world.family();
 		const deletion = await teen.commit(deleteEntry(await teen.spend('lunch')));

@@ -1,5 +1,3 @@
-import { readSecret, writeSecret } from '../keyring';
-import { SeatFiles } from '../seat-files';
 import type { Parts } from './parts';
 
 export type MemberCommands = {
@@ -11,18 +9,12 @@ export type MemberCommands = {
 	leaveAll(): Promise<void>;
 };
 
-export function memberCommands(parts: Parts): MemberCommands {
-	const { ownSeat, relativeSeats, departures, notebooks, secrets, files } = parts;
-
+export function memberCommands({ ownSeat, relativeSeats, departures }: Parts): MemberCommands {
 	async function leave(): Promise<void> {
-		await ownSeat.current();
-		// The token is there even when the notebook is too damaged to open.
-		const seat = await readSecret(secrets, 'seat');
-		if (!seat) return;
-		await departures.add(seat.token);
-		if (notebooks.notebook) await ownSeat.giveUp();
-		await new SeatFiles(files, seat.memberId).remove();
-		await writeSecret(secrets, 'seat', undefined);
+		const connection = await ownSeat.current();
+		if (!connection) return;
+		await departures.add(connection.seat.token);
+		await ownSeat.giveUp();
 	}
 
 	return {
