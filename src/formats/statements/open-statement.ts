@@ -3,7 +3,8 @@ import { detect } from 'chardet';
 
 import type { Work } from '@/src/domain/imports/work';
 
-import { readCsv, scanCsv, type CsvFile } from './csv/read-csv';
+import { readCsv } from './csv/read-csv';
+import { scanCsv, type CsvFile } from './csv/scan-csv';
 import { isTooBig } from './limits';
 import { scanOfx } from './ofx';
 import { scanQif } from './qif';

@@ -13,7 +13,7 @@ import { useSheets } from '@/src/components/ui/use-sheets';
 import type { Columns } from '@/src/domain/imports/records';
 import type { StatementRow } from '@/src/domain/imports/statement-row';
 import { assignColumn } from '@/src/formats/statements/csv/assign-column';
-import type { CsvFile } from '@/src/formats/statements/csv/read-csv';
+import type { CsvFile } from '@/src/formats/statements/csv/scan-csv';
 import { useFormats } from '@/src/i18n/formats-context';
 
 import { PaymentAmount } from './payment-amount';

@@ -9,7 +9,7 @@ import { stretch } from '@/src/domain/imports/work';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Category } from '@/src/domain/records';
 import { paced, type Pause } from '@/src/formats/pace';
-import type { CsvFile } from '@/src/formats/statements/csv/read-csv';
+import type { CsvFile } from '@/src/formats/statements/csv/scan-csv';
 import { isTooBig } from '@/src/formats/statements/limits';
 import {
 	openStatement,

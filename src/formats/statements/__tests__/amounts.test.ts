@@ -112,6 +112,14 @@ describe('the direction', () => {
 		}
 	);
 
+	it('is asked about when a column chosen by hand holds two unknown codes', () => {
+		const file = 'Date,Amount,Way\n2026-03-04,4.50,O\n2026-03-04,2.00,O\n2026-03-05,20.00,I';
+		expect(read(file, { columns: { date: 0, amount: 1, direction: 2 } })).toMatchObject({
+			amounts: [-450, -200, 2000],
+			asks: ['sign'],
+		});
+	});
+
 	it('is not made up for a row whose word is neither', () => {
 		const file =
 			'Date,In/Out,Amount\n2026-03-04,Out,4.50\n2026-03-04,In,2.00\n2026-03-05,Neutral,9.00';

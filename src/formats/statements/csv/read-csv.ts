@@ -4,57 +4,15 @@ import { inSteps, stretch, type Work } from '@/src/domain/imports/work';
 
 import { readAmountColumns, signed } from '../amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from '../assemble';
-import { STATEMENT_LIMITS } from '../limits';
 import { settleSign } from '../sign';
-import type { ReadOptions, Refusal, Statement } from '../statement';
+import type { ReadOptions, Statement } from '../statement';
 import { currencyInHeader, currencyNamed } from '../words/currencies';
-import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { applyFees } from './fees';
-import { findTable, type Table } from './find-table';
-import { guessColumns } from './guess-columns';
-import { isOwnExport, OWN_COLUMNS, readOwnExport } from './own-export';
+import { readOwnExport } from './own-export';
 import { readDates } from './read-dates';
 import { readMoney } from './read-money';
 import { rowFaults } from './row-faults';
-import { splitRows } from './split-rows';
-import { surveyColumns } from './survey';
-
-export type CsvFile = Table & {
-	/** The guessed mapping. */
-	columns: Columns;
-	/** False if a person should check the guess. */
-	sure: boolean;
-	/** A cell from each column, to show what it holds. */
-	examples: string[];
-	dateColumns: number[];
-	isOwnExport: boolean;
-};
-
-/** With room for titles and footers. */
-const MOST_LINES = STATEMENT_LIMITS.rows + 1000;
-
-export function* scanCsv(text: string): Work<CsvFile | Refusal> {
-	if (text.split('\n', MOST_LINES + 1).length > MOST_LINES) return 'tooBig';
-	const rows = yield* stretch(0, 0.8, splitRows(text));
-	const table = yield* stretch(0.8, 1, findTable(rows));
-	if (!table) return 'notAStatement';
-	if (table.rows.length === 0) return 'noPayments';
-	const surveys = surveyColumns(table);
-	const used = surveys.filter(({ holds }) => holds !== 'nothing').map(({ name }) => name);
-	const { security, quantity, transfer } = TEXT_HEADER;
-	const hasTrades = used.some(security.starts) && used.some(quantity.foundIn);
-	if (hasTrades && !table.header.some(transfer.foundIn)) return 'investment';
-	const isOwn = isOwnExport(table);
-	return {
-		...table,
-		...(isOwn ? { columns: OWN_COLUMNS, sure: true } : guessColumns(surveys)),
-		isOwnExport: isOwn,
-		examples: surveys.map(({ values }) => values[0]?.slice(0, 80) ?? ''),
-		dateColumns: surveys
-			.filter(({ holds, name }) => holds === 'dates' && HEADER.date.foundIn(name))
-			.map(({ index }) => index),
-	};
-}
+import type { CsvFile } from './scan-csv';
 
 export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	if (file.isOwnExport && !options.columns) return yield* readOwnExport(file, options);

@@ -116,6 +116,17 @@ function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money
 	return { values, form: 'proven', undirected };
 }
 
+/** Two codes that we don't know, such as O and I, still tell the two directions apart. */
+function fromCodes({ texts, amount }: MoneyColumns): Money | undefined {
+	const cells = texts('direction');
+	const codes = [...new Set(cells.filter((_, row) => amount[row]))].sort();
+	if (codes.length !== 2 || amount.some((each) => each?.sign)) return;
+	const values = amount.map(
+		(each, row) => each && each.size * (cells[row] === codes[0] ? 1 : -1)
+	);
+	return { values, form: 'doubtful' };
+}
+
 /** Gives unsigned amounts the signs that a running balance shows. It can't show the oldest one's. */
 function fromBalance(sizes: Amounts, balances: Amounts): Money | undefined {
 	const [moves = []] = balanceMoves(balances)
@@ -167,5 +178,5 @@ function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
 /** Works out each row's signed amount, however the bank shows which way the money went. */
 export function readMoney(table: MoneyColumns): Money {
 	if (table.columns.amount === undefined) return fromTwoColumns(table);
-	return fromDirections(table) ?? fromOneColumn(table);
+	return fromDirections(table) ?? fromCodes(table) ?? fromOneColumn(table);
 }
