@@ -22,3 +22,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 		measureItemLayout: sized(100),
 	};
 });
+
+// A phone has no `Buffer`. Seeing Node's, the decoder would take Expo's `TextDecoder` for a full one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+	const { Buffer } = globalThis;
+	Object.assign(globalThis, { Buffer: undefined });
+	const decoder = jest.requireActual('@exodus/bytes/encoding.js');
+	Object.assign(globalThis, { Buffer });
+	return decoder;
+});
