@@ -17,6 +17,7 @@ export function BackupRow(): ReactNode {
 	return (
 		<SettingsRow
 			icon={ShieldCheck}
+			tone="saving"
 			title={t('backup.title')}
 			onPress={() => router.push('/backup')}
 		/>
