@@ -37,10 +37,12 @@ export function PocketMoneyScreen(): ReactNode {
 	const { t } = useTranslation();
 	const { device } = useServices();
 	const save = useSave();
-	const current = useNotebook(({ pocketMoneyRules }) => currentRule(pocketMoneyRules));
+	const rules = useNotebook((notebook) => notebook.pocketMoneyRules);
+	const current = currentRule(rules);
 	const regular = useNotebook(ownRegularRule);
 	const parentRule = current?.origin === 'parent' ? current : undefined;
-	const form = usePocketMoneyForm(current ?? regular, regular?.lastPaid);
+	const shown = current ?? regular ?? rules.all().find(({ origin }) => origin === 'own');
+	const form = usePocketMoneyForm(shown, regular?.lastPaid);
 	const saveFirst = useSaveFirst();
 	const leave = useLeaveGuard((form.edited && !parentRule) || saveFirst.edited);
 
