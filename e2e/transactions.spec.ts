@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { largeNotebook } from '@/dev/sample/large-notebook';
 import { addMonths, monthOf } from '@/src/domain/calendar';
+import { updateProfile } from '@/src/domain/profile';
 import { createFormats } from '@/src/i18n/formats';
 import { TestNotebook } from '@/test/test-notebook';
 
@@ -106,6 +107,32 @@ test('a long swipe deletes with Undo, and a short one neither deletes nor opens'
 	await expect(row(page, 'Lunch')).toBeInViewport({ ratio: 1 });
 	await button(page, 'Undo').click();
 	await expect(row(page, 'Bus')).toBeInViewport({ ratio: 1 });
+});
+
+test('a finger swipes the other way in Hebrew, and can still scroll', async ({ newPhone }) => {
+	const page = await newPhone({ hasTouch: true });
+	const teen = new TestNotebook(today());
+	for (let number = 10; number < 50; number++) teen.spend(100, { note: `Fare ${number}` });
+	teen.run(updateProfile({ language: 'he' }));
+	await openNotebook(page, teen.notebook, '/transactions');
+	const { y } = (await row(page, 'Fare 49').boundingBox())!;
+	const session = await page.context().newCDPSession(page);
+	const stroke = async (from: { x: number; y: number }, across: number, down: number) => {
+		for (let step = 0; step <= 10; step++) {
+			await session.send('Input.dispatchTouchEvent', {
+				type: step === 0 ? 'touchStart' : 'touchMove',
+				touchPoints: [{ x: from.x + (across * step) / 10, y: from.y + (down * step) / 10 }],
+			});
+		}
+		await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+	};
+
+	await stroke({ x: 330, y: y + 30 }, -260, 0);
+	await stroke({ x: 60, y: y + 94 }, 260, 0);
+	await expect(row(page, 'Fare 48')).toHaveCount(0);
+	await expect(row(page, 'Fare 49')).toBeInViewport({ ratio: 1 });
+	await stroke({ x: 200, y: 600 }, 0, -300);
+	await expect(row(page, 'Fare 49')).not.toBeInViewport();
 });
 
 test('a long press deletes without the gesture', async ({ page }) => {

@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { notifications } from '../notifications';
 
 jest.mock('expo-notifications', () => ({
-	...jest.requireActual('expo-notifications'),
+	AndroidImportance: { DEFAULT: 5 },
+	SchedulableTriggerInputTypes: { DATE: 'date' },
 	getPermissionsAsync: jest.fn(async () => ({ granted: false })),
 	requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 	scheduleNotificationAsync: jest.fn(),

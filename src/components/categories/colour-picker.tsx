@@ -19,11 +19,10 @@ export function ColourPicker({ value, onChange }: Props): ReactNode {
 	const { scheme } = useLook();
 	return (
 		<Field label={t('categories.colour')}>
-			{/* It reaches into the margins, so that seven targets of 44 points fit on the smallest phone. */}
 			<View
 				role="radiogroup"
 				aria-label={t('categories.colour')}
-				className="-mx-3.5 flex-row flex-wrap"
+				className="-mx-2 flex-row flex-wrap"
 			>
 				{NAMES.map((name) => {
 					const pair = CATEGORY_COLOURS[name];
@@ -34,7 +33,7 @@ export function ColourPicker({ value, onChange }: Props): ReactNode {
 							aria-label={t(`categories.colours.${name}`)}
 							aria-checked={pair.light === value}
 							onPress={() => onChange(pair.light)}
-							className="h-12 grow basis-[14%] items-center justify-center"
+							className="h-12 w-[14.28%] min-w-11 items-center justify-center"
 						>
 							<View
 								className="size-9 items-center justify-center rounded-full"

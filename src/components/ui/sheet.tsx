@@ -91,7 +91,7 @@ function SlidingSheet({
 									role="heading"
 									aria-level={2}
 									variant="heading"
-									className="flex-1"
+									className="flex-1 py-2"
 								>
 									{title}
 								</Text>

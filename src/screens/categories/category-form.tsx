@@ -1,9 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { CategoryDisc } from '@/src/components/categories/category-disc';
 import { ColourPicker } from '@/src/components/categories/colour-picker';
@@ -40,7 +40,8 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 	const { scheme } = useLook();
 	const save = useSave();
 	const sheets = useSheets<'icon'>();
-	const form = useCategoryFields(stored, entryKind ?? 'spend');
+	const nameBox = useRef<TextInput>(null);
+	const form = useCategoryFields(stored, entryKind ?? 'spend', nameBox);
 	const { fields, change, errors } = form;
 	const leave = useLeaveGuard(form.changed);
 	const permanent = stored !== undefined && isPermanent(stored);
@@ -75,6 +76,7 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 				</View>
 			</Touchable>
 			<TextField
+				ref={nameBox}
 				label={t('common.name')}
 				value={fields.name}
 				error={errors.name}

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { useChecks } from '@/src/components/fields/use-checks';
@@ -26,7 +27,8 @@ type CategoryFields = {
 
 export function useCategoryFields(
 	stored: Category | undefined,
-	newKind: Category['kind']
+	newKind: Category['kind'],
+	nameBox: RefObject<TextInput | null>
 ): CategoryFields {
 	const { t } = useTranslation();
 	const { decimalMark } = useFormats();
@@ -60,6 +62,7 @@ export function useCategoryFields(
 		errors: tried ? { name: nameError, limit: amount?.error } : {},
 		require: () => {
 			setTried(true);
+			if (nameError) nameBox.current?.focus();
 			if (nameError ?? amount?.error) return undefined;
 			return {
 				id,

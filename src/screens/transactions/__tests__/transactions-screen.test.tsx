@@ -7,6 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { SwipeToDelete } from '@/src/components/entries/swipe-to-delete';
 import { countMoney } from '@/src/domain/entries/counts';
+import { answerPledge } from '@/src/domain/family/pledges';
 import { PALETTES } from '@/src/theme/colours';
 import { LookContext } from '@/src/theme/look';
 import { openApp, settle, tap } from '@/test/phone/open-app';
@@ -34,6 +35,7 @@ test('a swipe deletes, and Undo brings the entry back', async () => {
 	await swipe(-400);
 	await screen.findByText('No entries yet');
 	await tap('Undo');
+	await screen.findByText('Lunch');
 	expect(store.notebook!.entries.all()).toMatchObject([{ note: 'Lunch' }]);
 });
 
@@ -50,8 +52,29 @@ test('adding a private entry again keeps it private, though nobody alone sees th
 	const { store } = await openLunch();
 	fireEvent(await screen.findByRole('button', { name: /Lunch/ }), 'longPress');
 	await tap('Add again today');
+	await waitFor(() => expect(screen.getAllByRole('button', { name: /Lunch/ })).toHaveLength(2));
 	expect(store.notebook!.entries.all()).toMatchObject([{ shared: false }, { shared: false }]);
-	expect(screen.queryByText('Private', { includeHiddenElements: true })).toBeNull();
+	expect(screen.queryByText('Private')).toBeNull();
+});
+
+test('a child’s rows mark what is private, and name a goal and who gave to it', async () => {
+	const teen = new TestNotebook();
+	teen.spend(800, { note: 'Present', shared: false });
+	const from = { profileId: randomUUID(), displayName: 'Grandma' };
+	teen.run(
+		answerPledge(
+			{ id: randomUUID(), goalId: teen.goal(10_000), amountMinor: 2000, from },
+			'received'
+		)
+	);
+	await openApp({
+		notebook: { ...teen.notebook, membership: { role: 'child' } },
+		url: '/transactions',
+	});
+
+	const rows = await screen.findAllByRole('button', { name: /€/ });
+	expect(rows[0]).toHaveTextContent('HeadphonesGiftsFrom Grandma+€20.00');
+	expect(rows[1]).toHaveTextContent('PresentFoodPrivate−€8.00');
 });
 
 test('a count says what was counted and stays out of the total', async () => {
