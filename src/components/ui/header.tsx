@@ -19,17 +19,33 @@ export function TabHeader({ title, children }: { title: string; children?: React
 	);
 }
 
-type BackHeaderProps = { title?: string; onBack?: () => void; children?: ReactNode };
+type BackHeaderProps = {
+	title?: string;
+	/** Cuts a title of the user's own short. Ours always show whole. */
+	titleLines?: number;
+	onBack?: () => void;
+	children?: ReactNode;
+};
 
 /** The top of a screen that was opened from another. Children go at its end. */
-export function BackHeader({ title, onBack = goBack, children }: BackHeaderProps): ReactNode {
+export function BackHeader({
+	title,
+	titleLines,
+	onBack = goBack,
+	children,
+}: BackHeaderProps): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<View className="min-h-14 flex-row items-center px-2.5">
 			<IconButton label={t('common.back')} icon={ChevronLeft} directional onPress={onBack} />
 			<View className="flex-1 px-0.5">
 				{title !== undefined && (
-					<Text role="heading" variant="subheading" maxFontSizeMultiplier={1.4}>
+					<Text
+						role="heading"
+						variant="subheading"
+						numberOfLines={titleLines}
+						maxFontSizeMultiplier={1.4}
+					>
 						{title}
 					</Text>
 				)}

@@ -96,7 +96,7 @@ export function ContributionForm({ goal, kind, stored }: Props): ReactNode {
 	return (
 		<KeypadScreen
 			header={
-				<BackHeader title={goal.name}>
+				<BackHeader title={goal.name} titleLines={1}>
 					{stored && (
 						<IconButton label={t('common.delete')} icon={Trash} onPress={askToDelete} />
 					)}

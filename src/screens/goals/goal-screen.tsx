@@ -40,7 +40,7 @@ export function GoalScreen(): ReactNode {
 		<Screen
 			scroll={false}
 			header={
-				<BackHeader title={goal.name}>
+				<BackHeader title={goal.name} titleLines={2}>
 					<IconButton
 						label={t('charts.share.title')}
 						icon={Share}

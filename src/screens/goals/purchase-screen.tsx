@@ -61,7 +61,7 @@ function PurchaseForm({ goal }: { goal: Goal }): ReactNode {
 
 	return (
 		<KeypadScreen
-			header={<BackHeader title={goal.name} />}
+			header={<BackHeader title={goal.name} titleLines={1} />}
 			amount={amount}
 			hint={
 				<>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/button';
+import { useColumnWidth } from '@/src/components/ui/column';
 import { FittedText } from '@/src/components/ui/fitted-text';
 import { Strong, Text } from '@/src/components/ui/text';
 import { Touchable } from '@/src/components/ui/touchable';
@@ -16,6 +17,11 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 import type { Tone } from '@/src/theme/colours';
 
+/** Where the month's figures and the payday fit side by side only when set tighter. */
+function useNarrowScreen(): boolean {
+	return useColumnWidth() < 375;
+}
+
 export function BalanceHeader(): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
@@ -24,7 +30,7 @@ export function BalanceHeader(): ReactNode {
 	const { balanceMinor, futureMinor, inGoalsMinor, freeMinor, nextPocketMoney, dailyMinor } =
 		overview;
 	const month = monthOf(today);
-	const monthName = formats.month(month);
+	const monthName = formats.month(month, useNarrowScreen() ? 'short' : 'long');
 
 	return (
 		<View className="border-b border-line px-5 pb-2.5 pt-6">
@@ -41,6 +47,11 @@ export function BalanceHeader(): ReactNode {
 				className="absolute end-2.5 top-2"
 				onPress={() => router.navigate('/count')}
 			/>
+			{futureMinor !== 0 && (
+				<Text variant="caption" tone="soft">
+					{t('home.future', { amount: formats.money(futureMinor, { signed: true }) })}
+				</Text>
+			)}
 			{inGoalsMinor > 0 && (
 				<Text variant="caption" tone="soft">
 					{t('home.inGoals', { amount: formats.money(inGoalsMinor) })}
@@ -50,19 +61,14 @@ export function BalanceHeader(): ReactNode {
 					</Strong>
 				</Text>
 			)}
-			{futureMinor !== 0 && (
-				<Text variant="caption" tone="soft">
-					{t('home.future', { amount: formats.money(futureMinor, { signed: true }) })}
-				</Text>
-			)}
 			{dailyMinor !== undefined && dailyMinor > 0 && (
-				<Text variant="caption" tone="soft">
+				<Text variant="caption" tone="saving" weight="medium">
 					{t('home.daily', {
 						amount: formats.money(roughly(dailyMinor), { short: true }),
 					})}
 				</Text>
 			)}
-			<View className="mt-2.5 flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+			<View className="mt-2.5 flex-row flex-wrap justify-between gap-x-2.5 gap-y-1">
 				<Figure
 					label={t('home.monthIn', { month: monthName })}
 					value={formats.money(overview.monthIncomeMinor, { signed: true })}
@@ -100,6 +106,7 @@ function Figure({
 	tone?: Tone;
 	href: Href;
 }): ReactNode {
+	const narrow = useNarrowScreen();
 	return (
 		<Touchable
 			className="min-h-11 max-w-full justify-center"
@@ -108,7 +115,7 @@ function Figure({
 			<Text variant="caption" tone="soft">
 				{label}
 			</Text>
-			<Text variant="subheading" tone={tone}>
+			<Text variant={narrow ? 'body' : 'subheading'} weight="semibold" tone={tone}>
 				{value}
 			</Text>
 		</Touchable>

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,6 @@ import { PickerField } from '@/src/components/fields/picker-field';
 import { GoalPicture } from '@/src/components/goals/goal-picture';
 import { GoalSheet } from '@/src/components/goals/goal-sheet';
 import { Chip } from '@/src/components/ui/chip';
-import { Disc } from '@/src/components/ui/icon';
 import { Row } from '@/src/components/ui/row';
 import { Card } from '@/src/components/ui/section';
 import { Segmented } from '@/src/components/ui/segmented';
@@ -33,16 +31,12 @@ export function SaveFirstFields({ form, paymentMinor }: Props): ReactNode {
 	const { goals, contributions } = useNotebook();
 	const sheets = useSheets<'goal'>();
 	const { fields, onChange, goal, rule } = form;
-	const heading = {
-		plain: true,
-		title: t('planning.saveFirst.title'),
-		leading: <Disc glyph={PiggyBank} tone="saving" size={40} />,
-	};
+	const title = t('planning.saveFirst.title');
 
 	if (!goal) {
 		return (
 			<Card onPress={() => router.navigate('/goals/edit')}>
-				<Row {...heading} detail={t('planning.saveFirst.needsGoal')} chevron />
+				<Row plain title={title} detail={t('planning.saveFirst.needsGoal')} chevron />
 			</Card>
 		);
 	}
@@ -60,7 +54,8 @@ export function SaveFirstFields({ form, paymentMinor }: Props): ReactNode {
 	return (
 		<Card className="gap-3">
 			<SwitchRow
-				{...heading}
+				plain
+				title={title}
 				detail={t('planning.saveFirst.hint')}
 				value={fields.on}
 				onChange={(on) => onChange({ on })}
