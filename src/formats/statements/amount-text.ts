@@ -1,7 +1,7 @@
 import { plainFigures } from './figures';
 import { currencyNamed } from './words/currencies';
 
-export type DecimalMark = '.' | ',';
+type DecimalMark = '.' | ',';
 
 /** 1 is money in, -1 money out. */
 export type Direction = 1 | -1;

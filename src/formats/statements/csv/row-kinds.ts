@@ -16,7 +16,7 @@ export function isLabels(cells: string[]): boolean {
 	);
 }
 
-export function namesMoney(name: string): boolean {
+function namesMoney(name: string): boolean {
 	return HEADER.amount.foundIn(name) || HEADER.debit.foundIn(name) || HEADER.credit.foundIn(name);
 }
 
