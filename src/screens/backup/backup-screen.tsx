@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -8,6 +9,8 @@ import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
+import { Disc } from '@/src/components/ui/icon';
+import { Row } from '@/src/components/ui/row';
 import { Screen } from '@/src/components/ui/screen';
 import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
@@ -32,21 +35,22 @@ export function BackupScreen(): ReactNode {
 		<Screen
 			header={<BackHeader title={t('backup.title')} />}
 			footer={
-				<>
-					<Button
-						icon={FileLock}
-						label={t('backup.protect.action')}
-						onPress={() => router.push('/backup/protect')}
-					/>
-					<Button
-						kind="secondary"
-						label={t('backup.restore.fromFile')}
-						onPress={pickBackup}
-					/>
-				</>
+				<Button
+					icon={FileLock}
+					label={t('backup.protect.action')}
+					onPress={() => router.navigate('/backup/protect')}
+				/>
 			}
 		>
-			{backups && <DailyStatus latest={backups.find(({ kind }) => kind === 'daily')} />}
+			<DailyStatus latest={backups?.find(({ kind }) => kind === 'daily')} />
+			<View className="border-t border-line">
+				<Row
+					chevron
+					title={t('backup.restore.fromFile')}
+					leading={<Disc glyph={ArchiveRestore} size={40} />}
+					onPress={pickBackup}
+				/>
+			</View>
 			<BackupRows backups={backups} />
 			{lastFileAt !== undefined && (
 				<Text variant="caption" tone="soft" align="center" className="mt-auto px-5 pt-4">

@@ -20,7 +20,7 @@ export function FoundBackup(): ReactNode {
 	if (!latest) return null;
 	const params = others.length === 0 ? { copy: latest.name } : {};
 	return (
-		<Card className="bg-band" onPress={() => router.push({ pathname: '/restore', params })}>
+		<Card className="bg-band" onPress={() => router.navigate({ pathname: '/restore', params })}>
 			<Row
 				plain
 				chevron

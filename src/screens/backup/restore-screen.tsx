@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -10,7 +10,7 @@ import { ProgressBar } from '@/src/components/ui/progress';
 import { EmptyState, Loading } from '@/src/components/ui/states';
 import { BACKUP_LIMITS, problemOf } from '@/src/formats/backup/problem';
 import { pacer, type Pause } from '@/src/formats/pace';
-import { useRuntime } from '@/src/hooks/use-runtime';
+import { useNotebookStatus, useRuntime } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import type { PickedDocument } from '@/src/services/documents';
 import { loadBackupJobs } from '@/src/store/backups/daily';
@@ -39,7 +39,12 @@ type Step =
 export function RestoreScreen(): ReactNode {
 	const { copy } = useLocalSearchParams<{ copy?: string }>();
 	const { file, serial } = usePickedBackup();
+	const status = useNotebookStatus();
+	const [statusAtFirst] = useState(status);
 	useEffect(() => forgetPickedBackup, []);
+
+	const erasedElsewhere = status === 'empty' && statusAtFirst !== 'empty';
+	if (erasedElsewhere || status === 'newer') return <Redirect href="/" />;
 	const source = typeof copy === 'string' ? copy : file;
 	return source ? <Restoring key={`${copy} ${serial}`} source={source} /> : <Choosing />;
 }

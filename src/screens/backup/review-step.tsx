@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
@@ -30,6 +31,7 @@ export function ReviewStep({ backup }: { backup: Restorable }): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const runtime = useRuntime();
+	const navigation = useNavigation();
 	const { share, start } = useLongJob();
 	const [current] = useState(runtime.store.notebook);
 	const replaces = current !== undefined && !isUnused(current);
@@ -47,7 +49,8 @@ export function ReviewStep({ backup }: { backup: Restorable }): ReactNode {
 				runChores(runtime).catch(() => undefined);
 				runtime.services.device.feel('success');
 				showToast({ text: t('backup.restore.done') });
-				router.dismissTo('/');
+				// The screens behind this one were about the old notebook, so none of them stays.
+				navigation.dispatch(CommonActions.reset({ routes: [{ name: '(notebook)' }] }));
 			},
 			() => showSaveFailed(t)
 		);

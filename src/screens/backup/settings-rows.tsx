@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Archive from 'lucide-react-native/icons/archive';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,10 +16,10 @@ export function BackupRow(): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<SettingsRow
-			icon={ShieldCheck}
+			icon={Archive}
 			tone="saving"
 			title={t('backup.title')}
-			onPress={() => router.push('/backup')}
+			onPress={() => router.navigate('/backup')}
 		/>
 	);
 }
