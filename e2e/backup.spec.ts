@@ -122,7 +122,7 @@ test('the daily backup is made unasked, can be restored, and the restore taken b
 
 	await replaceWith(page, /1 entry$/);
 	await expect(balance(page)).toContainText('−€4.50');
-	await replaceWith(page, /^Before a restore/);
+	await replaceWith(page, /Before a restore/);
 	await expect(balance(page)).toContainText('−€7.50');
 });
 

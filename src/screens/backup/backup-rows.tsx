@@ -20,17 +20,17 @@ export function BackupRows({ backups = [] }: { backups?: KeptBackup[] }): ReactN
 			<Band title={t('backup.copies')} />
 			{backups.map(({ name, madeAt, kind, entries }) => {
 				const when = formats.instant(new Date(madeAt));
+				const size = t('backup.entries', {
+					count: entries,
+					number: formats.number(entries),
+				});
 				const daily = kind === 'daily';
 				return (
 					<Row
 						key={name}
 						chevron
-						title={daily ? when : t('backup.beforeRestore')}
-						detail={daily ? undefined : when}
-						value={t('backup.entries', {
-							count: entries,
-							number: formats.number(entries),
-						})}
+						title={when}
+						detail={daily ? size : `${t('backup.beforeRestore')} · ${size}`}
 						leading={
 							<Disc
 								glyph={daily ? CalendarCheck : Undo2}

@@ -3,7 +3,7 @@ import { localDay } from '@/src/domain/calendar';
 import { isUnused } from '@/src/domain/notebook/new-notebook';
 import { pacer } from '@/src/formats/pace';
 
-import type { Runtime } from '../runtime';
+import type { BackupContext } from './context';
 
 export type BackupJobs = typeof import('./jobs');
 
@@ -12,25 +12,25 @@ export const loadBackupJobs = (): Promise<BackupJobs> => import('./jobs');
 /** Half a frame, since nobody asked for this work and the teen may be typing. */
 const SLICE_MS = 8;
 
-const underWay = new WeakMap<Runtime, Promise<void>>();
+const underWay = new WeakMap<BackupContext, Promise<void>>();
 
-async function backUpOnce(runtime: Runtime): Promise<void> {
-	const { files, device } = runtime.services;
+async function backUpOnce(context: BackupContext): Promise<void> {
+	const { files, device } = context.services;
 	const today = localDay(device.now());
 	const done = (await listBackups(files)).some(
 		({ kind, madeAt }) => kind === 'daily' && localDay(new Date(madeAt)) === today
 	);
-	const { notebook } = runtime.store;
+	const { notebook } = context.store;
 	if (done || !notebook || isUnused(notebook)) return;
 	// Firefox asks the person, and may never get an answer.
 	void files.persist?.();
-	await (await loadBackupJobs()).backUp(runtime, notebook, pacer(undefined, undefined, SLICE_MS));
+	await (await loadBackupJobs()).backUp(context, notebook, pacer(undefined, undefined, SLICE_MS));
 }
 
 /** Makes today's automatic backup, unless there is one or there is nothing to keep. */
-export function backUpIfDue(runtime: Runtime): Promise<void> {
+export function backUpIfDue(context: BackupContext): Promise<void> {
 	const running =
-		underWay.get(runtime) ?? backUpOnce(runtime).finally(() => underWay.delete(runtime));
-	underWay.set(runtime, running);
+		underWay.get(context) ?? backUpOnce(context).finally(() => underWay.delete(context));
+	underWay.set(context, running);
 	return running;
 }

@@ -16,7 +16,7 @@ import {
 import { partOf, type Pause } from '@/src/formats/pace';
 import type { PickedDocument } from '@/src/services/documents';
 
-import type { Runtime } from '../runtime';
+import type { BackupContext } from './context';
 import { backupOf, dropOutdated, keep, readKept } from './keep';
 
 /** A backup that has been read whole and checked. Nothing on the device has changed yet. */
@@ -35,33 +35,37 @@ function noteBackup(info: Notebook['backupInfo']): Action {
 	return ({ backupInfo }) => ({ set: { backupInfo: { ...backupInfo, ...info } } });
 }
 
-export async function backUp(runtime: Runtime, notebook: Notebook, pause: Pause): Promise<void> {
-	const backup = await backupOf(runtime, notebook);
-	await keep(runtime, backup, 'daily', pause);
-	await dropOutdated(runtime);
-	await runtime.store.commit(noteBackup({ lastAutoAt: backup.madeAt }));
+export async function backUp(
+	context: BackupContext,
+	notebook: Notebook,
+	pause: Pause
+): Promise<void> {
+	const backup = await backupOf(context, notebook);
+	await keep(context, backup, 'daily', pause);
+	await dropOutdated(context);
+	await context.store.commit(noteBackup({ lastAutoAt: backup.madeAt }));
 }
 
 /** Makes the file and opens the share sheet with it. */
 export async function shareProtectedFile(
-	runtime: Runtime,
+	context: BackupContext,
 	notebook: Notebook,
 	password: string,
 	pause: Pause
 ): Promise<void> {
-	const { cipher, device, shareSheet } = runtime.services;
-	const backup = await backupOf(runtime, notebook);
+	const { cipher, device, shareSheet } = context.services;
+	const backup = await backupOf(context, notebook);
 	await shareSheet.shareFile({
 		name: `kelumo-backup-${localDay(device.now())}.zip`,
 		mimeType: 'application/zip',
 		content: await writeProtectedFile(backup, password, cipher, pause),
 	});
 	// The file has been made, even if a full device can't note the time.
-	await runtime.store.commit(noteBackup({ lastFileAt: backup.madeAt })).catch(() => undefined);
+	await context.store.commit(noteBackup({ lastFileAt: backup.madeAt })).catch(() => undefined);
 }
 
 export async function openFile(
-	{ services }: Runtime,
+	{ services }: BackupContext,
 	file: PickedDocument,
 	pause: Pause
 ): Promise<LockedFile> {
@@ -72,7 +76,7 @@ export async function openFile(
 
 /** Undefined if there is no such backup. The name may come from a link. */
 export async function openKept(
-	{ services: { files } }: Runtime,
+	{ services: { files } }: BackupContext,
 	name: string,
 	pause: Pause
 ): Promise<Restorable | undefined> {
@@ -82,16 +86,16 @@ export async function openKept(
 
 /** Keeps a copy of the notebook, then replaces it in one step. Until that step nothing has changed. */
 export async function restore(
-	runtime: Runtime,
+	context: BackupContext,
 	{ notebook, photos }: Restorable,
 	pause: Pause
 ): Promise<void> {
-	const { store, services } = runtime;
+	const { store, services } = context;
 	await store.open();
 	const current = store.notebook;
 	if (current && !isUnused(current)) {
-		const copy = await backupOf(runtime, current);
-		await keep(runtime, copy, 'replaced', partOf(pause, 0, 0.9)).catch((error: unknown) => {
+		const copy = await backupOf(context, current);
+		await keep(context, copy, 'replaced', partOf(pause, 0, 0.9)).catch((error: unknown) => {
 			// A notebook that is too damaged to back up is one that needs restoring.
 			if (problemOf(error) !== 'damaged') throw error;
 		});
@@ -99,5 +103,5 @@ export async function restore(
 	await pause(0.9);
 	for (const [id, photo] of photos) await services.files.create(photoPath(id), photo);
 	await store.restore(notebook);
-	await dropOutdated(runtime).catch(() => undefined);
+	await dropOutdated(context).catch(() => undefined);
 }

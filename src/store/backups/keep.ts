@@ -17,7 +17,7 @@ import type { Backup } from '@/src/formats/backup/protected-file';
 import { paced, type Pause } from '@/src/formats/pace';
 import type { FileStore } from '@/src/services/files';
 
-import type { Runtime } from '../runtime';
+import type { BackupContext } from './context';
 
 /** Android backs up nothing at all of an app that has more than 25 MB. */
 const ROOM_BYTES = 24_000_000;
@@ -35,7 +35,7 @@ async function readPhotos(
 	return photos;
 }
 
-export async function backupOf({ services }: Runtime, notebook: Notebook): Promise<Backup> {
+export async function backupOf({ services }: BackupContext, notebook: Notebook): Promise<Backup> {
 	const photoIds = notebook.goals.all().flatMap(({ photoId }) => photoId ?? []);
 	return {
 		madeAt: services.device.now().toISOString(),
@@ -52,12 +52,12 @@ export async function readKept(files: FileStore, name: string, pause: Pause): Pr
 
 /** Adds an automatic backup. It removes none: `dropOutdated` does, once that is safe. */
 export async function keep(
-	runtime: Runtime,
+	context: BackupContext,
 	{ photos, ...archive }: Backup,
 	kind: KeptBackup['kind'],
 	pause: Pause
 ): Promise<void> {
-	const { files } = runtime.services;
+	const { files } = context.services;
 	const bytes = await paced(writeArchive({ ...archive, photoIds: [...photos.keys()] }), pause);
 	const { entries, goals, profile } = archive.notebook;
 	const madeAt = Date.parse(archive.madeAt);
@@ -70,8 +70,8 @@ export async function keep(
 	}
 
 	// The notebook may have been erased meanwhile, here or in another tab.
-	await runtime.store.open();
-	if (runtime.store.notebook?.profile.id === profile.id) return;
+	await context.store.open();
+	if (context.store.notebook?.profile.id === profile.id) return;
 	for (const path of written) await files.remove(path);
 	throw new Error('The notebook is gone');
 }
@@ -85,7 +85,7 @@ function photosNeededBy(bytes: Uint8Array): Id[] {
 	}
 }
 
-export async function dropOutdated({ services: { files, device } }: Runtime): Promise<void> {
+export async function dropOutdated({ services: { files, device } }: BackupContext): Promise<void> {
 	const stored = (await files.list(BACKUP_FOLDER)).map(keptPath);
 	const { always, ifRoom } = worthKeeping(await listBackups(files), device.now().getTime());
 

@@ -104,7 +104,7 @@ test('a daily backup that failed is not passed over in silence', async () => {
 	};
 	await openApp({ notebook: afterLunch(), url: '/backup', services: { files } });
 	await shown('Today’s copy couldn’t be saved.');
-	files.create = working.create;
+	Object.assign(files, working);
 	await tap('Try again');
 	await shown('Last automatic backup');
 	expect(screen.getByRole('button', { name: /1 entry/ })).toBeOnTheScreen();

@@ -1,0 +1,3 @@
+import type { Runtime } from '../runtime';
+
+export type BackupContext = Pick<Runtime, 'services' | 'store'>;
