@@ -73,7 +73,9 @@ export function assemble(
 	asked: (Question | undefined)[],
 	options: ReadOptions
 ): Statement {
-	const questions = asked.filter((question) => question !== undefined);
+	const questions = asked.flatMap((each) =>
+		each ? { ...each, example: tidy(each.example) } : []
+	);
 	const currencies = currenciesOf(drafts, options.currency);
 	const chosen = choose(currencies, options.answers?.currency);
 	if (currencies.length > 1) {
@@ -102,7 +104,7 @@ export function assemble(
 }
 
 /** One description from a name and a memo, which often repeat each other. */
-export function joinDescription(name: string, memo: string): string {
+export function joinDescription(name = '', memo = ''): string {
 	if (!name || !memo) return name || memo;
 	const [a, b] = [name.toLowerCase(), memo.toLowerCase()];
 	if (a.includes(b)) return name;

@@ -58,7 +58,8 @@ export function settleSign(
 	const ins = payments.filter(({ amountMinor = 0 }) => amountMinor > 0);
 	const outs = payments.filter(({ amountMinor = 0 }) => amountMinor < 0);
 	const likely = weigh(ins, outs, form);
-	const sample = (ins.length > outs.length ? ins : outs)[0];
+	// A purchase is easier to recognise than a refund from the same shop.
+	const sample = (likely === 'flipped' ? ins : outs)[0] ?? payments[0];
 	if (!sample?.amountMinor || likely === 'settled') return;
 
 	const signs: Sign[] = [likely, likely === 'flipped' ? 'asWritten' : 'flipped'];

@@ -49,7 +49,7 @@ export function* readTagged(
 	);
 	const drafts = records.map((record, index): Draft => {
 		const amount = amounts.columns[0]?.[index];
-		const description = joinDescription(record.name ?? '', record.memo ?? '');
+		const description = joinDescription(record.name, record.memo);
 		return {
 			line: record.line,
 			cells: [record.date ?? '', description, record.type ?? '', record.amount ?? ''],

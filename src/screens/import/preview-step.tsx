@@ -141,7 +141,7 @@ export function PreviewStep({
 						<Chip
 							icon={Columns3}
 							label={t('import.columns.title')}
-							className="me-2.5"
+							className="me-2.5 max-w-[45%]"
 							onPress={onColumns}
 						/>
 					)}

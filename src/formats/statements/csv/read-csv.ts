@@ -7,6 +7,7 @@ import { assemble, joinDescription, markUnusable, type Draft } from '../assemble
 import { settleSign } from '../sign';
 import type { ReadOptions, Statement } from '../statement';
 import { currencyInHeader, currencyNamed } from '../words/currencies';
+import { TEXT_HEADER } from '../words/header-words';
 import { applyFees } from './fees';
 import { readOwnExport } from './own-export';
 import { readDates } from './read-dates';
@@ -18,8 +19,8 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	if (file.isOwnExport && !options.columns) return yield* readOwnExport(file, options);
 	const { header, rows } = file;
 	const columns = options.columns ?? file.columns;
-	const cellsAt = (index: number | undefined): string[] =>
-		index === undefined ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
+	const cellsAt = (index = -1): string[] =>
+		index < 0 ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
 	const texts = (role: keyof Columns): string[] => cellsAt(columns[role]);
 
 	const otherDates = (): string[] => file.dateColumns.flatMap(cellsAt);
@@ -40,11 +41,9 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const money = readMoney(table);
 	const fees = applyFees(money.values, fee, table, options);
 
-	const [names, details, categories] = [
-		texts('description'),
-		texts('details'),
-		texts('category'),
-	];
+	const [names, details] = [texts('description'), texts('details')];
+	const types = cellsAt(header.findIndex(TEXT_HEADER.type.is));
+	const categories = texts('category');
 	const faultOf = rowFaults(file, columns);
 	const drafts: Draft[] = [];
 	const doubted: Draft[] = [];
@@ -57,7 +56,7 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 				cells,
 				date: dates.days[row],
 				amountMinor: fees.values[row],
-				description: joinDescription(names[row] ?? '', details[row] ?? ''),
+				description: joinDescription(names[row], details[row]) || (types[row] ?? ''),
 				category: categories[row] || undefined,
 				currency:
 					currencies[row] ??
