@@ -43,3 +43,11 @@ export async function invite(parent: Page, role: 'relative' | 'parent'): Promise
 	await button(parent, 'Done').click();
 	return new URL(link).pathname;
 }
+
+export async function joinAsRelative(page: Page, link: string, name = 'Grandma'): Promise<void> {
+	await giveOwnAddress(page);
+	await page.goto(link);
+	await page.getByRole('textbox', { name: 'Your name' }).fill(name);
+	await button(page, 'See their goals').click();
+	await button(page, 'More').waitFor();
+}

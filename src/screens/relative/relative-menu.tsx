@@ -32,7 +32,9 @@ export function RelativeMenu({ token, name }: { token: string; name: string }): 
 			action: t('common.delete'),
 			destructive: true,
 		});
-		if (agreed && report(await family.run('leaveAsRelative'), t('parent.leave.done')))
+		// It needs the network now: a relative who has left may never open Kelumo again to finish it.
+		if (!agreed || !report(await family.run('refresh'))) return;
+		if (report(await family.run('leaveAsRelative'), t('parent.leave.done')))
 			router.dismissTo('/');
 	};
 
