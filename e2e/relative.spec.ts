@@ -47,7 +47,7 @@ test('check 12: a relative’s link shows only the visible goals, and they can c
 		text(relative, 'You promised €2. Mia will mark it once it arrives.')
 	).toBeVisible();
 	await button(relative, 'Change my promise').click();
-	await tapKeys(relative, '5');
+	await tapKeys(relative, '25');
 	await button(relative, 'Save').click();
 	await expect(text(teen, /^Grandma promised/)).toHaveText([/€25/]);
 
