@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { ChildView } from '@/src/components/child-view/child-view';
 import { BackHeader } from '@/src/components/ui/header';
@@ -51,17 +52,15 @@ function ChildNotebook({ child, view }: ChildProps): ReactNode {
 				</BackHeader>
 			}
 		>
-			<Text
-				variant="caption"
-				tone="soft"
-				maxFontSizeMultiplier={1.4}
-				className="mx-14 -mt-3 mb-2"
-			>
-				{t('parent.child.lastHeard', {
-					time: formats.instant(new Date(child.lastHeardAt)),
-				})}
-			</Text>
-			<SeatNotices as="parent" />
+			{/* With large text these would leave no room for the notebook, so they scroll. */}
+			<ScrollView className="-mt-1.5 max-h-[25%] shrink-0 grow-0">
+				<Text variant="caption" tone="soft" className="mb-2 me-5 ms-14">
+					{t('parent.child.lastHeard', {
+						time: formats.instant(new Date(child.lastHeardAt)),
+					})}
+				</Text>
+				<SeatNotices as="parent" />
+			</ScrollView>
 			{shared ? (
 				<ChildView
 					shared={shared}

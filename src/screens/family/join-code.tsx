@@ -41,7 +41,7 @@ export function CodeFigure({ code, link }: Code): ReactNode {
 				variant="key"
 				weight="bold"
 				align="center"
-				style={{ letterSpacing: 2, writingDirection: 'ltr', direction: 'ltr' }}
+				style={{ letterSpacing: 2, writingDirection: 'ltr' }}
 			>
 				{formatCode(code)}
 			</Text>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Calendar from 'lucide-react-native/icons/calendar';
 import Info from 'lucide-react-native/icons/info';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
@@ -99,15 +100,18 @@ function WishCard({ goal, token }: { goal: OpenGoal; token: string }): ReactNode
 								{t('common.goalProgress.reached')}
 							</Text>
 						)}
-						{estimate !== undefined && (
-							<Text tone="soft">
-								{t('common.goalProgress.around', {
-									date: estimateName(formats, estimate),
-								})}
-							</Text>
-						)}
 					</View>
 				</View>
+				{estimate !== undefined && (
+					<View className="flex-row items-center gap-2.5">
+						<Icon glyph={Calendar} tone="soft" />
+						<Text variant="subheading" weight="regular" tone="soft" className="flex-1">
+							{t('common.goalProgress.around', {
+								date: estimateName(formats, estimate),
+							})}
+						</Text>
+					</View>
+				)}
 				<GoalPledges
 					as="relative"
 					goal={goal}
