@@ -21,7 +21,7 @@ export function ChartSection({
 	return (
 		<>
 			<Band title={title} />
-			<View className="gap-1 px-5 pb-4 pt-2">{children}</View>
+			<View className="gap-2 px-5 pb-4 pt-2.5">{children}</View>
 		</>
 	);
 }

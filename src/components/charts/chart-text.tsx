@@ -2,8 +2,16 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Text } from '../ui/text';
 
-/** A digit's width, as a share of the font size. */
-export const DIGIT_WIDTH = 0.62;
+const UNSEEN = /\p{Cf}/gu;
+const NARROW = /[.,'٫٬\s]/g;
+/** Chinese, Japanese and Korean. */
+const WIDE = /[\u3000-\ud7af\uff00-\uffe6]/g;
+
+/** Roughly how wide the text is, in font sizes. A drawing can't wait to have it measured. */
+export function widthOf(text: string): number {
+	const count = (pattern: RegExp): number => text.match(pattern)?.length ?? 0;
+	return (text.length - count(UNSEEN)) * 0.66 - count(NARROW) * 0.34 + count(WIDE) * 0.34;
+}
 
 type Props = Omit<ComponentProps<typeof Text>, 'variant' | 'children'> & {
 	size: number;
@@ -14,7 +22,7 @@ type Props = Omit<ComponentProps<typeof Text>, 'variant' | 'children'> & {
 
 /** Text that is part of a drawing, and so keeps its size whatever the system's text size is. */
 export function ChartText({ size, fit = Infinity, style, ...props }: Props): ReactNode {
-	const fontSize = Math.min(size, fit / (props.children.length * DIGIT_WIDTH));
+	const fontSize = Math.min(size, fit / widthOf(props.children));
 	return (
 		<Text
 			allowFontScaling={false}

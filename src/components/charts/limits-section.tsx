@@ -32,7 +32,7 @@ export function LimitsSection({ uses, onOpen }: Props): ReactNode {
 					<Touchable
 						key={category.id}
 						onPress={() => onOpen(category.id)}
-						className="flex-row items-center gap-3 pt-2"
+						className="flex-row items-center gap-3 pt-1"
 					>
 						<CategoryDisc category={category} size={40} />
 						<View className="flex-1 gap-1">
@@ -44,6 +44,8 @@ export function LimitsSection({ uses, onOpen }: Props): ReactNode {
 									variant="small"
 									weight="semibold"
 									tone={over ? 'danger' : 'ink'}
+									align="end"
+									className="grow"
 								>
 									{t(over ? 'home.over' : 'home.left', {
 										amount: money(Math.abs(limitMinor - spentMinor)),

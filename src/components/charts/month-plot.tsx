@@ -9,7 +9,7 @@ import type { Formats } from '@/src/i18n/formats';
 import { useFormats } from '@/src/i18n/formats-context';
 import { useLook } from '@/src/theme/look';
 
-import { ChartText, DIGIT_WIDTH } from './chart-text';
+import { ChartText, widthOf } from './chart-text';
 import { Scrubber, type Reading } from './scrubber';
 import { useReveal } from './use-reveal';
 
@@ -69,9 +69,9 @@ export function MonthPlot({
 		share,
 		text: formats.money(topMinor * share, { short: true }),
 	}));
-	const digits = Math.max(...ticks.map(({ text }) => text.length)) * DIGIT_WIDTH;
-	const tickSize = Math.min(labelSize, (width * WIDEST_AXIS) / digits);
-	const axisWidth = Math.ceil(tickSize * digits + labelSize * 0.7);
+	const widest = Math.max(...ticks.map(({ text }) => widthOf(text)));
+	const tickSize = Math.min(labelSize, (width * WIDEST_AXIS) / widest);
+	const axisWidth = Math.ceil(tickSize * widest + labelSize * 0.7);
 	const column = (width - axisWidth) / months.length;
 	const scale: Scale = {
 		column,

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { foldSlices, THE_REST, totalOf, type Slice } from '@/src/domain/charts/spending';
 import type { Id } from '@/src/domain/ids';
@@ -14,10 +14,13 @@ import { Button } from '../ui/button';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { useChartWidth } from './chart-section';
+import { widthOf } from './chart-text';
 import { Donut } from './donut';
 
 const FOLDED_ROWS = 5;
 const DONUT_SIZE = 152;
+const ROW = { fontSize: 14, dotAndGap: 18 };
 
 type Props = { slices: readonly Slice[]; onOpen?: (categoryId: Id) => void };
 
@@ -29,9 +32,17 @@ export function SpendingSection({ slices, onOpen }: Props): ReactNode {
 	const press = ({ categoryId }: Slice): void =>
 		categoryId === THE_REST ? setUnfolded(true) : onOpen?.(categoryId);
 
+	const fullWidth = useChartWidth();
+	const { fontScale } = useWindowDimensions();
+	const rowWidth = (slice: Slice): number =>
+		widthOf(sliceName(t, slice) + formats.money(slice.amountMinor)) * ROW.fontSize * fontScale +
+		ROW.dotAndGap;
+	const legendWidth =
+		unfolded || slices.length === 0 ? fullWidth : Math.max(...shown.map(rowWidth));
+
 	return (
 		// The legend drops below the donut when its rows need more room than there is beside it.
-		<View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2 px-5 pb-3 pt-1">
+		<View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-2 px-5 pb-4 pt-1">
 			<Donut
 				animated
 				slices={shown}
@@ -39,7 +50,10 @@ export function SpendingSection({ slices, onOpen }: Props): ReactNode {
 				label={t('charts.spentInAll', { amount: formats.money(totalOf(slices)) })}
 				onPress={press}
 			/>
-			<View className={unfolded || slices.length === 0 ? 'w-full' : 'max-w-full grow'}>
+			<View
+				className="max-w-full grow basis-[9rem]"
+				style={{ minWidth: Math.min(legendWidth, fullWidth) }}
+			>
 				{shown.map((slice) => (
 					<LegendRow
 						key={slice.categoryId}
@@ -98,7 +112,7 @@ function LegendRow({ slice, withShare, onPress }: RowProps): ReactNode {
 							</Text>
 						)}
 					</View>
-					<Text variant="small" weight="semibold">
+					<Text variant="small" weight="semibold" align="end" className="grow">
 						{words.amount}
 					</Text>
 				</View>

@@ -48,8 +48,9 @@ th { color: ${soft}; font-size: 8.5pt; font-weight: 400; }
 small { display: block; }
 .dot { display: inline-block; width: 7pt; height: 7pt; margin-inline-end: 6pt; border-radius: 50%; }
 .bars { vertical-align: middle; }
-.bars i { display: block; height: 4pt; border-radius: 2pt; background: ${income}; }
-.bars i + i { margin-top: 1.5pt; border-radius: 0; background: ${brand}; }
+.bars i { display: block; height: 4pt; border-radius: 2pt; color: ${income}; background: currentColor; }
+.bars i + i { margin-top: 1.5pt; border-radius: 0; color: ${brand}; }
+.bars .cut { height: 0; border-top: 4pt dashed; background: none; }
 .key-in { background: ${income}; }
 .key-out { border-radius: 0; background: ${brand}; }`;
 }

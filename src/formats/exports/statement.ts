@@ -1,4 +1,5 @@
 import { addDays, monthOf } from '@/src/domain/calendar';
+import { barCeiling } from '@/src/domain/charts/axis';
 import { donutPaths } from '@/src/domain/charts/donut';
 import { hasFlow } from '@/src/domain/charts/months';
 import { foldSlices, pagesWithin, spendingSlices, totalsOf } from '@/src/domain/charts/spending';
@@ -62,9 +63,11 @@ function spendingChart({ notebook, range, t, formats }: ExportJob): string {
 function monthsChart({ t, formats }: ExportJob, pages: readonly MonthPage[]): string {
 	const months = pages.filter(hasFlow);
 	if (months.length < 2) return '';
-	const highestMinor = Math.max(...months.flatMap((page) => [page.incomeMinor, page.spendMinor]));
+	const ceiling = barCeiling(months.map((page) => Math.max(page.incomeMinor, page.spendMinor)));
 	const bar = (minor: number): string =>
-		`<i style="width:${Math.ceil((minor / highestMinor) * 100)}%"></i>`;
+		minor > ceiling
+			? '<i class="cut"></i>'
+			: `<i style="width:${Math.ceil((minor / ceiling) * 100)}%"></i>`;
 	const rows = months.map(
 		({ month, incomeMinor, spendMinor }) => `<tr>
 <td>${formats.month(month, 'long', WITH_YEAR)}</td>

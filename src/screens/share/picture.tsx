@@ -16,7 +16,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 
 import { CONTENT_WIDTH, FlowTotal, PictureFrame, PictureLegend } from './picture-parts';
 
-const LEGEND_ROWS = 5;
+const LEGEND_ROWS = 6;
 
 export function Picture({ subject, masked }: { subject: Subject; masked: boolean }): ReactNode {
 	const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function Picture({ subject, masked }: { subject: Subject; masked: boolean
 				<PictureFrame
 					title={t('charts.share.myMonth', { month: formats.month(subject.month) })}
 				>
-					<Donut slices={slices} size={272} />
+					<Donut slices={slices} size={slices.length > 4 ? 240 : 290} />
 					<PictureLegend slices={slices} />
 				</PictureFrame>
 			);
@@ -91,7 +91,7 @@ export function Picture({ subject, masked }: { subject: Subject; masked: boolean
 			);
 		}
 		case 'summary': {
-			const slices = foldSlices(subject.slices, LEGEND_ROWS + 1);
+			const slices = foldSlices(subject.slices, LEGEND_ROWS);
 			return (
 				<PictureFrame
 					title={t('charts.share.myMoney')}

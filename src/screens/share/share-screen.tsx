@@ -106,7 +106,9 @@ export function ShareScreen(): ReactNode {
 									role="radio"
 									aria-checked={kind === subject.kind}
 									active={kind === subject.kind}
-									label={t(`charts.${kind}`)}
+									label={t(
+										kind === 'flow' ? 'charts.share.inAndOut' : `charts.${kind}`
+									)}
 									onPress={() => choose(kind)}
 								/>
 							)
