@@ -131,7 +131,7 @@ test('a parent’s charts, and the teen’s preview of them, hold nothing privat
 	await button(teen, /^See what my parents see/).click();
 
 	for (const page of [parent, teen]) {
-		await page.getByRole('radio', { name: 'Charts' }).click();
+		await openTab(page, 'Charts');
 		await expect(page.getByRole('img', { name: '€40.00 spent in all' })).toBeVisible();
 		await expect(plot(page, 'Savings')).toHaveAttribute('aria-valuetext', /€7\.00 saved/);
 		await expect(text(page, /^(Games|Limits)$/)).toHaveCount(0);
