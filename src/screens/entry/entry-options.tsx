@@ -33,7 +33,12 @@ export function EntryOptions({
 	const contributions = useNotebook((notebook) => notebook.contributions);
 	const sheets = useSheets<'date' | 'goal' | 'repeat'>();
 	const goal = goals.get(fields.goalId ?? '');
-	const draft = { ...fields, createdAt: stored?.createdAt };
+	// Taking an entry out of a goal moves that goal's total too.
+	const draft = {
+		...fields,
+		goalId: fields.goalId ?? stored?.goalId,
+		createdAt: stored?.createdAt,
+	};
 
 	return (
 		<>

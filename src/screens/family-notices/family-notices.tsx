@@ -60,7 +60,7 @@ function LostSeat(): ReactNode {
 			<Button
 				kind="secondary"
 				label={t('common.close')}
-				className="shrink grow"
+				className="shrink grow bg-canvas"
 				onPress={() => save(dismissLostSeat)}
 			/>
 			<Button

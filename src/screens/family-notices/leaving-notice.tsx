@@ -1,9 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/src/components/ui/states';
 import { useFamily } from '@/src/hooks/use-family';
+import { useTimePassed } from '@/src/hooks/use-time-passed';
 
 /** Online, the server hears of a departure well within this, and the notice would only flicker. */
 const GRACE_MS = 800;
@@ -16,11 +17,7 @@ export function LeavingNotice(props: Props): ReactNode {
 
 function StillVisible({ className }: Props): ReactNode {
 	const { t } = useTranslation();
-	const [overdue, setOverdue] = useState(false);
-	useEffect(() => {
-		const timer = setTimeout(() => setOverdue(true), GRACE_MS);
-		return () => clearTimeout(timer);
-	}, []);
+	const overdue = useTimePassed(GRACE_MS);
 	return (
 		overdue && (
 			<Notice

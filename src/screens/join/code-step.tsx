@@ -1,7 +1,7 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { failureText } from '@/src/components/family/failure-text';
 import { TextField } from '@/src/components/fields/text-field';
@@ -37,36 +37,49 @@ function readTyped(text: string): JoinCode | undefined {
 export function CodeStep({ linked, onFound }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { family, services } = useRuntime();
+	const field = useRef<TextInput>(null);
 	const [typed, setTyped] = useState(linked ? formatCode(linked.joinCode) : '');
 	const [checking, setChecking] = useState<'link' | 'code' | undefined>(linked && 'link');
-	const [error, setError] = useState<string>();
+	const [trouble, setTrouble] = useState<{ error?: string; problem?: string }>({});
 
 	const lookUp = useSingleFlight(async (code: JoinCode) => {
 		const result = await family.run('previewJoin', code);
 		if (result.ok) return onFound({ ...result.value, code });
 		services.device.feel('error');
 		setChecking(undefined);
-		setError(failureText(t, result.failure === 'invalid' ? 'expired' : result.failure));
+		// A mangled link is just another code that doesn't work.
+		const failure = result.failure === 'invalid' ? 'expired' : result.failure;
+		setTrouble({ problem: failureText(t, failure) });
 	});
 
 	const followLink = useEffectEvent(() => linked && lookUp(linked));
 	useEffect(() => followLink(), []);
 
-	const check = (code: JoinCode | undefined, unreadable: string): void => {
-		setError(code ? undefined : unreadable);
-		if (!code) return;
+	const check = (code: JoinCode): void => {
 		services.device.feel('tap');
+		setTrouble({});
 		setTyped(formatCode(code.joinCode));
 		setChecking('code');
 		lookUp(code);
 	};
-	const submit = (): void => check(readTyped(typed), t('teen.join.badCode'));
+	const scan = (text: string): void => {
+		const code = readJoinLink(text);
+		if (code) return check(code);
+		setTrouble({ problem: t('teen.join.foreignCode') });
+	};
+	const submit = (): void => {
+		const code = readTyped(typed);
+		if (code) return check(code);
+		setTrouble({ error: t('teen.join.badCode') });
+		field.current?.focus();
+	};
 
 	return (
 		<JoinStep
 			title={t('teen.join.detail')}
 			intro={t('teen.join.where')}
 			busy={checking !== undefined}
+			problem={trouble.problem}
 			onNext={submit}
 		>
 			<View className="grow gap-5 px-5">
@@ -74,18 +87,17 @@ export function CodeStep({ linked, onFound }: Props): ReactNode {
 					<Loading label={t('common.loading')} />
 				) : (
 					<>
-						<CameraPanel
-							onScan={(text) => check(readJoinLink(text), t('teen.join.foreignCode'))}
-						/>
+						<CameraPanel onScan={scan} />
 						<TextField
 							label={t('teen.join.code')}
 							icon={Keyboard}
 							value={typed}
 							onChange={(text) => {
 								setTyped(text);
-								setError(undefined);
+								setTrouble({});
 							}}
-							error={error}
+							ref={field}
+							error={trouble.error}
 							autoCapitalize="characters"
 							autoComplete="off"
 							autoCorrect={false}

@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { failureText } from '@/src/components/family/failure-text';
 import { GoalSwitches } from '@/src/components/family/goal-switches';
 import { goBack } from '@/src/components/ui/go-back';
 import { showToast } from '@/src/components/ui/toast';
@@ -70,7 +71,7 @@ export function JoinChoices({ found, notebook, onBack }: Props): ReactNode {
 	const controls: StepControls = {
 		last,
 		busy,
-		failure,
+		problem: failure && failureText(t, failure),
 		onBack: busy ? goBack : stepBack,
 		onNext: last ? join : () => setProgress({ index: index + 1 }),
 	};

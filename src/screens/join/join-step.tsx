@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { failureText } from '@/src/components/family/failure-text';
 import { Button } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { useAnnouncement } from '@/src/components/ui/use-announcement';
-import type { FamilyFailure } from '@/src/sync/failure';
+import { DOUBLE_TAP_MS, useTimePassed } from '@/src/hooks/use-time-passed';
 
 export type StepControls = {
 	onNext: () => void;
@@ -17,7 +16,8 @@ export type StepControls = {
 	/** Whether going on is what joins the family. */
 	last?: boolean;
 	busy?: boolean;
-	failure?: FamilyFailure;
+	/** Shown beside the button, where it can't be scrolled out of sight. */
+	problem?: string;
 };
 
 type Props = StepControls & { title: string; intro: string; children: ReactNode };
@@ -30,7 +30,7 @@ export function JoinStep({
 	onBack,
 	last,
 	busy,
-	failure,
+	problem,
 	children,
 }: Props): ReactNode {
 	const { t } = useTranslation();
@@ -40,12 +40,12 @@ export function JoinStep({
 			header={<BackHeader onBack={onBack} />}
 			footer={
 				<>
-					{failure && <Notice tone="danger" text={failureText(t, failure)} />}
-					<Button
-						label={t(last ? 'teen.join.action' : 'common.continue')}
-						busy={busy}
-						onPress={onNext}
-					/>
+					{problem && <Notice tone="danger" text={problem} />}
+					{last ? (
+						<JoinButton busy={busy} onNext={onNext} />
+					) : (
+						<Button label={t('common.continue')} busy={busy} onPress={onNext} />
+					)}
 				</>
 			}
 		>
@@ -58,4 +58,11 @@ export function JoinStep({
 			{children}
 		</Screen>
 	);
+}
+
+/** It appears where Continue was, and a double tap on that must not join. */
+function JoinButton({ busy, onNext }: StepControls): ReactNode {
+	const { t } = useTranslation();
+	const ready = useTimePassed(DOUBLE_TAP_MS);
+	return <Button label={t('teen.join.action')} busy={busy} disabled={!ready} onPress={onNext} />;
 }

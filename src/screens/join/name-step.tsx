@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { MemberRow } from '@/src/components/family/member-row';
 import { TextField } from '@/src/components/fields/text-field';
@@ -22,9 +22,14 @@ export function NameStep({
 	...controls
 }: Props & { onChange: (name: string) => void }): ReactNode {
 	const { t } = useTranslation();
+	const field = useRef<TextInput>(null);
 	const [tried, setTried] = useState(false);
 	const error = useChecks().text(name, { maxLength: LIMITS.displayNameLength, required: true });
-	const submit = (): void => (error ? setTried(true) : onNext());
+	const submit = (): void => {
+		if (!error) return onNext();
+		setTried(true);
+		field.current?.focus();
+	};
 	return (
 		<JoinStep
 			title={t('teen.join.whose')}
@@ -35,6 +40,7 @@ export function NameStep({
 			<View className="gap-5 px-5">
 				<Parents names={parents} />
 				<TextField
+					ref={field}
 					label={t('settings.yourName')}
 					hint={t('teen.join.nameHint')}
 					value={name}

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '@/src/components/ui/confirm';
 import { answerPledge } from '@/src/domain/family/pledges';
 import { useSave } from '@/src/hooks/use-save';
+import { DOUBLE_TAP_MS } from '@/src/hooks/use-time-passed';
 import { useFormats } from '@/src/i18n/formats-context';
 import type { Pledge } from '@/src/protocol/family-view';
 
 import { PledgeCard } from './pledge-card';
 import { useOpenPledges } from './use-open-pledges';
-
-const DOUBLE_TAP_MS = 500;
 
 /** The gifts that a teen has been promised and has yet to answer. */
 export function Pledges(): ReactNode {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { joinLink } from '@/src/protocol/links';
@@ -36,6 +36,13 @@ async function giveName(name: string) {
 	await tap('Continue');
 }
 
+async function join() {
+	await waitFor(() => expect(screen.getByRole('button', { name: 'Join family' })).toBeEnabled(), {
+		timeout: 10_000,
+	});
+	await tap('Join family');
+}
+
 beforeEach(() => serverSays());
 
 test('tapping straight through shares no history and no goal', async () => {
@@ -46,7 +53,7 @@ test('tapping straight through shares no history and no goal', async () => {
 	expect(screen.getByText('Alex')).toBeOnTheScreen();
 	await giveName('Mia');
 	await tap('Continue');
-	await tap('Join family');
+	await join();
 
 	expect(callsOf('join')).toEqual([
 		[CODE, { displayName: 'Mia', history: 'none', visibleGoalIds: [] }],
@@ -68,11 +75,11 @@ test('the counts leave private entries out, and a failed join keeps every choice
 	await tap('Continue');
 	expect(screen.getByText('Includes 1 entry from today')).toBeOnTheScreen();
 	await tap(/All 2 entries/, 'radio');
-	await tap('Join family');
+	await join();
 	expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
 
 	serverSays();
-	await tap('Join family');
+	await join();
 	expect(callsOf('join')).toEqual([
 		[CODE, { displayName: 'Mia', history: 'all', visibleGoalIds: [goalId] }],
 	]);
@@ -132,8 +139,19 @@ test('a link to an old seat asks for no camera, name or history', async () => {
 	});
 	expect(await screen.findByText('Welcome back, Mia')).toBeOnTheScreen();
 	expect(callsOf('join')).toEqual([]);
-	await tap('Join family');
+	await join();
 
 	expect(callsOf('join')).toMatchObject([[CODE, { displayName: 'Mia' }]]);
 	expect(load).not.toHaveBeenCalled();
+});
+
+test('a double tap on Continue does not join before the history has been seen', async () => {
+	await openApp({ url: '/join', services: { scanner } });
+	await scan(LINK);
+	fireEvent.changeText(screen.getByLabelText('Your name'), 'Mia');
+	fireEvent.press(screen.getByText('Continue'));
+	fireEvent.press(screen.getByText('Join family'));
+	await settle();
+
+	expect(callsOf('join')).toEqual([]);
 });
