@@ -11,7 +11,7 @@ import { checked, FORMAT_VERSION, parseJson, readVersioned, within } from './che
 import { columnSchema, fromColumns, toColumns } from './columns';
 import { BACKUP_LIMITS, BackupError } from './problem';
 
-const RECORDS_PER_LINE = 200;
+const RECORDS_PER_LINE = 100;
 const LONGEST_LINE = 1_000_000;
 const MOST_FIELDS = 100;
 const BYTES_PER_STEP = 4096;

@@ -16,7 +16,7 @@ export const columnSchema = z.object({
 
 type Column = z.infer<typeof columnSchema>;
 
-/** A quarter of the text of plain records, and compressing text is most of a backup's work. */
+/** Far less text than plain records, and compressing text is most of a backup's work. */
 export function toColumns(rows: readonly Row[]): Column[] {
 	return Object.keys(Object.assign({}, ...rows) as Row).map((field) => {
 		const numbers = new Map<unknown, number>();
