@@ -26,7 +26,7 @@ export default defineConfig({
 	webServer: running
 		? undefined
 		: {
-				command: 'npm run dev -- --built',
+				command: 'npm run build && npm run dev -- --built',
 				port: Number(PORT),
 				env: { PORT },
 				timeout: 15 * 60_000,
