@@ -29,11 +29,17 @@ const LONGEST_LABEL = 45;
 /** Marks the drafts that can't become entries. */
 export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> {
 	const latest = addMonths(today, LIMITS.monthsAhead);
-	const statesBalance = remembering(
-		(text) => text.length <= LONGEST_LABEL && CELL.balance.foundIn(text)
-	);
+	const labelled = remembering((text): SkipReason | undefined => {
+		if (text.length > LONGEST_LABEL) return;
+		return CELL.balance.foundIn(text)
+			? 'balance'
+			: CELL.hold.foundIn(text)
+				? 'pending'
+				: undefined;
+	});
 	const fault = ({ date, amountMinor, description, isOwn }: Draft): SkipReason | undefined => {
-		if (!isOwn && statesBalance(description)) return 'balance';
+		const label = isOwn ? undefined : labelled(description);
+		if (label) return label;
 		if (date === undefined) return 'badDate';
 		if (amountMinor === undefined) return 'badAmount';
 		if (date < LIMITS.earliestDay || date > latest) return 'farDate';

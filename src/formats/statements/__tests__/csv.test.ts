@@ -141,10 +141,11 @@ describe('a row', () => {
 			2026-03-04,Pending Records,-4.50,Umsatz gebucht
 			2026-03-05,Bus,-2.00,Umsatz vorgemerkt
 			2026-03-05,Cinema,-9.00,Declined
-			Reserverat,Bakery,-3.00,`;
+			Reserverat,Bakery,-3.00,
+			2026-03-06,AUTHORISATION ONLY Bakery,-3.00,`;
 		expect(read(file)).toMatchObject({
 			amounts: [-450],
-			skips: ['3 pending', '4 declined', '5 pending'],
+			skips: ['3 pending', '4 declined', '5 pending', '6 pending'],
 		});
 	});
 

@@ -120,7 +120,7 @@ function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money
 function fromCodes({ texts, amount }: MoneyColumns): Money | undefined {
 	const cells = texts('direction');
 	const codes = [...new Set(cells.filter((_, row) => amount[row]))].sort();
-	if (codes.length !== 2 || amount.some((each) => each?.sign)) return;
+	if (codes.length !== 2 || codes.includes('') || amount.some((each) => each?.sign)) return;
 	const values = amount.map(
 		(each, row) => each && each.size * (cells[row] === codes[0] ? 1 : -1)
 	);

@@ -26,6 +26,10 @@ export const CELL = {
 		bekle*, provizyon*, в обработке, ожида*, в обробці, очіку*, معلق*, قيد الانتظار, ממתין,
 		בהמתנה, लंबित, รอดำเนินการ, đang chờ, đang xử lý, chờ xử lý, tertunda, menunggu, 保留,
 		未確定, 処理中, 处理中, 待处理, 等待, 未入账, 대기, 처리중`),
+	/** Unlike `pending`, these can't be part of a shop's name, so they count in a description. */
+	hold: vocabulary(`
+		pending transaction, authorisation only, authorization only, skyddat belopp, prel kortköp,
+		reservert transaksjon, katevaraus`),
 	declined: vocabulary(`
 		declined, denied, failed, rejected, cancel*, void*, reverted, expired, rechazad*,
 		denegad*, fallid*, anulad*, refusé*, rejeté*, annul*, échoué*, abgelehnt, storniert,
@@ -52,7 +56,8 @@ export const CELL = {
 		kapanış bakiyesi, входящий остаток, исходящий остаток, остаток на, вхідний залишок,
 		вихідний залишок, залишок на, الرصيد الافتتاحي, الرصيد الختامي, رصيد سابق, יתרת פתיחה,
 		יתרת סגירה, प्रारंभिक शेष, अंतिम शेष, ยอดยกมา, ยอดยกไป, số dư đầu, số dư cuối, saldo awal,
-		saldo akhir, 繰越, 期初余额, 期末余额, 上期余额, 이월`),
+		saldo akhir, 繰越, 期初余额, 期末余额, 上期余额, 이월,
+		likutis, apyvarta, atlikums, apgrozījums, algsaldo, lõppsaldo, käive`),
 	total: vocabulary(`
 		total*, subtotal, sum, summe, gesamt*, totaal, razem, suma, celkem, összesen, σύνολο,
 		summa, i alt, yhteensä, toplam, итого, всего, разом, всього, المجموع, الإجمالي, סה כ, कुल,
