@@ -21,13 +21,16 @@ export class ServerProcess {
 
 	constructor(
 		readonly port: number,
-		private readonly settings: Record<string, string>
+		private readonly settings: Record<string, string>,
+		/** The folder that holds `dist/`. */
+		private readonly cwd = '.'
 	) {}
 
 	async start() {
 		const env = { ...this.settings, HOST: '127.0.0.1', PORT: `${this.port}` };
 		const child = spawn(process.execPath, ['dist/server/main.mjs'], {
 			env,
+			cwd: this.cwd,
 			stdio: ['ignore', 'ignore', 'inherit'],
 		});
 		this.child = child;
