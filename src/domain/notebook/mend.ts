@@ -3,29 +3,6 @@ import { correctCounts } from '../entries/counts';
 import { overdrawn } from '../goals/floor';
 import type { Id } from '../ids';
 import type { Action } from './action';
-import { COLLECTION_NAMES, notebookFromData, type Notebook } from './notebook';
-import type { NotebookData } from './schema';
-
-type Row = { id: Id; updatedAt?: number };
-
-/** For data from outside: of two records with one id the later stays, and no stamp is ahead of the notebook's. */
-export function notebookFromOutside(data: NotebookData): Notebook {
-	let { stamp } = data;
-	const lists = COLLECTION_NAMES.map((name) => {
-		const latest = new Map<Id, Row>();
-		for (const row of data[name] as Row[]) {
-			const { id, updatedAt = 0 } = row;
-			if (updatedAt >= (latest.get(id)?.updatedAt ?? 0)) latest.set(id, row);
-			if (updatedAt > stamp) stamp = updatedAt;
-		}
-		return [name, [...latest.values()]];
-	});
-	return notebookFromData({
-		...data,
-		...(Object.fromEntries(lists) as Partial<NotebookData>),
-		stamp,
-	});
-}
 
 /**
  * For a notebook that came from a file or lost some of its steps. It puts the records that break a

@@ -3,7 +3,7 @@ import { listBackups } from '@/src/db/kept-backups';
 import { photoPath } from '@/src/db/photos';
 import { localDay } from '@/src/domain/calendar';
 import type { Action } from '@/src/domain/notebook/action';
-import { notebookFromOutside } from '@/src/domain/notebook/mend';
+import { notebookFromOutside } from '@/src/domain/notebook/from-outside';
 import { isUnused } from '@/src/domain/notebook/new-notebook';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { within } from '@/src/formats/backup/checked';
@@ -13,7 +13,7 @@ import {
 	writeProtectedFile,
 	type Backup,
 } from '@/src/formats/backup/protected-file';
-import { partOf, type Pause } from '@/src/formats/pace';
+import { paced, partOf, type Pause } from '@/src/formats/pace';
 import type { PickedDocument } from '@/src/services/documents';
 
 import type { BackupContext } from './context';
@@ -26,10 +26,14 @@ export type LockedFile = {
 	unlock: (password: string, pause: Pause) => Promise<Restorable>;
 };
 
-const restorable = (backup: Backup): Restorable => ({
-	...backup,
-	notebook: notebookFromOutside(backup.notebook),
-});
+async function restorable(
+	read: (pause: Pause) => Promise<Backup>,
+	pause: Pause
+): Promise<Restorable> {
+	const backup = await read(partOf(pause, 0, 0.9));
+	const building = notebookFromOutside(backup.notebook);
+	return { ...backup, notebook: await paced(building, partOf(pause, 0.9, 1)) };
+}
 
 function noteBackup(info: Notebook['backupInfo']): Action {
 	return ({ backupInfo }) => ({ set: { backupInfo: { ...backupInfo, ...info } } });
@@ -71,7 +75,10 @@ export async function openFile(
 ): Promise<LockedFile> {
 	within(BACKUP_LIMITS.bytes, file.size);
 	const unlock = await openProtectedFile(await file.read(), services.cipher, pause);
-	return { name: file.name, unlock: async (...input) => restorable(await unlock(...input)) };
+	return {
+		name: file.name,
+		unlock: (password, unlocking) => restorable((part) => unlock(password, part), unlocking),
+	};
 }
 
 /** Undefined if there is no such backup. The name may come from a link. */
@@ -81,7 +88,7 @@ export async function openKept(
 	pause: Pause
 ): Promise<Restorable | undefined> {
 	const listed = (await listBackups(files)).some((backup) => backup.name === name);
-	return listed ? restorable(await readKept(files, name, pause)) : undefined;
+	return listed ? restorable((part) => readKept(files, name, part), pause) : undefined;
 }
 
 /** Keeps a copy of the notebook, then replaces it in one step. Until that step nothing has changed. */

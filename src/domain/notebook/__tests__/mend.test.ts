@@ -6,15 +6,17 @@ import { EVERY_FIELD } from '@/test/every-field';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { savedIn } from '../../goals/savings';
+import { finish } from '../../imports/work';
 import { postDue } from '../../schedules/post-due';
-import { mend, notebookFromOutside } from '../mend';
+import { notebookFromOutside } from '../from-outside';
+import { mend } from '../mend';
 import { notebookToData } from '../notebook';
 import { notebookDataSchema, type NotebookData } from '../schema';
 
 const sample = notebookToData(sampleTeen('2027-01-08'));
 
 function opened(data: NotebookData) {
-	return Object.assign(new TestNotebook(), { notebook: notebookFromOutside(data) });
+	return Object.assign(new TestNotebook(), { notebook: finish(notebookFromOutside(data)) });
 }
 
 it.each([sample, EVERY_FIELD])('restamps nothing in a sound notebook (%#)', (data) => {
