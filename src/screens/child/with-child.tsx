@@ -16,16 +16,18 @@ export type ChildProps = { child: Child; view: FamilyView };
 export function WithChild({ show: Shown }: { show: ComponentType<ChildProps> }): ReactNode {
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const isParent = useNotebook(({ membership }) => membership?.role === 'parent');
-	const { view } = useSeat('parent');
+	const { view, connection } = useSeat('parent');
 	const child = view && childrenIn(view).find((each) => each.id === id);
-	const gone = useIsFocused() && isParent && view !== undefined && !child;
+	// The copy kept on the phone may be older than the child's joining.
+	const waiting = !view || connection === 'connecting';
+	const gone = useIsFocused() && isParent && !waiting && !child;
 	useEffect(() => {
 		if (gone) router.dismissTo('/family');
 	}, [gone]);
 
 	if (!isParent) return <Redirect href="/" />;
 	if (!child) {
-		return <Screen header={<BackHeader />}>{!view && <AwaitingCopy as="parent" />}</Screen>;
+		return <Screen header={<BackHeader />}>{waiting && <AwaitingCopy as="parent" />}</Screen>;
 	}
 	return (
 		<CurrencyScope currency={child.currency}>

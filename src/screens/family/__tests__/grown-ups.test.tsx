@@ -145,6 +145,17 @@ describe('a parent', () => {
 		expect(screen.queryByText('Contributions')).toBeNull();
 	});
 
+	test('a child who joined since the kept copy is waited for, not taken for gone', async () => {
+		const before = { ...view, members: [view.me], children: [] };
+		const family = await openAsParent(`/child/${childId}`, {
+			view: before,
+			connection: 'connecting',
+		});
+		act(() => family.state.setState({ seat: SEAT }));
+
+		expect(await screen.findByText('Lunch')).toBeOnTheScreen();
+	});
+
 	test('saving an untouched one-off does not pay it a second time', async () => {
 		const plan = {
 			mode: 'oneOff',
