@@ -4,9 +4,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import { button } from './steps';
 
-export const PASSWORD = 'crème brûlée';
+const PASSWORD = 'crème brûlée';
 
-export const passwordBox = (page: Page): Locator => page.getByLabel('Password', { exact: true });
+const passwordBox = (page: Page): Locator => page.getByLabel('Password', { exact: true });
 
 /** From Backup to the form, filled in. */
 export async function choosePassword(page: Page): Promise<void> {

@@ -11,7 +11,7 @@ import {
 	type StoredContent,
 } from './stored-file';
 
-export const DAMAGED_FOLDER = 'damaged';
+const DAMAGED_FOLDER = 'damaged';
 
 const STEPS_PER_SNAPSHOT = 200;
 const CHARACTERS_PER_SNAPSHOT = 1_000_000;
