@@ -9,6 +9,7 @@
 		<meta name="color-scheme" content="light dark" />
 		<meta name="description" content="Your money notebook. No account, no ads, no bank." />
 		<title>Kelumo</title>
+		<link rel="manifest" href="/manifest.webmanifest" />
 		<link rel="icon" href="/icon-192.png" />
 		<link rel="apple-touch-icon" href="/icon-512.png" />
 		<style id="expo-reset">

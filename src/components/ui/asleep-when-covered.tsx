@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router/react-navigation';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 /**
@@ -11,5 +11,21 @@ export function AsleepWhenCovered({ children }: { children: ReactNode }): ReactN
 }
 
 function AwakeInFront({ children }: { children: ReactNode }): ReactNode {
-	return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+	const focused = useIsFocused();
+	// FlashList takes sleep for unmounting, and throws if it loses rows before its effects have run again.
+	const [awake, setAwake] = useState(focused);
+	const [shown, setShown] = useState(children);
+	if (awake && !focused) setAwake(false);
+	if (awake && focused && shown !== children) setShown(children);
+	return (
+		<Activity mode={focused ? 'visible' : 'hidden'}>
+			{shown}
+			<Waking onAwake={setAwake} />
+		</Activity>
+	);
+}
+
+function Waking({ onAwake }: { onAwake: (awake: true) => void }): ReactNode {
+	useEffect(() => onAwake(true), [onAwake]);
+	return null;
 }
