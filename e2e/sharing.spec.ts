@@ -195,7 +195,8 @@ test('a new phone restores, takes the old seat, gets newer entries back and keep
 	const downloading = old.waitForEvent('download');
 	await button(old, 'Create protected file').click();
 	await (await downloading).saveAs(backup);
-	await old.goto('/');
+	await old.waitForURL('/backup');
+	await button(old, 'Back').click();
 	await makePrivate(old, 'Breakfast');
 	await addSpend(old, 'Food', '6', 'Pizza');
 	await expect(text(parent, 'Pizza')).toBeVisible();
