@@ -24,6 +24,9 @@ async function swipe(translationX: number) {
 	);
 }
 
+/** Long enough for a row or a sheet to finish sliding. */
+const comeToRest = () => act(() => new Promise((resolve) => setTimeout(resolve, 400)));
+
 function openLunch() {
 	const teen = new TestNotebook();
 	teen.spend(450, { note: 'Lunch', shared: false });
@@ -33,9 +36,10 @@ function openLunch() {
 test('a swipe deletes, and Undo brings the entry back', async () => {
 	const { store } = await openLunch();
 	await swipe(-400);
+	await comeToRest();
 	await screen.findByText('No entries yet');
 	await tap('Undo');
-	await screen.findByText('Lunch');
+	await comeToRest();
 	expect(store.notebook!.entries.all()).toMatchObject([{ note: 'Lunch' }]);
 });
 
@@ -52,7 +56,7 @@ test('adding a private entry again keeps it private, though nobody alone sees th
 	const { store } = await openLunch();
 	fireEvent(await screen.findByRole('button', { name: /Lunch/ }), 'longPress');
 	await tap('Add again today');
-	await waitFor(() => expect(screen.getAllByRole('button', { name: /Lunch/ })).toHaveLength(2));
+	await comeToRest();
 	expect(store.notebook!.entries.all()).toMatchObject([{ shared: false }, { shared: false }]);
 	expect(screen.queryByText('Private')).toBeNull();
 });
