@@ -170,3 +170,14 @@ test('a long list has no gaps, keeps its place behind other screens, and shows a
 	await button(page, 'Save').click();
 	await expect(row(page, '€987.00')).toBeInViewport();
 });
+
+test('changing the filter while the list is scrolling does not crash it', async ({ page }) => {
+	await openNotebook(page, largeNotebook(500, today()), '/transactions');
+	for (let round = 0; round < 4; round++) {
+		await dayList(page).evaluate((list) => (list.scrollTop = list.scrollHeight));
+		await search(page).fill('bus');
+		await dayList(page).evaluate((list) => (list.scrollTop = list.scrollHeight));
+		await button(page, 'Show all').click();
+	}
+	await expect.poll(() => dayList(page).evaluate(blankPoints)).toBe(0);
+});

@@ -1,4 +1,4 @@
-export type DonationAmount = { minor: number; currency: string };
+type DonationAmount = { minor: number; currency: string };
 
 /** `handedOver` means that a page outside the app took over, so the app can't know how it ended. */
 export type DonationOutcome = 'paid' | 'cancelled' | 'handedOver';

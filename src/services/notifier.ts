@@ -1,5 +1,5 @@
 /** Local notifications. Nothing is pushed from a server. */
-export type Notifier = {
+type Notifier = {
 	/** Takes the place of an earlier one with the same id. The date must be in the future. */
 	schedule(id: string, date: Date, text: string): Promise<void>;
 	/** An id that isn't scheduled is not an error. */

@@ -34,6 +34,7 @@ const keyOf = (row: DayRow): string => ('id' in row ? row.id : row.day);
 const typeOf = (row: DayRow): string => ('id' in row ? 'entry' : 'day');
 
 type Props = {
+	/** Never a deferred value: FlashList changes its layout while rendering, and crashes if React drops that render. */
 	rows: readonly DayRow[];
 	renderEntry: (entry: Entry) => ReactElement;
 	/** The list goes back to its top when this changes. */

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -25,14 +25,12 @@ type Props = FilterProps & {
 /** Search, filters, their total and the list by day. It fills its parent and scrolls by itself. */
 export function EntryBrowser({ book, filter, onFilter, renderEntry, revealId }: Props): ReactNode {
 	const { t } = useTranslation();
-	// Typing never waits for the list.
-	const applied = useDeferredValue(filter);
-	const revealed = useDeferredValue(revealId);
+
 	const names = [
 		...book.goals.all(),
 		...book.categories.all().map((each) => ({ id: each.id, name: categoryName(t, each) })),
 	];
-	const found = findEntries(book.entries, applied, names);
+	const found = findEntries(book.entries, filter, names);
 	const { rows, ...totals } = groupByDay(found);
 	const readOnly = (entry: Entry): ReactElement => (
 		<EntryRow accessible book={book} entry={entry} />
@@ -42,7 +40,7 @@ export function EntryBrowser({ book, filter, onFilter, renderEntry, revealId }: 
 	return (
 		<View className="flex-1">
 			<EntryFilters book={book} filter={filter} onFilter={onFilter} />
-			{found.length > 0 && isFiltered(applied) && (
+			{found.length > 0 && isFiltered(filter) && (
 				<View className="flex-row items-center border-t border-line pe-1 ps-5">
 					<Totals count={found.length} {...totals} />
 					<Button kind="quiet" {...showAll} className="max-w-[45%]" />
@@ -52,8 +50,8 @@ export function EntryBrowser({ book, filter, onFilter, renderEntry, revealId }: 
 				<DayList
 					rows={rows}
 					renderEntry={renderEntry ?? readOnly}
-					subject={applied}
-					revealId={revealed}
+					subject={filter}
+					revealId={revealId}
 				/>
 			) : (
 				<ScrollView keyboardShouldPersistTaps="handled">
@@ -62,7 +60,7 @@ export function EntryBrowser({ book, filter, onFilter, renderEntry, revealId }: 
 						tone="soft"
 						title={t('common.nothingFound')}
 						message={t(
-							applied.query ? 'transactions.noMatch' : 'transactions.noneInFilter'
+							filter.query ? 'transactions.noMatch' : 'transactions.noneInFilter'
 						)}
 					>
 						<Button kind="secondary" {...showAll} />
