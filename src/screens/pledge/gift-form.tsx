@@ -1,10 +1,8 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FieldError } from '@/src/components/fields/field';
-import { TextBox } from '@/src/components/fields/text-field';
+import { NoteBox } from '@/src/components/fields/note-box';
 import { useChecks } from '@/src/components/fields/use-checks';
 import { Button } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
@@ -54,20 +52,8 @@ export function GiftForm({ title, hint, action, stored, onSubmit, undo }: Props)
 				!noteError && (await onSubmit({ amountMinor, note })) && leave()
 			}
 		>
-			<View className="gap-2 px-5">
-				<TextBox
-					label={t('common.note')}
-					placeholder={t('entry.addNote')}
-					icon={PencilLine}
-					value={note}
-					onChange={setNote}
-					invalid={noteError !== undefined}
-					autoComplete="off"
-					enterKeyHint="done"
-					onFocus={() => setTyping(true)}
-					onBlur={() => setTyping(false)}
-				/>
-				{noteError !== undefined && <FieldError text={noteError} />}
+			<NoteBox value={note} onChange={setNote} error={noteError} onTyping={setTyping} />
+			<View className="gap-2 px-5 pt-2">
 				<Notice text={t('relative.noMoney')} />
 				{undo && (
 					<Button
