@@ -17,8 +17,8 @@ export const printer: Printer = {
 
 		// The dialog names the file after the tab.
 		const { title } = document;
-		document.title = name;
+		page.contentWindow?.addEventListener('beforeprint', () => (document.title = name));
+		page.contentWindow?.addEventListener('afterprint', () => (document.title = title));
 		page.contentWindow?.print();
-		document.title = title;
 	},
 };

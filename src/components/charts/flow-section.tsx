@@ -37,6 +37,7 @@ export function FlowSection({ entries }: { entries: Ledger }): ReactNode {
 		['income', t('charts.in'), words.income],
 		['spend', t('charts.out'), words.spending],
 	] as const;
+	const text = t('charts.flowReading', words);
 	return (
 		<ChartSection title={title}>
 			<Readout>
@@ -62,12 +63,7 @@ export function FlowSection({ entries }: { entries: Ledger }): ReactNode {
 				flow={flow}
 				width={width}
 				height={140}
-				reading={{
-					label: title,
-					index: flow.indexOf(read),
-					text: t('charts.flowReading', words),
-					onChange: (index) => setTouched(flow[index]?.month),
-				}}
+				reading={{ label: title, month: read.month, text, onChange: setTouched }}
 			/>
 		</ChartSection>
 	);

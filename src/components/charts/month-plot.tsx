@@ -10,8 +10,11 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { useLook } from '@/src/theme/look';
 
 import { ChartText, widthOf } from './chart-text';
-import { Scrubber, type Reading } from './scrubber';
+import { Scrubber } from './scrubber';
 import { useReveal } from './use-reveal';
+
+/** The month that is being read, and its figures as a sentence. */
+type Reading = { label: string; month: Month; text: string; onChange: (month?: Month) => void };
 
 export type PlotProps = {
 	width: number;
@@ -102,7 +105,7 @@ export function MonthPlot({
 			<View>
 				<View aria-hidden className="flex-row">
 					{monthLabels(formats, months).map((label, index) => {
-						const read = index === reading?.index;
+						const read = months[index] === reading?.month;
 						return (
 							<View
 								key={months[index]}
@@ -135,7 +138,16 @@ export function MonthPlot({
 					))}
 					{reading ? <Rising>{marks}</Rising> : <View>{marks}</View>}
 				</View>
-				{reading && <Scrubber {...reading} count={months.length} column={column} />}
+				{reading && (
+					<Scrubber
+						label={reading.label}
+						text={reading.text}
+						index={months.indexOf(reading.month)}
+						onChange={(index) => reading.onChange(months[index])}
+						count={months.length}
+						column={column}
+					/>
+				)}
 			</View>
 		</View>
 	);

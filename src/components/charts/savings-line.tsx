@@ -13,7 +13,8 @@ export function SavingsLine({ growth, ...plot }: Props): ReactNode {
 	const { colours } = useLook();
 	const amounts = growth.map(({ savedMinor }) => savedMinor);
 	const last = growth.length - 1;
-	const marked = plot.reading?.index ?? last;
+	const months = growth.map(({ month }) => month);
+	const marked = plot.reading ? months.indexOf(plot.reading.month) : last;
 	const strokeWidth = Math.min(4, plot.height / 50);
 
 	const draw = ({ x, y }: Scale): ReactNode => {
@@ -42,12 +43,5 @@ export function SavingsLine({ growth, ...plot }: Props): ReactNode {
 		);
 	};
 
-	return (
-		<MonthPlot
-			{...plot}
-			months={growth.map(({ month }) => month)}
-			highestMinor={Math.max(...amounts)}
-			draw={draw}
-		/>
-	);
+	return <MonthPlot {...plot} months={months} highestMinor={Math.max(...amounts)} draw={draw} />;
 }

@@ -40,6 +40,7 @@ export function SavingsSection({ books, goalId, onChooseGoal }: Props): ReactNod
 	}
 	const words = { month: formats.month(read.month), amount: formats.money(read.savedMinor) };
 	const options = [{ id: undefined, name: t('charts.allGoals'), icon: 'piggy-bank' }, ...goals];
+	const text = t('charts.savingsReading', words);
 	return (
 		<ChartSection title={title}>
 			<Readout>
@@ -62,12 +63,7 @@ export function SavingsSection({ books, goalId, onChooseGoal }: Props): ReactNod
 				growth={growth}
 				width={width}
 				height={124}
-				reading={{
-					label: title,
-					index: growth.indexOf(read),
-					text: t('charts.savingsReading', words),
-					onChange: (index) => setTouched(growth[index]?.month),
-				}}
+				reading={{ label: title, month: read.month, text, onChange: setTouched }}
 			/>
 			<OptionSheet
 				{...sheets.props('goal')}

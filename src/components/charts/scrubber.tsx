@@ -3,15 +3,14 @@ import { View, type GestureResponderEvent } from 'react-native';
 
 import { useLook } from '@/src/theme/look';
 
-export type Reading = {
+type Props = {
 	label: string;
 	index: number;
-	/** The column's figures, as a sentence. */
 	text: string;
 	onChange: (index: number) => void;
+	count: number;
+	column: number;
 };
-
-type Props = Reading & { count: number; column: number };
 
 /** Lies over a plot, whose columns are too narrow to be buttons. To a screen reader or a keyboard it is a slider. */
 export function Scrubber({ label, index, text, onChange, count, column }: Props): ReactNode {

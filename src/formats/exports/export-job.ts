@@ -7,6 +7,9 @@ import type { Entry } from '@/src/domain/records';
 import type { Formats } from '@/src/i18n/formats';
 import { closestLanguage, LANGUAGES } from '@/src/i18n/languages';
 
+/** In one file. Far above any real notebook. */
+export const MOST_EXPORTED = 100_000;
+
 /** What to export, and in whose words and numbers. */
 export type ExportJob = { notebook: Notebook; range: DayRange; t: TFunction; formats: Formats };
 

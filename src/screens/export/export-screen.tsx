@@ -16,7 +16,7 @@ import type { DayRange } from '@/src/domain/calendar';
 import { hasFlow } from '@/src/domain/charts/months';
 import { pagesWithin } from '@/src/domain/charts/spending';
 import { allowedEntryDays } from '@/src/domain/entries/actions';
-import { exportedEntries } from '@/src/formats/exports/export-job';
+import { exportedEntries, MOST_EXPORTED } from '@/src/formats/exports/export-job';
 import { PERIODS, rangeOf, type Period } from '@/src/formats/exports/periods';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { rangeName } from '@/src/i18n/chart-words';
@@ -47,6 +47,8 @@ export function ExportScreen(): ReactNode {
 	const empty =
 		range &&
 		(format === 'image' ? !pagesWithin(notebook.entries, range).some(hasFlow) : count === 0);
+	const tooMany = format !== 'image' && count > MOST_EXPORTED;
+	const refused = empty || tooMany;
 	const busy = progress !== undefined;
 
 	const submit = (): void => {
@@ -71,8 +73,8 @@ export function ExportScreen(): ReactNode {
 			header={<BackHeader title={t('export.title')} />}
 			footer={
 				<>
-					{empty && <Notice text={t('export.emptyRange')} />}
-					{failed && !empty && <Notice tone="danger" text={t('export.failed')} />}
+					{refused && <Notice text={t(empty ? 'export.emptyRange' : 'export.tooMany')} />}
+					{failed && !refused && <Notice tone="danger" text={t('export.failed')} />}
 					{typeof progress === 'number' && progress > 0 && (
 						<ExportProgress share={progress} onCancel={cancel} />
 					)}
@@ -85,7 +87,7 @@ export function ExportScreen(): ReactNode {
 									: 'export.title'
 						)}
 						busy={busy}
-						disabled={!range || empty}
+						disabled={!range || refused}
 						onPress={submit}
 					/>
 				</>

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { Ledger } from '@/src/domain/notebook/ledger';
 import { updateProfile } from '@/src/domain/profile';
 import { openApp, settle, tap } from '@/test/phone/open-app';
 import { TestNotebook } from '@/test/test-notebook';
@@ -11,6 +12,18 @@ function twoMonths() {
 	teen.spend(3000, { note: 'Pizza night' });
 	teen.spend(1000, { categoryId: teen.category('games'), note: 'Skins' });
 	teen.deposit(teen.goal(10_000), 2000);
+	return teen;
+}
+
+function withEntries(length: number) {
+	const teen = twoMonths();
+	const entry = teen.notebook.entries.all()[0]!;
+	const entries = Array.from({ length }, (_, index) => ({
+		...entry,
+		id: `${index}`,
+		createdAt: index,
+	}));
+	teen.notebook = { ...teen.notebook, entries: Ledger.of(entries) };
 	return teen;
 }
 
@@ -139,6 +152,27 @@ describe('Export', () => {
 			{ timeout: 20_000 }
 		);
 		expect(screen.getByRole('button', { name: 'Export' })).not.toBeBusy();
+	});
+
+	test('a long export shows its progress, and Cancel gives neither a file nor an error', async () => {
+		const { shareFile } = await open('/export', withEntries(50_000));
+		let slowClock = performance.now();
+		const clock = jest.spyOn(performance, 'now').mockImplementation(() => (slowClock += 300));
+		await tap('Export');
+		expect(screen.getByRole('progressbar', { name: 'Making your file…' })).toBeOnTheScreen();
+		await tap('Cancel');
+		clock.mockRestore();
+
+		expect(await screen.findByRole('button', { name: 'Export' })).not.toBeBusy();
+		expect(screen.queryByRole('alert')).toBeNull();
+		expect(shareFile).not.toHaveBeenCalled();
+	});
+
+	test('too many entries are refused before any work starts', async () => {
+		await open('/export', withEntries(100_001));
+
+		expect(await screen.findByText(/too many entries/)).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 	});
 
 	test('an empty range makes no file', async () => {
