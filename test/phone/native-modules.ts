@@ -31,3 +31,11 @@ jest.mock('@exodus/bytes/encoding.js', () => {
 	Object.assign(globalThis, { Buffer });
 	return decoder;
 });
+
+// On Android the date picker asks for these as soon as it is imported.
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+	require('react-native').NativeModules[`RNC${picker}Picker`] = {
+		open: jest.fn(async () => ({ action: 'dismissedAction' })),
+		dismiss: jest.fn(async () => true),
+	};
+}
