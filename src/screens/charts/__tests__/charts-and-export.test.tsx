@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Ledger } from '@/src/domain/notebook/ledger';
 import { updateProfile } from '@/src/domain/profile';
@@ -120,6 +120,8 @@ describe('Share', () => {
 });
 
 describe('Export', () => {
+	afterEach(() => jest.useRealTimers());
+
 	test.each([
 		[/^Spreadsheet/, 'xlsx', 'xl/workbook.xml'],
 		[/^CSV/, 'csv', 'Pizza night'],
@@ -156,14 +158,19 @@ describe('Export', () => {
 
 	test('a long export shows its progress, and Cancel gives neither a file nor an error', async () => {
 		const { shareFile } = await open('/export', withEntries(50_000));
+		jest.useFakeTimers({ doNotFake: ['performance'] });
 		let slowClock = performance.now();
 		const clock = jest.spyOn(performance, 'now').mockImplementation(() => (slowClock += 300));
-		await tap('Export');
+		const pressAndStep = (name: string) => {
+			fireEvent.press(screen.getByRole('button', { name }));
+			return act(() => jest.advanceTimersByTimeAsync(3));
+		};
+		await pressAndStep('Export');
 		expect(screen.getByRole('progressbar', { name: 'Making your file…' })).toBeOnTheScreen();
-		await tap('Cancel');
+		await pressAndStep('Cancel');
 		clock.mockRestore();
 
-		expect(await screen.findByRole('button', { name: 'Export' })).not.toBeBusy();
+		expect(screen.getByRole('button', { name: 'Export' })).not.toBeBusy();
 		expect(screen.queryByRole('alert')).toBeNull();
 		expect(shareFile).not.toHaveBeenCalled();
 	});
