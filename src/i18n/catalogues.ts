@@ -1,12 +1,12 @@
-import type { english } from './en';
 import { closestLanguage, type Language } from './languages';
+import type english from './locales/en.json';
 
 export type Catalogue = typeof english;
 
-const loadEnglish = async (): Promise<Catalogue> => (await import('./en')).english;
+const loadEnglish = (): Promise<{ default: object }> => import('./locales/en.json');
 
-const LOADERS: Partial<Record<Language, () => Promise<Catalogue>>> = { en: loadEnglish };
+const LOADERS: Partial<Record<Language, typeof loadEnglish>> = { en: loadEnglish };
 
-export function loadCatalogue(tag: string): Promise<Catalogue> {
-	return (LOADERS[closestLanguage(tag)] ?? loadEnglish)();
+export async function loadCatalogue(tag: string): Promise<object> {
+	return (await (LOADERS[closestLanguage(tag)] ?? loadEnglish)()).default;
 }

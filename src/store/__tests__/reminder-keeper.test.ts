@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { memoryNotifications } from '@/dev/stand-ins/memory-notifications';
 import { localDay, localTime } from '@/src/domain/calendar';
 import { updatePreferences, updateProfile } from '@/src/domain/profile';
-import { english } from '@/src/i18n/en';
+import english from '@/src/i18n/locales/en.json';
 import { TestNotebook } from '@/test/test-notebook';
 import { testServices } from '@/test/test-services';
 
