@@ -1,24 +1,29 @@
 import type { Printer } from '@/src/services/printer';
 
+const DIALOG_START_MS = 1000;
+
 let frame: HTMLIFrameElement | undefined;
 
 export const printer: Printer = {
-	async sharePdf(name, { html }) {
+	async sharePdf(name, { html, paper }) {
 		// A phone's browser is still reading the frame after `print` returns, so it stays until the next one.
 		frame?.remove();
 		const page = (frame = document.createElement('iframe'));
 		page.sandbox.add('allow-same-origin', 'allow-modals');
-		page.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+		// As wide as the paper: in a frame of no width, every letter would be laid out on its own line.
+		page.style.cssText = `position:fixed;top:0;right:100%;width:${paper.width}pt;visibility:hidden`;
 		page.srcdoc = html;
 		await new Promise((loaded) => {
 			page.addEventListener('load', loaded);
 			document.body.append(page);
 		});
 
-		// The dialog names the file after the tab.
+		// The dialog names the file after the tab. `afterprint` doesn't always come, so a timer restores it.
 		const { title } = document;
-		page.contentWindow?.addEventListener('beforeprint', () => (document.title = name));
-		page.contentWindow?.addEventListener('afterprint', () => (document.title = title));
+		page.contentWindow?.addEventListener('beforeprint', () => {
+			document.title = name;
+			setTimeout(() => (document.title = title), DIALOG_START_MS);
+		});
 		page.contentWindow?.print();
 	},
 };

@@ -7,8 +7,8 @@ import type { Entry } from '@/src/domain/records';
 import type { Formats } from '@/src/i18n/formats';
 import { closestLanguage, LANGUAGES } from '@/src/i18n/languages';
 
-/** In one file. Far above any real notebook. */
-export const MOST_EXPORTED = 100_000;
+/** Entries in one file. A print engine lays out all of a PDF's pages at once, and these fill 300. */
+export const MOST_EXPORTED = { spreadsheet: 100_000, csv: 100_000, pdf: 10_000 };
 
 /** What to export, and in whose words and numbers. */
 export type ExportJob = { notebook: Notebook; range: DayRange; t: TFunction; formats: Formats };

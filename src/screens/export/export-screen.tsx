@@ -47,7 +47,7 @@ export function ExportScreen(): ReactNode {
 	const empty =
 		range &&
 		(format === 'image' ? !pagesWithin(notebook.entries, range).some(hasFlow) : count === 0);
-	const tooMany = format !== 'image' && count > MOST_EXPORTED;
+	const tooMany = format !== 'image' && count > MOST_EXPORTED[format];
 	const refused = empty || tooMany;
 	const busy = progress !== undefined;
 
