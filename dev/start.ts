@@ -16,6 +16,8 @@ function expo(...args: string[]): ChildProcess {
 		EXPO_OFFLINE: '1',
 		// Metro can't serve split bundles from outside its project, which is `dev/`.
 		EXPO_NO_METRO_LAZY: '1',
+		// For a development build on a phone. A browser goes by its own address.
+		EXPO_PUBLIC_SERVER_URL: process.env.PUBLIC_URL ?? `http://localhost:${port}`,
 	};
 	const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
 		env,

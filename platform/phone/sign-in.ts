@@ -7,7 +7,7 @@ import { answerIn } from '../common/sign-in-answer';
 
 type GoogleClients = { webClientId: string; iosClientId?: string };
 
-async function askInBrowser(authorizeUrl: string): Promise<SignInAnswer> {
+export async function askInBrowser(authorizeUrl: string): Promise<SignInAnswer> {
 	const { openAuthSessionAsync } = await import('expo-web-browser');
 	const result = await openAuthSessionAsync(authorizeUrl, `${APP_SCHEME}:/${APP_PATHS.signedIn}`);
 	return result.type === 'success' ? answerIn(result.url) : 'cancelled';
