@@ -22,6 +22,8 @@ module.exports = {
 	scheme: 'kelumo',
 	version,
 	platforms: ['ios', 'android', 'web'],
+	// On its side, a phone has no room for an amount above the keypad. Tablets still turn.
+	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	icon: asset('icon.png'),
 	ios: {
@@ -29,7 +31,11 @@ module.exports = {
 		supportsTablet: true,
 		usesAppleSignIn: true,
 		associatedDomains: linkHosts.map((host) => `applinks:${host}`),
-		infoPlist: { NSCameraUsageDescription: 'Kelumo uses the camera to scan a parent’s code.' },
+		infoPlist: {
+			NSCameraUsageDescription: 'Kelumo uses the camera to scan a parent’s code.',
+			// Otherwise the share sheet, the pickers and Apple's button are in English for everyone.
+			CFBundleAllowMixedLocalizations: true,
+		},
 	},
 	android: {
 		package: 'app.kelumo',
@@ -50,7 +56,8 @@ module.exports = {
 	plugins: [
 		['expo-router', { sitemap: false }],
 		'expo-font',
-		'expo-localization',
+		// The direction follows Kelumo's own language, so the system's must not mirror the layout too.
+		['expo-localization', { supportsRTL: false }],
 		'expo-apple-authentication',
 		'expo-web-browser',
 		['react-native-nitro-google-signin', { iosUrlScheme }],

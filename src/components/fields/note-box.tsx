@@ -1,7 +1,7 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, Platform, View, type TextInput } from 'react-native';
 
 import { FieldError } from './field';
 import { TextBox } from './text-field';
@@ -16,9 +16,18 @@ type Props = {
 /** The optional note on a screen with the keypad, which makes way while the note is typed. */
 export function NoteBox({ value, onChange, error, onTyping }: Props): ReactNode {
 	const { t } = useTranslation();
+	const box = useRef<TextInput>(null);
+	// Android's Back closes the keyboard but leaves the focus, which would keep the keypad away.
+	useEffect(() => {
+		if (Platform.OS !== 'android') return undefined;
+		const hiding = Keyboard.addListener('keyboardDidHide', () => box.current?.blur());
+		return () => hiding.remove();
+	}, []);
+
 	return (
 		<View className="gap-1.5 px-5">
 			<TextBox
+				ref={box}
 				label={t('common.note')}
 				placeholder={t('entry.addNote')}
 				icon={PencilLine}

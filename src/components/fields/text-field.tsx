@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useLook } from '@/src/theme/look';
 import { largestScale, textStyle } from '@/src/theme/type-scale';
@@ -32,6 +32,7 @@ export function TextBox({
 	const { colours, script, scheme, rightToLeft } = useLook();
 	const [focused, setFocused] = useState(false);
 	const border = invalid ? 'border-danger' : focused ? 'border-saving' : 'border-band';
+	const type = textStyle(script, 'body');
 	return (
 		<View
 			className={clsx(
@@ -47,7 +48,8 @@ export function TextBox({
 					'min-w-0 flex-1 self-stretch py-2.5 pe-3 text-ink',
 					rightToLeft ? 'text-right' : 'text-left'
 				)}
-				style={textStyle(script, 'body')}
+				// Given a line height, iOS sets a field's text below its placeholder.
+				style={Platform.OS === 'ios' ? { ...type, lineHeight: undefined } : type}
 				maxFontSizeMultiplier={largestScale('body')}
 				placeholderTextColor={colours.soft}
 				cursorColor={colours.brand}

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { TextInput } from 'react-native';
+import { AppState, Platform, TextInput } from 'react-native';
 
 export type HardwareKeysProps = {
 	/** False while a text field or a sheet has the keyboard. */
@@ -20,7 +20,16 @@ export function HardwareKeys({
 	const input = useRef<TextInput>(null);
 	const seen = useRef('');
 	useEffect(() => {
-		if (listening) input.current?.focus();
+		if (!listening) return undefined;
+		input.current?.focus();
+		if (Platform.OS !== 'android') return undefined;
+		// Android opens its own keyboard for a field that has the focus when the app comes back.
+		const leaving = AppState.addEventListener('blur', () => input.current?.blur());
+		const returning = AppState.addEventListener('focus', () => input.current?.focus());
+		return () => {
+			leaving.remove();
+			returning.remove();
+		};
 	}, [listening]);
 
 	return (
@@ -29,6 +38,7 @@ export function HardwareKeys({
 			testID="hardware-keys"
 			aria-hidden
 			caretHidden
+			disableKeyboardShortcuts
 			autoCorrect={false}
 			autoComplete="off"
 			showSoftInputOnFocus={false}
@@ -36,11 +46,16 @@ export function HardwareKeys({
 			className="absolute size-px opacity-0"
 			onChangeText={(text) => {
 				const added = text.slice(seen.current.length);
+				// Android reports no press of a hardware key, so there Backspace shows as less text.
+				if (Platform.OS === 'android' && text.length < seen.current.length)
+					onType('Backspace');
 				seen.current = text;
 				if (added.length === 1) onType(added);
 				else if (added.length > 1) onPaste(added);
 			}}
-			onKeyPress={({ nativeEvent: { key } }) => key === 'Backspace' && onType(key)}
+			onKeyPress={({ nativeEvent: { key } }) =>
+				Platform.OS === 'ios' && key === 'Backspace' && onType(key)
+			}
 			onSubmitEditing={onSubmit}
 		/>
 	);

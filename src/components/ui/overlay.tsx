@@ -13,7 +13,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 	const covered = useOpenCount((count) => count > 0);
 	return (
 		<PortalProvider>
-			<View className="flex-1" aria-hidden={covered}>
+			{/* If it came and went with `aria-hidden`, every screen would be taken out and put back. */}
+			<View collapsable={false} className="flex-1" aria-hidden={covered}>
 				{children}
 			</View>
 		</PortalProvider>

@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AboveKeyboard } from './above-keyboard';
 
 type Props = {
 	/** A `TabHeader` or `BackHeader`. It doesn't scroll. */
@@ -51,14 +53,14 @@ export function Screen({
 				<View className={clsx('flex-1', className)}>{children}</View>
 			)}
 			{footer ? (
-				<KeyboardStickyView offset={{ opened: bottom }}>
+				<AboveKeyboard inset={bottom}>
 					<View
 						className="gap-2 bg-canvas px-5 pb-4 pt-2"
 						onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
 					>
 						{footer}
 					</View>
-				</KeyboardStickyView>
+				</AboveKeyboard>
 			) : null}
 		</View>
 	);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { AboveKeyboard } from './above-keyboard';
 import { Column } from './column';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -36,9 +37,13 @@ export function ToastHost(): ReactNode {
 	const { toast, serial } = useToast();
 	const { bottom } = useSafeAreaInsets();
 	return (
-		<View role="status" style={[styles.layer, { bottom: bottom + CLEARANCE }]}>
+		<AboveKeyboard
+			role="status"
+			inset={bottom}
+			style={[styles.layer, { bottom: bottom + CLEARANCE }]}
+		>
 			<Column>{toast && <ToastCard key={serial} {...toast} />}</Column>
-		</View>
+		</AboveKeyboard>
 	);
 }
 

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -23,6 +23,11 @@ function useScheme(): Scheme {
 	const appearance = useStore(useRuntime().store.state, (state) =>
 		state.status === 'ready' ? state.notebook.preferences.appearance : 'system'
 	);
+	// So that what the system draws follows too: Android's buttons and calendar, iOS's sheets.
+	useEffect(() => {
+		if (Platform.OS !== 'web')
+			Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+	}, [appearance]);
 	return (appearance === 'system' ? system : appearance) === 'dark' ? 'dark' : 'light';
 }
 

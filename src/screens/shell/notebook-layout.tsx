@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { lazyScreen } from '@/src/components/ui/lazy-screen';
 import { useNotebookStatus } from '@/src/hooks/use-runtime';
 
+import { STACK_OPTIONS } from './stack-options';
+
 const RecoveryScreen = lazyScreen(
 	async () => (await import('../recovery/recovery-screen')).RecoveryScreen
 );
@@ -14,7 +16,7 @@ export function NotebookLayout(): ReactNode {
 	if (status === 'empty') return <Redirect href="/welcome" />;
 	if (status !== 'ready') return <RecoveryScreen />;
 	return (
-		<Stack screenOptions={{ headerShown: false }}>
+		<Stack screenOptions={STACK_OPTIONS}>
 			<Stack.Screen name="(tabs)" />
 			{/* A card that slides up, because a native modal would cover our sheets and toasts. */}
 			<Stack.Screen
