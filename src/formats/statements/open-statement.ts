@@ -1,10 +1,8 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
-
 import type { Work } from '@/src/domain/imports/work';
 
 import { readCsv } from './csv/read-csv';
 import { scanCsv, type CsvFile } from './csv/scan-csv';
+import { decode } from './decode';
 import { isTooBig } from './limits';
 import { scanOfx } from './ofx';
 import { scanQif } from './qif';
@@ -13,26 +11,6 @@ import { readTagged, type TaggedFile } from './tagged';
 
 /** A file that has been taken apart. It can be read again and again, as answers change. */
 export type OpenedFile = ({ format: 'csv' } & CsvFile) | ({ format: 'ofx' | 'qif' } & TaggedFile);
-
-/**
- * What chardet is shown: a fixed amount, since it takes ten seconds a megabyte without a JIT. The
- * stretch around the first accent is repeated to fill it, as a lone accent is too little to go on.
- */
-function sampleOf(bytes: Uint8Array): Uint8Array {
-	const first = bytes.findIndex((byte) => byte > 127);
-	const space = bytes.indexOf(32, first + 500);
-	const stretch = bytes.subarray(Math.max(0, first - 100), space < 0 ? undefined : space);
-	return Uint8Array.from({ length: 2560 }, (_, index) => stretch[index % stretch.length] ?? 32);
-}
-
-function decode(bytes: Uint8Array): string | undefined {
-	try {
-		return legacyHookDecode(bytes, detect(sampleOf(bytes)) ?? undefined);
-	} catch {
-		// The decoder knows every encoding of text that is in use, so this is no text.
-		return undefined;
-	}
-}
 
 function otherKind(start: string): Refusal | undefined {
 	if (start.startsWith('%PDF')) return 'pdf';

@@ -28,6 +28,10 @@ describe('text', () => {
 	it.each([
 		['UTF-8 with one accent', Buffer.from(file('Bäckerei'))],
 		['UTF-8 whose first accent comes late', Buffer.from(file('Bäckerei', 5000))],
+		[
+			'UTF-8 with one accent among English',
+			Buffer.from(file('Bäckerei', 9).replaceAll('Bus', 'To the station and the store')),
+		],
 		['UTF-16', Buffer.from(`\ufeff${file('Bäckerei')}`, 'utf16le')],
 		['Windows-1252', Buffer.from(file('Bäckerei'), 'latin1')],
 	])('keeps its letters in %s', (_, bytes) => {
