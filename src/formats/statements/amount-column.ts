@@ -41,7 +41,7 @@ function areMaybeCents(amounts: WrittenAmount[], currency: string | undefined): 
 /** Reads a file's columns of amounts with the one decimal mark that all of them support. */
 export function* readAmountColumns(
 	texts: readonly (readonly string[])[],
-	currency: string | undefined,
+	{ currency, allowsCents }: { currency: string | undefined; allowsCents: boolean },
 	options: ReadOptions
 ): Work<{ columns: AmountColumn[]; question?: Question }> {
 	const columns = texts.map((): AmountColumn => []);
@@ -55,7 +55,7 @@ export function* readAmountColumns(
 	});
 
 	const amounts = columns.flat().filter((amount) => amount !== undefined);
-	const mayBeCents = areMaybeCents(amounts, currency ?? options.currency);
+	const mayBeCents = allowsCents && areMaybeCents(amounts, currency ?? options.currency);
 	if (mayBeCents)
 		for (const amount of amounts) amount.doubt = { mark: '', size: amount.size / 100 };
 	const first = amounts.find((amount) => amount.doubt && amount.size > 0);

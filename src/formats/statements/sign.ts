@@ -10,41 +10,56 @@ export type SignForm = 'proven' | 'customary' | 'unknown' | 'doubtful' | 'revers
 
 type Sign = 'asWritten' | 'flipped';
 
+const LIKELY_AS_WRITTEN: Sign[] = ['asWritten', 'flipped'];
+const LIKELY_FLIPPED: Sign[] = ['flipped', 'asWritten'];
+
 const SAMPLE = 60;
 /** This many payments in and none out could still be a bank account's quiet month. */
 const QUIET_MONTH = 3;
 
-/** Above zero when words such as "purchase" and "refund" agree with the signs as written. */
-function wordVotes(payments: Draft[]): number {
-	let votes = 0;
-	for (const { cells, amountMinor = 0 } of payments.slice(0, SAMPLE)) {
-		const text = cells.join(' ');
-		const direction = CELL.receipt.foundIn(text) ? 1 : CELL.purchase.foundIn(text) ? -1 : 0;
-		votes += direction * Math.sign(amountMinor);
-	}
-	return votes;
+/** 1 when a word such as "purchase" or "refund" agrees with the sign as written, -1 when it doesn't. */
+function vote({ cells, amountMinor = 0 }: Draft): number {
+	const text = cells.join(' ');
+	const direction = CELL.receipt.foundIn(text) ? 1 : CELL.purchase.foundIn(text) ? -1 : 0;
+	return direction * Math.sign(amountMinor);
 }
 
-/** Whether the signs can be taken as written, and if not, whether they more likely run backwards. */
-function weigh(ins: Draft[], outs: Draft[], form: SignForm): 'settled' | Sign {
-	if (form === 'reversed') return 'flipped';
-	const votes = wordVotes(ins) + wordVotes(outs);
+const votesOf = (payments: Draft[]): number =>
+	payments.slice(0, SAMPLE).reduce((sum, payment) => sum + vote(payment), 0);
+
+const repays = ({ description }: Draft): boolean => CELL.repayment.foundIn(description);
+
+/** Whether a row such as "Payment, thank you" is below zero, and no word agrees with its sign. */
+function showsCardSigns(ins: Draft[], outs: Draft[]): boolean {
+	const [someIn, someOut] = [ins.slice(0, SAMPLE), outs.slice(0, SAMPLE)];
+	return (
+		someOut.some((out) => repays(out) && vote(out) < 0) &&
+		[...someIn, ...someOut].every((payment) => vote(payment) <= 0)
+	);
+}
+
+/** The ways that the signs may run, likeliest first. */
+function possibleSigns(ins: Draft[], outs: Draft[], form: SignForm): Sign[] {
+	if (form === 'reversed') return LIKELY_FLIPPED;
+	const votes = votesOf(ins) + votesOf(outs);
 	const mostlyIn = ins.length > outs.length;
 	const clearlyIncome = votes * 2 > Math.min(ins.length, SAMPLE);
 	if (form === 'customary') {
-		if (mostlyIn && votes < 0) return 'flipped';
-		return outs.length > 0 || ins.length <= QUIET_MONTH || clearlyIncome
-			? 'settled'
-			: 'asWritten';
+		if (mostlyIn && votes < 0) return LIKELY_FLIPPED;
+		const isOrdinary = outs.length > 0 || ins.length <= QUIET_MONTH || clearlyIncome;
+		return isOrdinary ? ['asWritten'] : LIKELY_AS_WRITTEN;
 	}
-	if (form === 'unknown' && outs.length > 0) {
+	if (form === 'unknown') {
 		const clearlySpending = outs.length > 2 * ins.length + 2;
-		if (votes > 0 || clearlySpending) return 'settled';
-		const repays = ({ description }: Draft): boolean => CELL.repayment.foundIn(description);
-		if (ins.length > 0 && outs.every(repays) && !ins.some(repays)) return 'flipped';
-		if (votes === 0 && !mostlyIn) return 'settled';
+		if (clearlyIncome || clearlySpending || (votes > 0 && outs.length > 0))
+			return ['asWritten'];
+		if (ins.length >= outs.length && showsCardSigns(ins, outs)) return ['flipped'];
+		const onlyRepays =
+			ins.length > 0 && outs.length > 0 && outs.every(repays) && !ins.some(repays);
+		if (onlyRepays) return LIKELY_FLIPPED;
+		if (votes === 0 && !mostlyIn) return ['asWritten'];
 	}
-	return votes < 0 || (mostlyIn && !clearlyIncome) ? 'flipped' : 'asWritten';
+	return votes < 0 || (mostlyIn && !clearlyIncome) ? LIKELY_FLIPPED : LIKELY_AS_WRITTEN;
 }
 
 /** Asks which way the signs run unless the file settles it, and turns the drafts to the answer. */
@@ -57,17 +72,16 @@ export function settleSign(
 	const payments = drafts.filter((draft) => !draft.skip);
 	const ins = payments.filter(({ amountMinor = 0 }) => amountMinor > 0);
 	const outs = payments.filter(({ amountMinor = 0 }) => amountMinor < 0);
-	const likely = weigh(ins, outs, form);
+	const signs = possibleSigns(ins, outs, form);
 	// A purchase is easier to recognise than a refund from the same shop.
-	const sample = (likely === 'flipped' ? ins : outs)[0] ?? payments[0];
-	if (!sample?.amountMinor || likely === 'settled') return;
+	const sample = (signs[0] === 'flipped' ? ins : outs)[0] ?? payments[0];
+	const written = sample?.amountMinor ?? 0;
 
-	const signs: Sign[] = [likely, likely === 'flipped' ? 'asWritten' : 'flipped'];
 	const chosen = choose(signs, options.answers?.sign);
-	const written = sample.amountMinor;
-	const outcomes = signs.map((sign) => (sign === 'flipped' ? -written : written));
 	if (chosen === 'flipped') {
 		for (const payment of payments) payment.amountMinor = -(payment.amountMinor ?? 0);
 	}
+	if (!sample || signs.length < 2) return;
+	const outcomes = signs.map((sign) => (sign === 'flipped' ? -written : written));
 	return { kind: 'sign', options: signs, chosen, example: sample.description, outcomes };
 }

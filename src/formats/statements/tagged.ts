@@ -45,7 +45,11 @@ export function* readTagged(
 	const amounts = yield* stretch(
 		0.3,
 		0.6,
-		readAmountColumns([amountTexts], records[0]?.currency, options)
+		readAmountColumns(
+			[amountTexts],
+			{ currency: records[0]?.currency, allowsCents: false },
+			options
+		)
 	);
 	const drafts = records.map((record, index): Draft => {
 		const amount = amounts.columns[0]?.[index];

@@ -138,6 +138,30 @@ describe('the direction', () => {
 		expect(read(file, { answers: { sign: 'asWritten' } }).amounts).toEqual([450, -450]);
 	});
 
+	it('is settled on a card that thanks its holder for a payment below zero', () => {
+		const file =
+			'Date,Description,Amount\n2026-03-04,Kiosk,4.50\n2026-03-06,Payment - thank you,-4.50';
+		expect(read(file, { answers: { sign: 'asWritten' } })).toMatchObject({
+			amounts: [-450, 450],
+			asks: [],
+		});
+		expect(read(`${file}\n2026-03-07,Wages,80.00`).asks).toEqual(['sign']);
+	});
+
+	it('is settled when every row says that it is income', () => {
+		expect(read('Date,Name,Amount\n2026-03-04,Wages,80.00')).toMatchObject({
+			amounts: [8000],
+			asks: [],
+		});
+	});
+
+	it('comes from a two-character word on every row', () => {
+		expect(read('日期,甲,金额\n2026-03-04,支出,4.50')).toMatchObject({
+			amounts: [-450],
+			asks: [],
+		});
+	});
+
 	it('comes from the balance for unsigned amounts, with a question about the oldest', () => {
 		const { amounts, questions } = read(`
 			Date,Description,Amount,Balance
@@ -156,6 +180,20 @@ describe('a fee', () => {
 	it('is added only if the balance shows it outside the amount', () => {
 		expect(read(withBalance('79.00'))).toMatchObject({ amounts: [-450, -2100], asks: [] });
 		expect(read(withBalance('80.00'))).toMatchObject({ amounts: [-450, -2000], asks: [] });
+	});
+
+	it('is found by the balance under a word that we lack', () => {
+		expect(read(withBalance('79.00').replace('Fee', 'Toll')).amounts).toEqual([-450, -2100]);
+	});
+
+	it('is settled by a balance some rows away', () => {
+		const file = withBalance('79.00').replace('100.00', '100.00\nPending,Bus,-2.00,0,');
+		expect(read(file)).toMatchObject({ amounts: [-450, -2100], asks: [] });
+	});
+
+	it('with no amount beside it counts, though the others are inside theirs', () => {
+		const file = `${withBalance('80.00')}\n2026-03-06,Plan,0,3.00,`;
+		expect(read(file).amounts).toEqual([-450, -2000, -300]);
 	});
 
 	it('is asked about when nothing shows that', () => {

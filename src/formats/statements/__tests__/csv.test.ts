@@ -60,6 +60,45 @@ describe('a header', () => {
 		expect(read(file, { columns: { date: 0, amount: 3 } }).amounts).toEqual([-500, -220]);
 	});
 
+	it('that names only currencies does not pass a balance off as the amount', () => {
+		const file = 'Date,Moved (EUR),Left (EUR)\n2026-03-04,0,95.50\n2026-03-05,-2.00,80.00';
+		expect(read(file).asks).toContain('columns');
+	});
+
+	it('that names one side of a pair, and leaves the other a currency, loses no rows', () => {
+		const file =
+			'Date,Name,Gone (EUR),Credit (EUR)\n2026-03-04,Kiosk,4.50,\n2026-03-25,Gran,,20.00';
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it('that names only an unused side does not hide the other', () => {
+		expect(read('Date,Credit,Gone\n2026-03-04,0.00,4.50')).toMatchObject({
+			amounts: [-450],
+			asks: ['sign'],
+		});
+	});
+
+	it('finds its columns when merged cells have moved its names', () => {
+		const file = ',Date,Name,,Debit,Credit\n2026-03-04,,Kiosk,4.50,,\n2026-03-25,,Gran,,,20.00';
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it("is not misled by the period's dates and sums on every row", () => {
+		const file = `
+			Initial date,Income,Expenses,Date,Name,Amount
+			2026-03-01,20.00,4.50,2026-03-04,Kiosk,-4.50
+			2026-03-01,20.00,4.50,2026-03-25,Gran,20.00`;
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it('is not missed when the other numbers are a copy and a count', () => {
+		expect(read('2026-03-04,Kiosk,450,1,450\n2026-03-25,Bus,200,1,200').asks).toEqual(['sign']);
+	});
+
+	it('is missed when the only signed column of several may be a fee', () => {
+		expect(read('2026-03-04,Lessons,20.00,22.00,-0.50').asks).toEqual(['columns']);
+	});
+
 	it('tells the amount and the date from their decoys', () => {
 		const file = `
 			Id,Value date,Booking date,Balance,Exchange rate,Local amount,Amount,Payee,Payee account
@@ -70,7 +109,7 @@ describe('a header', () => {
 });
 
 describe('the table', () => {
-	it.each([',', ';', '\t', '|', ', '])('is split at "%s"', (separator) => {
+	it.each([',', ';', '\t', '|', '~|~', ', '])('is split at "%s"', (separator) => {
 		const rows = [
 			['Date', 'Name', 'Amount'],
 			['2026-03-04', '"Kiosk"', '"-4,50"'],
@@ -115,12 +154,84 @@ describe('the table', () => {
 		expect(read(file)).toMatchObject({ ...CLEAN, skips: ['5 otherTable'] });
 	});
 
+	it('does not drop an earlier table whose word for dates is unknown', () => {
+		const file = `
+			When,Description,Amount
+			2026-03-01,Bus,-2.00
+			Date,Name,Amount,Balance
+			2026-03-04,Kiosk,-4.50,95.50
+			2026-03-25,Gran,20.00,115.50`;
+		expect(read(file)).toMatchObject({ ...CLEAN, skips: ['2 otherTable'] });
+	});
+
+	it.each([
+		'Date,Name of fund,Units,Amount\n2026-03-04,World,2.5,50.00',
+		'Symbol,Day,Quantity,Price,Market\nABC,2026-03-04,2,25.00,X\nDate,Name,Amount\n2026-03-05,Tax,-0.20',
+	])('is refused when it lists trades, or follows a list of them', (file) => {
+		expect(open(file)).toBe('investment');
+	});
+
 	it('is refused when it has no rows, though a title holds a dated balance', () => {
 		expect(open('30.12.2026;3.600,00\nDate;Name;Amount')).toBe('noPayments');
 	});
 });
 
+describe('a description', () => {
+	it.each([
+		['payer and payee', 'Payer,Payee', 'Me,Kiosk', 'Gran,Me'],
+		[
+			'a name and an address',
+			'Name,Sender email',
+			'Kiosk,me@example.com',
+			'Gran,gran@example.com',
+		],
+		['a shop and the name on the card', 'Name on card,Description', 'Me,Kiosk', ',Gran'],
+		['a name and a dash for no note', 'Name,Note', 'Kiosk,-', 'Gran,Gran'],
+	])('names the other party alone, given %s', (_, header, out, into) => {
+		const file = `Date,Amount,${header}\n2026-03-04,-4.50,${out}\n2026-03-25,20.00,${into}`;
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it('starts with the first of its numbered parts', () => {
+		const file =
+			'Date,Amount,Text 1,Text 2,Text 3\n2026-03-04,-4.50,Kiosk,Paid by card,At the till';
+		expect(read(file).descriptions).toEqual(['Kiosk · Paid by card']);
+	});
+
+	it('takes in an unknown column that says more than the known one', () => {
+		const rows = ['Kiosk', 'Bus', 'Cinema'].map((shop) => `2026-03-04,-4.50,Card,${shop}`);
+		expect(read(['Date,Amount,Description,Where', ...rows].join('\n')).descriptions[0]).toBe(
+			'Card · Kiosk'
+		);
+	});
+
+	it('is kept when it ends in a date', () => {
+		const file = 'Date,Description,Amount\n2026-03-04,Fee to 3 Mar 2026,-4.50';
+		expect(read(file).descriptions).toEqual(['Fee to 3 Mar 2026']);
+	});
+});
+
 describe('a row', () => {
+	it("shares the date above if it moves the balance, which a total doesn't", () => {
+		const file = `
+			Date,Name,Amount,Balance
+			2026-03-04,Kiosk,-4.50,95.50
+			,Bus,-2.00,93.50
+			,All,-6.50,93.50`;
+		expect(read(file)).toMatchObject({
+			dates: ['2026-03-04', '2026-03-04'],
+			skips: ['4 badDate'],
+		});
+	});
+
+	it.each(['first_balance', 'Total'])(
+		'is skipped when it has no description and is marked %s',
+		(kind) => {
+			const file = `Date,Record,Name,Amount\n2026-03-01,${kind},,100.00\n2026-03-04,entry,Kiosk,-4.50`;
+			expect(read(file)).toMatchObject({ amounts: [-450], skips: ['2 balance'] });
+		}
+	);
+
 	it('takes in the rows that carry its description on', () => {
 		const file =
 			'Date,Name,Amount\n2026-03-04,Kiosk,-4.50\n,by the station,\n2026-03-25,Gran,20.00';

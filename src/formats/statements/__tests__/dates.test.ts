@@ -76,6 +76,18 @@ describe('the order of day and month', () => {
 		expect(read(file)).toMatchObject({ dates: ['2026-03-12'], asks: [] });
 	});
 
+	it('is settled by a date in a title', () => {
+		const file = `Saved on 03/31/2026\n${withDates('03/04/2026')}`;
+		expect(read(file)).toMatchObject({ dates: ['2026-03-04'], asks: [] });
+	});
+
+	it('is month first under an East Asian header, when there is no year', () => {
+		expect(read('日付,金額\n03/04,-450')).toMatchObject({
+			dates: ['2026-03-04'],
+			asks: ['year'],
+		});
+	});
+
 	it('is likely the one that makes a short run of days, and else the local one', () => {
 		const run = withDates('05/01/2026', '05/02/2026', '05/03/2026');
 		expect(read(run, { dateOrder: 'dmy' }).dates[2]).toBe('2026-05-03');

@@ -120,3 +120,8 @@ describe('QIF', () => {
 		expect(open(qif('!Type:Invst|D25/03/2026|NBuy|T100|^'))).toBe('investment');
 	});
 });
+
+it('does not take round amounts for cents where the format has no such thing', () => {
+	const file = '!Type:Bank\nD2026-03-04\nT-80\n^\nD2026-03-05\nT-120\n^';
+	expect(read(file, { currency: 'EUR' })).toMatchObject({ amounts: [-8000, -12000], asks: [] });
+});

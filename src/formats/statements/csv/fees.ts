@@ -1,11 +1,11 @@
 import type { AmountColumn } from '../amount-column';
 import { choose, type Question, type ReadOptions } from '../statement';
-import { confirmedBy } from './balance';
+import { vocabulary } from '../words/vocabulary';
 import type { Amounts, MoneyColumns } from './read-money';
 
 type Use = 'included' | 'extra';
 
-const INCLUSIVE = /\b(net|nett?o|total|líquido|incl|including)\b/i;
+const INCLUSIVE = vocabulary('net, neto, netto, total, líquido, incl, including, 正味');
 
 function provenUse(
 	values: Amounts,
@@ -13,13 +13,23 @@ function provenUse(
 	fees: AmountColumn,
 	table: MoneyColumns
 ): Use | undefined {
-	const lean = confirmedBy(table.balances, charged) - confirmedBy(table.balances, values);
+	// The balance before a payment may be anywhere, where rows of several currencies are mixed.
+	const known = new Set(table.balances);
+	const addingUp = (amounts: Amounts): number =>
+		table.balances.filter(
+			(after, row) =>
+				fees[row]?.size && after !== undefined && known.has(after - (amounts[row] || NaN))
+		).length;
+	const lean = addingUp(charged) - addingUp(values);
 	if (lean !== 0) return lean > 0 ? 'extra' : 'included';
-	if (INCLUSIVE.test(table.header[table.columns.amount ?? -1] ?? '')) return 'included';
-	// A fee with no amount beside it can't be inside one, and one with a row of its own is counted there.
-	if (fees.every((fee, row) => !fee?.size || !values[row])) return 'extra';
+	if (INCLUSIVE.foundIn(table.header[table.columns.amount ?? table.columns.debit ?? -1] ?? ''))
+		return 'included';
+	// A fee with a row of its own is counted there.
 	const amounts = new Set(values);
-	return fees.every((fee) => !fee?.size || amounts.has(-fee.size)) ? 'included' : undefined;
+	const haveOwnRows = fees.every(
+		(fee, row) => !fee?.size || !values[row] || amounts.has(-fee.size)
+	);
+	return haveOwnRows ? 'included' : undefined;
 }
 
 /** Takes a fee column off the amounts, if the bank hasn't already. */
@@ -34,7 +44,8 @@ export function applyFees(
 		const fee = fees[row]?.size;
 		return fee ? (value ?? 0) - fee : value;
 	});
-	const results = { included: values, extra: charged };
+	// A fee with no amount beside it can't be inside one.
+	const results = { included: values.map((value, row) => value || charged[row]), extra: charged };
 	const proven = provenUse(values, charged, fees, table);
 	if (proven) return { values: results[proven] };
 

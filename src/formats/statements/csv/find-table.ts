@@ -1,9 +1,12 @@
 import { inSteps, type Work } from '@/src/domain/imports/work';
 
 import { CELL } from '../words/cell-words';
+import { HEADER } from '../words/header-words';
 import { isHeader, isLabels, isPayment, type Row } from './row-kinds';
 
 export type Table = {
+	/** The rows above the header. */
+	titles: Row[];
 	/** Empty if the file has no header. */
 	header: string[];
 	/** The rows after the header, footers included. */
@@ -11,6 +14,16 @@ export type Table = {
 	/** How many cells most rows have. */
 	width: number;
 };
+
+/** A column from top to bottom, or nothing for no column. */
+export function cellsAt({ rows }: Table, index = -1): string[] {
+	return index < 0 ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
+}
+
+/** Chinese, Japanese and Korean put the month before the day, and their money has no thousandths. */
+export function isEastAsian({ header }: Table): boolean {
+	return /[\u3040-\ud7af]/.test(header.join());
+}
 
 type Section = { header: string[]; key: string; rows: Row[] };
 
@@ -29,6 +42,18 @@ function usualWidth(payments: Row[]): number {
 	return commonest(payments.map(({ cells }) => [cells.length, 1])) ?? 0;
 }
 
+/** A sheet's merged cells can leave each name beside its column, which shows in the dates' name. */
+function realigned(header: string[], payments: Row[]): string[] {
+	const isUsed = (index: number): boolean => payments.some(({ cells }) => cells[index]);
+	if (isUsed(header.findIndex(HEADER.date.foundIn))) return header;
+	const names = [...header];
+	header.forEach((name, index) => {
+		const home = [index - 1, index + 1].find((beside) => !names[beside] && isUsed(beside));
+		if (home !== undefined && !isUsed(index)) [names[home], names[index]] = [name, ''];
+	});
+	return names;
+}
+
 /** For a file with no header, or one in words that we don't know. */
 function unnamedTable(rows: Row[]): Table | undefined {
 	const start = rows.slice(0, LONGEST_PREAMBLE);
@@ -39,16 +64,17 @@ function unnamedTable(rows: Row[]): Table | undefined {
 	const at = rows.indexOf(first);
 	const above = rows[at - 1]?.cells ?? [];
 	const header = isLabels(above) && filled(above) > Math.max(1, width / 2) ? above : [];
-	return { header, rows: rows.slice(at), width };
+	return { titles: rows.slice(0, at), header, rows: rows.slice(at), width };
 }
 
 /** Finds the table of payments among a file's titles, summaries and other tables. */
 export function* findTable(rows: Row[]): Work<Table | undefined> {
+	const titles: Row[] = [];
 	const sections: Section[] = [];
 	let isPending = false;
 	yield* inSteps(rows, (row, index) => {
 		if (!isHeader(row.cells)) {
-			sections.at(-1)?.rows.push(isPending ? { ...row, skip: 'pending' } : row);
+			(sections.at(-1)?.rows ?? titles).push(isPending ? { ...row, skip: 'pending' } : row);
 			return;
 		}
 		const title = rows[index - 1]?.cells.filter(Boolean) ?? [];
@@ -67,9 +93,11 @@ export function* findTable(rows: Row[]): Work<Table | undefined> {
 	const key = commonest(tables.map((each) => [each.key, each.rows.length * each.header.length]));
 	const main = tables.find((section) => section.key === key);
 	if (!main) return;
+	const payments = paymentsIn(main);
 	return {
-		header: main.header,
-		width: usualWidth(paymentsIn(main)) || main.header.length,
+		titles,
+		header: realigned(main.header, payments),
+		width: usualWidth(payments) || main.header.length,
 		rows: tables.flatMap((section) =>
 			section.key === key
 				? section.rows

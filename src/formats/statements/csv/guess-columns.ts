@@ -45,7 +45,7 @@ function guessDirection(surveys: Survey[]): Survey | undefined {
 			column.holds === 'directions' &&
 			(directionsIn(column) > 1 ||
 				headsDirections(column.name) ||
-				column.values.some((value) => /^(...|[cd]r|\+)/i.test(value)))
+				column.values.some((value) => /^(...|[cd]r|\+|[^ -~]{2})/i.test(value)))
 	);
 	return best(
 		likely,
@@ -61,50 +61,86 @@ function guessCurrency(surveys: Survey[], money: Survey | undefined): Survey | u
 		roleNamed(column.name) === 'amount' &&
 		!/gross|brut/i.test(column.name) &&
 		column.amounts.some((amount, row) => amount && amount.size !== money.amounts[row]?.size);
+	// Another amount claims the currency beside it, unless it has one on its far side.
+	const isClaimed = ({ index }: Survey): boolean =>
+		[-1, 1].some(
+			(side) =>
+				isOtherAmount(surveys[index + side]) &&
+				surveys[index + 2 * side]?.holds !== 'currencies'
+		);
 	const distance = ({ index }: Survey): number => Math.abs(index - money.index - 0.1);
 	const own = surveys.filter(
 		(column) =>
 			column.holds === 'currencies' &&
 			!HEADER.foreign.foundIn(column.name) &&
 			column.values.length >= money.values.length &&
-			(column.index === money.index + 1 ||
-				![surveys[column.index - 1], surveys[column.index + 1]].some(isOtherAmount))
+			(column.index === money.index + 1 || !isClaimed(column))
 	);
 	return best(own, (column) => -distance(column));
 }
 
+const lettersIn = ({ values }: Survey): number => values.join('').replace(/[\d\s!-@]/g, '').length;
+
+/** Whether the column holds codes, such as account numbers, in place of words. */
+function isReference(column: Survey): boolean {
+	return (
+		lettersIn(column) < column.values.join('').length * 0.3 ||
+		column.values.every((value) => /^[\w-]*\d[\w-]*$/.test(value.slice(0, 40)))
+	);
+}
+
+/** Where payer and payee have a column each, the payer's names the other party for money in. */
+export function guessPayer(surveys: Survey[]): Survey | undefined {
+	const { aside, party, payer } = TEXT_HEADER;
+	const names = surveys.filter(({ name }) => !aside.foundIn(name));
+	const found = names.find(({ name }) => payer.foundIn(name) && !name.includes('/'));
+	const hasPayee = names.some((column) => column !== found && party.foundIn(column.name));
+	return found && hasPayee && !isReference(found) ? found : undefined;
+}
+
+/** How strongly a column's header and look promise a description. */
+function promise(column: Survey): number {
+	const { aside, party, payer, description, note } = TEXT_HEADER;
+	const weights = [
+		[aside, -1],
+		[party, 3],
+		[payer, 3],
+		[description, 2.5],
+		[note, 1.5],
+	] as const;
+	const named = weights.find(([words]) => words.foundIn(column.name))?.[1] ?? 0;
+	return isReference(column) ? named - 3 : named;
+}
+
 /** The columns that best say what each payment was: who first, then what for. */
 function guessDescriptions(words: Survey[], rows: number): Survey[] {
-	const weight = ({ name }: Survey): number => {
-		if (TEXT_HEADER.aside.foundIn(name)) return -1;
-		if (TEXT_HEADER.party.foundIn(name)) return 3;
-		return TEXT_HEADER.description.foundIn(name)
-			? 2.5
-			: TEXT_HEADER.note.foundIn(name)
-				? 1.5
-				: 0;
-	};
 	const ranked = words
 		.map((column) => {
-			const text = column.values.join('');
-			const letters = text.replace(/[\d\s!-@]/g, '').length;
-			const isReference =
-				letters < text.length * 0.3 ||
-				column.values.every((value) => /^\w*\d\w*$/.test(value.slice(0, 40)));
-			const score = (2 * variety(column) + Math.min(letters / 40, rows / 2)) / rows;
-
-			return { column, weight: isReference ? weight(column) - 3 : weight(column), score };
+			const weight = promise(column);
+			const richness =
+				(2 * variety(column) + Math.min(lettersIn(column) / 40, rows / 2)) / rows;
+			// "Description 2" only carries on from "Description 1".
+			return {
+				column,
+				weight,
+				score: weight + richness - Number(/[2-9]$/.test(column.name)),
+			};
 		})
-		.sort((a, b) => b.weight + b.score - a.weight - a.score);
+		.sort((a, b) => b.score - a.score);
+	const first = ranked.find(({ weight }) => weight > 0) ?? ranked[0];
+	if (!first) return [];
+
+	const rest = ranked.filter((each) => each !== first);
 	// The same words on every row, such as the account's name, add nothing to a description.
-	const named = ranked
-		.filter((each) => each.weight > 0)
-		.filter(
-			({ column }, rank) =>
-				rank === 0 || variety(column) > 1 || column.values.length < Math.max(rows, 3)
+	const varies = (column: Survey): boolean =>
+		variety(column) > 1 || column.values.length < Math.max(rows, 3);
+	const second =
+		rest.find(({ column, weight }) => weight > 0 && varies(column)) ??
+		rest.find(
+			({ column, weight }) =>
+				weight === 0 && variety(column) > Math.max(2, variety(first.column))
 		);
-	const chosen = named.length > 0 ? named.slice(0, 2) : ranked.slice(0, 1);
-	return chosen
+	return (second ? [first, second] : [first])
 		.sort((a, b) => b.weight - a.weight || a.column.index - b.column.index)
 		.map(({ column }) => column);
 }
@@ -119,8 +155,9 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 	);
 	const status = guessStatus(words);
 	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));
+	const taken = [status, category, guessPayer(surveys)];
 	const [description, details] = guessDescriptions(
-		words.filter((column) => column !== status && column !== category),
+		words.filter((column) => !taken.includes(column)),
 		date?.values.length || 1
 	);
 	const { amount, debit } = money.columns;

@@ -20,7 +20,8 @@ export function roleNamed(name: string): Role {
 	const isOut = HEADER.debit.foundIn(name);
 	const isIn = HEADER.credit.foundIn(name) || /^in\b(?! \w)/i.test(name);
 	if (HEADER.balance.foundIn(name)) return 'balance';
-	if (HEADER.fee.foundIn(name)) return /incl|after/i.test(name) ? 'amount' : 'fee';
+	// "Amount incl. fees" and "Billed (of which fees)" are no fees.
+	if (HEADER.fee.foundIn(name.replace(/(incl|after|[(（]).*/i, ''))) return 'fee';
 	if (!isAmount && HEADER.figure.foundIn(name)) return 'figure';
 	if ((isOut && isIn) || HEADER.bothWays.foundIn(name)) return 'amount';
 	if (isOut || isIn) return isOut ? 'debit' : 'credit';
@@ -38,11 +39,32 @@ const hasMoneyMarks = ({ amounts }: Survey): boolean =>
 
 const hasMinus = ({ amounts }: Survey): boolean => amounts.some((each) => each?.sign === -1);
 
-/** Whether each row uses one of the two columns, as with money out and money in. */
+/** How many rows use just one of two columns, as with money out and money in. */
+function turnsTaken(a: Survey | undefined, b: Survey | undefined): number {
+	const both = a?.amounts.filter((amount, row) => amount?.size && b?.amounts[row]?.size) ?? [];
+	return usedRows(a) + usedRows(b) - 2 * both.length;
+}
+
 function takeTurns(a: Survey, b: Survey): boolean {
-	const both = a.amounts.some((amount, row) => amount?.size && b.amounts[row]?.size);
-	const [first, second] = [usedRows(a), usedRows(b)];
-	return !both && first > 0 && second > 0 && first + second >= a.amounts.length * 0.8;
+	const [first, second, turns] = [usedRows(a), usedRows(b), turnsTaken(a, b)];
+	return first > 0 && second > 0 && turns === first + second && turns >= a.amounts.length * 0.8;
+}
+
+/** The columns that would give other amounts. Copies and small counts would not. */
+function rivalsOf(chosen: Survey[], columns: Survey[]): Survey[] {
+	return columns.filter(
+		(column) =>
+			column.values.some((value) => !/^(\d|[0.,]+)$/.test(value)) &&
+			!chosen.some(({ values }) => values.join() === column.values.join())
+	);
+}
+
+/** Whether a balance adds up better once a column is taken off the amount, as a fee is. */
+function actsAsFee(column: Survey, amount?: Survey, balance?: Survey): boolean {
+	if (!amount || !balance) return false;
+	const [balances, values] = [valuesOf(balance), valuesOf(amount)];
+	const charged = values.map((value = 0, row) => value - (column.amounts[row]?.size ?? 0));
+	return confirmedBy(balances, charged) > confirmedBy(balances, values);
 }
 
 function byName(candidates: Survey[]): MoneyGuess | undefined {
@@ -62,15 +84,20 @@ function byName(candidates: Survey[]): MoneyGuess | undefined {
 	};
 	const pick = (role: Role): Survey | undefined => best(named(role), rank);
 	const partnerOf = (column: Survey | undefined): Survey | undefined =>
-		column && named('unknown').find((other) => takeTurns(column, other));
+		column &&
+		[...named('unknown'), ...named('amount')].find((other) => takeTurns(column, other));
 
 	const amount = pick('amount');
 	const debit = pick('debit') ?? partnerOf(pick('credit'));
 	const credit = pick('credit') ?? partnerOf(debit);
-	const beside = { balance: balance?.index, fee: pick('fee')?.index };
-	const paired = usedRows(debit) + usedRows(credit);
+	const fee = pick('fee') ?? named('unknown').find((each) => actsAsFee(each, amount, balance));
+	const beside = { balance: balance?.index, fee: fee?.index };
+	const paired = turnsTaken(debit, credit);
 	if (amount && usedRows(amount) >= (debit && credit ? paired + 1 : paired)) {
-		return { columns: { amount: amount.index, ...beside }, sure: true };
+		// A header that names only a currency may be an unknown word for the balance.
+		const sure =
+			HEADER.amount.foundIn(amount.name) || rivalsOf([amount], named('amount')).length === 0;
+		return { columns: { amount: amount.index, ...beside }, sure };
 	}
 	if (debit)
 		return { columns: { debit: debit.index, credit: credit?.index, ...beside }, sure: true };
@@ -99,14 +126,13 @@ function byContent(numbers: Survey[]): MoneyGuess {
 		const confirmed = balance ? confirmedBy(valuesOf(balance), values) : 0;
 		const isConfirmed = confirmed > 0 && confirmed * 2 >= values.length - 1;
 		const outs = values.filter((value = 0) => value < 0).length;
+		const rivals = rivalsOf(used, movers);
+		// Beside a signed column, one that never goes below zero is a balance with gaps.
+		const isBesideBalance =
+			rivals.length === 1 && used.some(hasMinus) && !rivals.some(hasMinus);
 		return {
 			columns: { ...columns, balance: isConfirmed ? balance?.index : undefined },
-			// Beside a column that never goes below zero, the signed one is the amount.
-			sure:
-				isConfirmed ||
-				movers.every(
-					(column) => used.includes(column) || (used.some(hasMinus) && !hasMinus(column))
-				),
+			sure: isConfirmed || rivals.length === 0 || isBesideBalance,
 			score: (isConfirmed ? 4 * confirmed : 0) + 2 * values.filter(Boolean).length + outs / 2,
 		};
 	});
@@ -121,8 +147,9 @@ export function guessMoney(surveys: Survey[]): MoneyGuess {
 	);
 	const named = byName([...numbers, ...unused]);
 	const { amount, debit, credit } = named?.columns ?? {};
-	const isUsed = numbers.some(({ index }) => [amount, debit, credit].includes(index));
-	if (named && (isUsed || numbers.length === 0)) return named;
+	const isUsed = [amount, debit, credit].some((index = -1) => usedRows(surveys[index]));
+	const hasRival = numbers.some((each) => usedRows(each) && roleNamed(each.name) === 'unknown');
+	if (named && (isUsed || !hasRival)) return named;
 	const guess = byContent(numbers);
 	// If the header puts the amount somewhere else, these numbers may be anything.
 	return surveys.some(({ name }) => HEADER.amount.is(name)) ? { ...guess, sure: false } : guess;

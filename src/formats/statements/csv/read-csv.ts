@@ -9,40 +9,52 @@ import type { ReadOptions, Statement } from '../statement';
 import { currencyInHeader, currencyNamed } from '../words/currencies';
 import { TEXT_HEADER } from '../words/header-words';
 import { applyFees } from './fees';
+import { cellsAt, isEastAsian } from './find-table';
 import { readOwnExport } from './own-export';
 import { readDates } from './read-dates';
 import { readMoney } from './read-money';
 import { rowFaults } from './row-faults';
 import type { CsvFile } from './scan-csv';
+import { isBlank } from './survey';
+
+/** Gives each row's description, which depends on the way its money went. */
+function describer(file: CsvFile, columns: Columns): (row: number, amountMinor?: number) => string {
+	const wordsAt = (index: number | undefined): string[] =>
+		cellsAt(file, index).map((cell) => (cell.length < 5 && isBlank(cell) ? '' : cell));
+	const [names, details] = [wordsAt(columns.description), wordsAt(columns.details)];
+	const payers =
+		columns.description === file.columns.description ? wordsAt(file.payerColumn) : [];
+	const types = wordsAt(file.header.findIndex(TEXT_HEADER.type.is));
+	return (row, amountMinor = 0) => {
+		const name = (amountMinor > 0 && payers[row]) || names[row];
+		return joinDescription(name, details[row]) || (types[row] ?? '');
+	};
+}
 
 export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	if (file.isOwnExport && !options.columns) return yield* readOwnExport(file, options);
 	const { header, rows } = file;
 	const columns = options.columns ?? file.columns;
-	const cellsAt = (index = -1): string[] =>
-		index < 0 ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
-	const texts = (role: keyof Columns): string[] => cellsAt(columns[role]);
-
-	const otherDates = (): string[] => file.dateColumns.flatMap(cellsAt);
-	const dates = yield* stretch(0, 0.2, readDates(texts('date'), otherDates, options));
+	const texts = (role: keyof Columns): string[] => cellsAt(file, columns[role]);
+	const dates = yield* stretch(0, 0.2, readDates(file, columns.date, options));
 
 	const ownCurrency = currencyInHeader(header[columns.amount ?? columns.debit ?? -1] ?? '');
 	const currencies = texts('currency').map(remembering(currencyNamed));
-	// No currency of East Asia has three decimals, so its script says as much as naming the yen.
 	const markedLike =
-		ownCurrency ??
-		currencies.find(Boolean) ??
-		(/[\u3040-\ud7af]/.test(header.join()) ? 'JPY' : undefined);
+		ownCurrency ?? currencies.find(Boolean) ?? (isEastAsian(file) ? 'JPY' : undefined);
 	const moneyTexts = (['amount', 'debit', 'credit', 'balance', 'fee'] as const).map(texts);
-	const written = yield* stretch(0.2, 0.5, readAmountColumns(moneyTexts, markedLike, options));
+	const written = yield* stretch(
+		0.2,
+		0.5,
+		readAmountColumns(moneyTexts, { currency: markedLike, allowsCents: true }, options)
+	);
 	const [amount = [], debit = [], credit = [], balance = [], fee = []] = written.columns;
 	const balances = balance.map((each) => each && signed(each));
 	const table = { header, columns, texts, amount, debit, credit, balances };
 	const money = readMoney(table);
 	const fees = applyFees(money.values, fee, table, options);
 
-	const [names, details] = [texts('description'), texts('details')];
-	const types = cellsAt(header.findIndex(TEXT_HEADER.type.is));
+	const describe = describer(file, columns);
 	const categories = texts('category');
 	const faultOf = rowFaults(file, columns);
 	const drafts: Draft[] = [];
@@ -51,12 +63,18 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 		0.5,
 		0.7,
 		inSteps(rows, ({ line, cells, skip }, row) => {
+			const amountMinor = fees.values[row];
+			const above = drafts[drafts.length - 1];
+			const isUndated = !cells[columns.date ?? -1];
+			// Some banks date only each day's first row. The balance tells the others from totals.
+			const isSameDay =
+				isUndated && (balances[row] ?? NaN) - (balances[row - 1] ?? NaN) === amountMinor;
 			const draft: Draft = {
 				line,
 				cells,
-				date: dates.days[row],
-				amountMinor: fees.values[row],
-				description: joinDescription(names[row], details[row]) || (types[row] ?? ''),
+				date: isSameDay ? above?.date : dates.days[row],
+				amountMinor,
+				description: describe(row, amountMinor),
 				category: categories[row] || undefined,
 				currency:
 					currencies[row] ??
@@ -65,11 +83,10 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 			};
 			draft.skip = skip ?? faultOf(draft);
 			if (draft.date && money.undirected?.has(row)) draft.skip ??= 'noDirection';
-			const above = drafts[drafts.length - 1];
 			const isRunOn =
 				draft.skip === 'notAPayment' &&
 				draft.description &&
-				!cells[columns.date ?? -1] &&
+				isUndated &&
 				rows[row - 1]?.line === line - 1;
 			if (isRunOn && above?.date) above.description += ` ${draft.description}`;
 			else drafts.push(draft);

@@ -4,19 +4,28 @@ import { stretch, type Work } from '@/src/domain/imports/work';
 
 import { readDateColumn, type DateColumn } from '../date-column';
 import { choose, type ReadOptions } from '../statement';
+import { cellsAt, isEastAsian } from './find-table';
+import type { Row } from './row-kinds';
+import type { CsvFile } from './scan-csv';
 
 const LEAP_YEAR = 2024;
+const DATE_IN_TEXT = /\b\d\d?([/-])\d\d?\1[12]\d{3}\b/g;
 
-/** `4月30日`, `30.04.` or `30 Apr` with a year after it, for now. */
-function withYear(text: string): string {
-	if (/[月월]/.test(text)) return `${LEAP_YEAR}年${text}`;
+/** `4月30日`, `30.04.` or `30 Apr` with a year, for now. */
+function withYear(text: string, isYearFirst: boolean): string {
+	if (isYearFirst || /[月월]/.test(text)) return `${LEAP_YEAR}年${text}`;
 	return /^\d\d?\.\d\d?\.?$/.test(text)
 		? text.replace(/\.?$/, `.${LEAP_YEAR}`)
 		: `${text}/${LEAP_YEAR}`;
 }
 
-function* readYearless(texts: string[], options: ReadOptions): Work<DateColumn> {
-	const { days, questions } = yield* readDateColumn(texts.map(withYear), options);
+function* readYearless(
+	texts: string[],
+	isYearFirst: boolean,
+	options: ReadOptions
+): Work<DateColumn> {
+	const full = texts.map((text) => withYear(text, isYearFirst));
+	const { days, questions } = yield* readDateColumn(full, options);
 	const row = days.findIndex(Boolean);
 	if (row < 0) return { days, questions };
 
@@ -37,14 +46,26 @@ function* readYearless(texts: string[], options: ReadOptions): Work<DateColumn> 
 	};
 }
 
+/** The dates in titles such as "Balance on 31/10/2026". */
+function datesIn(titles: Row[]): string[] {
+	return titles.flatMap(({ cells }) => cells.join(' ').match(DATE_IN_TEXT) ?? []);
+}
+
 export function* readDates(
-	texts: string[],
-	otherDates: () => string[],
+	file: CsvFile,
+	index: number | undefined,
 	options: ReadOptions
 ): Work<DateColumn> {
+	const texts = cellsAt(file, index);
 	const dates = yield* stretch(0, 0.5, readDateColumn(texts, options));
-	if (!dates.days.some(Boolean)) return yield* stretch(0.5, 1, readYearless(texts, options));
+	if (!dates.days.some(Boolean))
+		return yield* stretch(0.5, 1, readYearless(texts, isEastAsian(file), options));
 	if (dates.questions.length === 0) return dates;
 	// The file's other dates are written the same way, and may settle the order.
-	return yield* stretch(0.5, 1, readDateColumn(texts.concat(otherDates()), options));
+	const others = file.dateColumns.flatMap((other) => cellsAt(file, other));
+	return yield* stretch(
+		0.5,
+		1,
+		readDateColumn(texts.concat(others, datesIn(file.titles)), options)
+	);
 }

@@ -22,6 +22,11 @@ function undatedKind({ cells, amountMinor }: Draft, dateCell: string): SkipReaso
 	return amountMinor === undefined ? 'notAPayment' : undefined;
 }
 
+/** Whether a cell such as "initial_balance" or "Total" marks its row as a sum of others. */
+function namesSum(cell: string): boolean {
+	return /^\D+$/.test(cell) && (HEADER.balance.foundIn(cell) || CELL.total.is(cell));
+}
+
 /** An unquoted separator pushes cells out of their columns, and a cut-off file loses digits. */
 function damageTest({ header, width, rows }: Table, columns: Columns): (draft: Draft) => boolean {
 	const money = Math.max(columns.amount ?? -1, columns.debit ?? -1, columns.credit ?? -1);
@@ -61,6 +66,7 @@ export function rowFaults(
 	columns: Columns
 ): (draft: Draft) => SkipReason | undefined {
 	const statusOf = remembering(statusNamed);
+	const isSum = remembering(namesSum);
 	const isDamaged = damageTest(table, columns);
 	const booking = bookingColumn(table.rows, table.dateColumns, columns);
 
@@ -70,6 +76,7 @@ export function rowFaults(
 		const status = statusOf(cell(columns.status));
 		if (status) return status;
 		if (draft.date === undefined) return undatedKind(draft, cell(columns.date));
+		if (!draft.description && draft.cells.some(isSum)) return 'balance';
 		// A memo posting is a hold, which hasn't moved any money.
 		if (cell(columns.direction) === 'Memo' || (booking !== undefined && !cell(booking)))
 			return 'pending';

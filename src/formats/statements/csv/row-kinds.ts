@@ -1,7 +1,7 @@
 import { readWrittenAmount } from '../amount-text';
 import { isClearlyDate } from '../date-text';
 import type { SkipReason } from '../statement';
-import { HEADER } from '../words/header-words';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
 
 export type Row = { line: number; cells: string[]; skip?: SkipReason };
 
@@ -20,12 +20,12 @@ function namesMoney(name: string): boolean {
 	return HEADER.amount.foundIn(name) || HEADER.debit.foundIn(name) || HEADER.credit.foundIn(name);
 }
 
-/** Whether the row names a column of dates and another of money. */
+/** Whether the row names a column of money, and another of dates or descriptions. */
 export function isHeader(cells: string[]): boolean {
 	if (!isLabels(cells)) return false;
 	const names = cells.filter((cell) => cell && cell.length <= LONGEST_HEADER);
-	const date = names.findIndex((name) => HEADER.date.foundIn(name));
-	return date >= 0 && names.some((name, index) => index !== date && namesMoney(name));
+	const other = names.find(HEADER.date.foundIn) ?? names.find(TEXT_HEADER.description.is);
+	return other !== undefined && names.some((name) => name !== other && namesMoney(name));
 }
 
 export function isPayment(cells: string[]): boolean {

@@ -6,7 +6,7 @@ import { lineCounter } from '../lines';
 import { isHeader, isPayment, type Row } from './row-kinds';
 
 // A comma and a space comes last, for the files that put one before each quote.
-const DELIMITERS = [';', '\t', ',', '|', ', '];
+const DELIMITERS = [';', '\t', ',', '~|~', '|', '~', ', '];
 /** Also the longest row. */
 const CHUNK = 32_768;
 const SAMPLE = { characters: 12_000, telling: 6 };

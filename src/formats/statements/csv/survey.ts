@@ -30,7 +30,11 @@ function contentOf(name: string, cells: string[], values: string[]): Survey['hol
 	const few = values.filter((_, index) => index % Math.ceil(values.length / 12) === 0);
 	const mostly = (test: (value: string) => unknown): boolean =>
 		few.filter(test).length * 2 > few.length;
-	if (mostly(HEADER.date.foundIn(name) ? mayBeDate : isClearlyDate)) return 'dates';
+	// A description such as "Interest to 3 Apr 2026" reads as a date too.
+	const isDates = HEADER.date.foundIn(name)
+		? mostly(mayBeDate)
+		: mostly(isClearlyDate) && !TEXT_HEADER.description.foundIn(name);
+	if (isDates) return 'dates';
 	if (mostly(readWrittenAmount)) return 'numbers';
 	if (mostly(currencyNamed)) return 'currencies';
 	// A column of types may hold the odd direction word among many others.
@@ -52,8 +56,8 @@ export function surveyColumns({ header, rows, width }: Table): Survey[] {
 	// A column that is seldom used, as money in may be, is sampled where it is used.
 	const columns = [...indexes];
 	for (const index of own === ends ? [] : columns) {
-		if (sample.some((cells) => cells[index])) continue;
-		const used = own.find((cells) => cells[index]);
+		const uses = (cells: string[]): boolean => /[^0.,]/.test(cells[index] ?? '');
+		const used = sample.some(uses) ? undefined : own.find(uses);
 		if (used && isPayment(used)) sample.push(used);
 	}
 

@@ -4,7 +4,7 @@ import { vocabulary } from './vocabulary';
 export const CELL = {
 	/** Directions that the words for debit and credit columns don't cover. */
 	out: vocabulary(`
-		d, db, dbit, deb, s, sent, paid out, money out, lastschrift, spesa, uitgaand, wydatek,
+		d, db, dbit, deb, s, sent, paid out, money out, spesa, uitgaand, wydatek,
 		cheltuieli, udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi,
 		nợ, 借, 支, 支払い`),
 	in: vocabulary(`
@@ -76,9 +76,9 @@ export const CELL = {
 	receipt: vocabulary(`
 		thank you, payment received, refund*, return, cashback, salary, payroll, wages, deposit,
 		top up, topup, income, interest applied, interest earned, interest paid, devolución,
-		nómina, su pago, remboursement, salaire, reçu, merci, gutschrift, *erstattung, gehalt,
-		lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris, terugbetaling,
-		zwrot, wynagrodzenie, mzda, salariu, munkabér, μισθ*, lön, lønn, insättning, indbetaling,
+		nómina, su pago, remboursement, salaire, reçu, merci, besten dank, erhalten, gutschrift, *erstattung, gehalt,
+		lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris, terugbetaling, bedankt, ontvangen, ricevuto, recibido,
+		zwrot, wpływ*, przychodzący, wynagrodzenie, mzda, salariu, munkabér, μισθ*, lön, lønn, insättning, indbetaling,
 		innbetaling, palkka, maaş, iade, зарплата, возврат, пополнение, повернення, راتب, משכורת,
 		वेतन, เงินเดือน, lương, gaji, 給与, 返金, 工资, 退款, 还款, 급여, 환불`),
 };

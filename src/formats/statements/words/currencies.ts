@@ -9,6 +9,7 @@ const SIGNS = new Map(
 	MXN mx$, TWD nt$, BRL r$, INR ₹, KRW ₩ ￦ 원, RUB ₽ руб р rur, UAH ₴ грн, TRY ₺ tl, ILS ₪ שח ש"ח,
 	THB ฿ บาท, VND ₫ đ vnđ, IDR rp, PLN zł zl, CZK kč, HUF ft, RON lei, CNY 元 人民币 人民币元 rmb cn¥,
 	JPY 円 jp¥, CHF fr sfr, PHP ₱, NGN ₦, MYR rm, ZAR r, KES ksh, BGN лв, SAR رس, AED دإ, EGP جم,
+	JOD دا, KWD دك, QAR رق, BHD دب, OMR رع, MAD دم, DZD دج, TND دت, IQD دع, PEN s/, KZT ₸,
 	$ $, ¥ ¥ ￥ \\, kr kr, Rs rs`
 		.split(/,\s+/)
 		.flatMap((group) => {
