@@ -2,9 +2,14 @@ import type { Id } from '@/src/domain/ids';
 import type { FamilyView } from '@/src/protocol/family-view';
 
 import { AdultConnection } from './adult-connection';
-import { catchUp, loadCopy, saveCopy, type SharedCopy } from './shared-copy';
-
-const CHILD = 'child-';
+import {
+	catchUp,
+	loadCopy,
+	removeCopy,
+	saveCopy,
+	savedChildIds,
+	type SharedCopy,
+} from './shared-copy';
 
 /** A parent's seat, which also keeps a copy of what each child shares. */
 export class ParentConnection extends AdultConnection {
@@ -19,7 +24,7 @@ export class ParentConnection extends AdultConnection {
 	protected override async loadSaved(): Promise<void> {
 		await super.loadSaved();
 		for (const { id } of this.view?.children ?? []) {
-			const copy = await loadCopy(this.files, CHILD + id);
+			const copy = await loadCopy(this.files, id);
 			if (copy) this.copies.set(id, copy);
 		}
 		this.showCopies();
@@ -28,11 +33,11 @@ export class ParentConnection extends AdultConnection {
 	protected override async readView(): Promise<FamilyView> {
 		const view = await super.readView();
 		const childIds = view.children.map(({ id }) => id);
-		for (const id of new Set([...this.copies.keys(), ...(await this.files.names(CHILD))])) {
+		for (const id of new Set([...this.copies.keys(), ...(await savedChildIds(this.files))])) {
 			if (childIds.includes(id)) continue;
 			this.copies.delete(id);
 			this.showCopies();
-			await this.files.remove(CHILD + id);
+			await removeCopy(this.files, id);
 		}
 		for (const id of childIds) await this.readChild(id);
 		return view;
@@ -44,7 +49,7 @@ export class ParentConnection extends AdultConnection {
 		if (copy === known) return;
 		this.copies.set(id, copy);
 		this.showCopies();
-		await saveCopy(this.files, CHILD + id, copy);
+		this.copies.set(id, await saveCopy(this.files, id, copy));
 	}
 
 	private showCopies(): void {

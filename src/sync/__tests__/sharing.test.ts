@@ -207,6 +207,24 @@ describe('staying in step', () => {
 		expect(parent.notesOf(teen)).toHaveLength(16);
 	});
 
+	it('caches a new entry without rewriting the history, and wipes a withdrawn one', async () => {
+		const { parent, teen } = await world.family();
+		const history = () =>
+			[...parent.files.disk.keys()].filter((path) => path.includes('_child-'));
+		const before = history();
+		const id = await teen.spend('TAKEN BACK');
+		await settle(teen, parent);
+		parent.network.cut();
+		await parent.restart();
+		await parent.family.run('refresh');
+		expect([history(), parent.notesOf(teen)]).toEqual([[before[0]], ['TAKEN BACK']]);
+
+		parent.reconnect();
+		await teen.edit(id, { shared: false });
+		await settle(teen, parent);
+		expect([...parent.files.disk.values()].join()).not.toContain('TAKEN BACK');
+	});
+
 	it('shares an Undo like any other change', async () => {
 		const { parent, teen } = await world.family();
 		const deletion = await teen.commit(deleteEntry(await teen.spend('lunch')));
