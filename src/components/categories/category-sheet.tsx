@@ -39,20 +39,23 @@ export function CategorySheet({
 	return (
 		<Sheet open={open} onClose={onClose} title={title ?? t('common.category')}>
 			{children}
-			<View
-				role="radiogroup"
-				aria-label={t('common.category')}
-				className="flex-row flex-wrap gap-y-3 px-3 py-2"
-			>
-				{categories.map((category) => (
-					<CategoryChoice
-						key={category.id}
-						category={category}
-						chosen={category.id === value}
-						className="max-w-full min-w-[25%]"
-						onPress={closeThen(() => onChoose(category.id))}
-					/>
-				))}
+			{/* On a phone, a tile's 25% would count the grid's own padding, and only three would fit. */}
+			<View className="px-3 py-2">
+				<View
+					role="radiogroup"
+					aria-label={t('common.category')}
+					className="flex-row flex-wrap gap-y-3"
+				>
+					{categories.map((category) => (
+						<CategoryChoice
+							key={category.id}
+							category={category}
+							chosen={category.id === value}
+							className="max-w-full min-w-[25%]"
+							onPress={closeThen(() => onChoose(category.id))}
+						/>
+					))}
+				</View>
 			</View>
 			{onCreate && (
 				<Button

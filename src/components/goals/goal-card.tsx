@@ -40,7 +40,7 @@ export function GoalCard({ goal, photoUri, onPress, children }: Props): ReactNod
 			<View className="flex-row items-center gap-3">
 				<GoalPicture icon={goal.icon} photoUri={photoUri} size={52} reached={reached} />
 				<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-					<View className="shrink grow basis-3/5">
+					<View className="grow basis-3/5">
 						<Text variant="subheading" numberOfLines={2}>
 							{goal.name}
 						</Text>

@@ -63,7 +63,7 @@ function Payment({ label, amountMinor }: { label: string; amountMinor: number })
 	const formats = useFormats();
 	return (
 		<View accessible className="flex-row flex-wrap justify-between gap-x-3">
-			<Text variant="small" className="shrink grow basis-1/2">
+			<Text variant="small" className="grow basis-1/2">
 				{label}
 			</Text>
 			<Text variant="small" weight="semibold" tone={amountMinor > 0 ? 'income' : 'ink'}>

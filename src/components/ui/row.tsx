@@ -50,7 +50,8 @@ export function Row({
 		<>
 			{leading}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-				<View className="shrink grow basis-1/2">
+				{/* With `shrink` as well, a phone would drop the basis and never wrap the value. */}
+				<View className="grow basis-1/2">
 					<Text weight="medium" tone={titleTone} numberOfLines={titleLines}>
 						{title}
 					</Text>

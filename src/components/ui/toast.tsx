@@ -62,7 +62,7 @@ function ToastCard({ text, detail, failed, action }: Toast): ReactNode {
 				failed ? 'me-4 bg-danger' : 'me-22 bg-ink'
 			)}
 		>
-			<View className="shrink grow basis-1/2 px-4 py-2.5">
+			<View className="grow basis-1/2 px-4 py-2.5">
 				<Text variant="small" weight="medium" tone="canvas">
 					{text}
 				</Text>

@@ -85,7 +85,7 @@ function WishCard({ goal, token }: { goal: OpenGoal; token: string }): ReactNode
 						percent={percent}
 						size={72}
 					/>
-					<View className="max-w-full shrink grow basis-3/5">
+					<View className="max-w-full grow basis-3/5">
 						<Text role="heading" aria-level={2} variant="heading">
 							{goal.name}
 						</Text>
