@@ -1,4 +1,4 @@
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type i18n, type TOptions } from 'i18next';
 
 import { loadCatalogue } from './catalogues';
 
@@ -10,6 +10,9 @@ export async function createTranslator(language: string): Promise<i18n> {
 		fallbackLng: false,
 		resources: { [language]: { translation: await loadCatalogue(language) } },
 		interpolation: { escapeValue: false },
+		// Plural rules differ between devices: newer ones give Vietnamese a `one`, for example.
+		parseMissingKeyHandler: (key, _fallback, options: TOptions) =>
+			translator.exists(`${key}_other`) ? translator.t(`${key}_other`, key, options) : key,
 	});
 	return translator;
 }
