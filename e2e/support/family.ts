@@ -6,9 +6,11 @@ import { button, openTab } from './steps';
 
 /** The server counts its rates by address, so each phone in a journey comes from one of its own. */
 export async function giveOwnAddress(page: Page): Promise<void> {
+	const [first, second] = [randomBytes(2).toString('hex'), randomBytes(2).toString('hex')];
+	// From the range that is kept for documentation.
 	await page
 		.context()
-		.setExtraHTTPHeaders({ 'X-Forwarded-For': `10.${randomBytes(3).join('.')}` });
+		.setExtraHTTPHeaders({ 'X-Forwarded-For': `2001:db8:${first}:${second}::1` });
 }
 
 /** An account has one family for good, so no two journeys share one. */
