@@ -16,7 +16,8 @@ const NUMERIC =
 const COMPACT = /^(\d{8})(?:[T ]?\d{4}(?:\d\d(?:[.:]\d+)?)?)?Z? ?(?:\[.*)?$|^(\d{6})$/;
 const WORDED = /^(\D{0,24})(\d{1,4})(\D{1,20})(\d{1,4})[^\d;|\t]{0,24}$/;
 const VIETNAMESE = /(\d{1,2}) (?:thg|tháng) (\d{1,2}),? (?:năm )?(\d{4})/i;
-const REIWA = /^(?:R|令和) ?(\d{1,2})(?=[./年])/;
+// Japan's eras: Reiwa began in 2019, and Heisei in 1989.
+const ERA = /^(?:(R|令和)|H|平成) ?(\d{1,2})(?=[./年])/;
 
 function fullYear(digits: string): number {
 	const year = Number(digits);
@@ -72,7 +73,9 @@ export function withoutTime(text: string): string {
 export function dateReadings(text: string): DateReadings {
 	const date = withoutTime(text)
 		.replace(/ +/g, ' ')
-		.replace(REIWA, (_, year: string) => String(2018 + Number(year)))
+		.replace(ERA, (_, reiwa?: string, year?: string) =>
+			String((reiwa ? 2018 : 1988) + Number(year))
+		)
 		.replace(VIETNAMESE, '$3-$2-$1');
 	const numeric = NUMERIC.exec(date);
 	if (numeric) return readNumeric(numeric);

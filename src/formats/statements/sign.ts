@@ -20,6 +20,7 @@ const QUIET_MONTH = 3;
 /** 1 when a word such as "purchase" or "refund" agrees with the sign as written, -1 when it doesn't. */
 function vote({ cells, amountMinor = 0 }: Draft): number {
 	const text = cells.join(' ');
+	if (CELL.maybeReceipt.foundIn(text)) return amountMinor < 0 ? -1 : 0;
 	const direction = CELL.receipt.foundIn(text) ? 1 : CELL.purchase.foundIn(text) ? -1 : 0;
 	return direction * Math.sign(amountMinor);
 }
@@ -33,7 +34,8 @@ const repays = ({ description }: Draft): boolean => CELL.repayment.foundIn(descr
 function showsCardSigns(ins: Draft[], outs: Draft[]): boolean {
 	const [someIn, someOut] = [ins.slice(0, SAMPLE), outs.slice(0, SAMPLE)];
 	return (
-		someOut.some((out) => repays(out) && vote(out) < 0) &&
+		ins.length >= outs.length &&
+		someOut.some(({ cells }) => CELL.repaymentReceived.foundIn(cells.join(' '))) &&
 		[...someIn, ...someOut].every((payment) => vote(payment) <= 0)
 	);
 }
@@ -53,7 +55,7 @@ function possibleSigns(ins: Draft[], outs: Draft[], form: SignForm): Sign[] {
 		const clearlySpending = outs.length > 2 * ins.length + 2;
 		if (clearlyIncome || clearlySpending || (votes > 0 && outs.length > 0))
 			return ['asWritten'];
-		if (ins.length >= outs.length && showsCardSigns(ins, outs)) return ['flipped'];
+		if (showsCardSigns(ins, outs)) return ['flipped'];
 		const onlyRepays =
 			ins.length > 0 && outs.length > 0 && outs.every(repays) && !ins.some(repays);
 		if (onlyRepays) return LIKELY_FLIPPED;

@@ -67,6 +67,13 @@ describe('the mark in 1.234', () => {
 		expect(read(withAmounts('-20.000 KWD')).amounts).toEqual([-2000]);
 	});
 
+	it("follows a header's script", () => {
+		expect(read('Ngày;Số tiền\n2026-03-04;-20,000')).toMatchObject({
+			amounts: [-2000000],
+			asks: [],
+		});
+	});
+
 	it('is asked about when nothing settles it', () => {
 		expect(read(withAmounts('-1.234'))).toMatchObject({ amounts: [-123400], asks: ['units'] });
 		expect(read(withAmounts('-1.234'), { answers: { units: 'decimal' } }).amounts).toEqual([
@@ -148,6 +155,14 @@ describe('the direction', () => {
 		expect(read(`${file}\n2026-03-07,Wages,80.00`).asks).toEqual(['sign']);
 	});
 
+	it.each([
+		['an account that pays a deposit', 'From Gran,20.00', 'Deposit payment,-15.00'],
+		['a card that buys a return', 'Day return,12.00', 'Shoes,-30.00'],
+	])('is not settled by a chance word on %s', (_, above, below) => {
+		const rows = [above, 'Club,5.00', below].map((row) => `2026-03-04,${row}`);
+		expect(read(['Date,Description,Amount', ...rows].join('\n')).asks).toEqual(['sign']);
+	});
+
 	it('is settled when every row says that it is income', () => {
 		expect(read('Date,Name,Amount\n2026-03-04,Wages,80.00')).toMatchObject({
 			amounts: [8000],
@@ -218,6 +233,19 @@ describe('currencies', () => {
 		expect(read(mixed, { currency: 'USD', answers: { currency: 'EUR' } }).amounts).toEqual([
 			-450, -200,
 		]);
+	});
+
+	it("do not include a sign that the header's currency shares", () => {
+		const file = 'Date,Amount (CAD)\n2026-03-04,-4.50\n2026-03-05,-$2.00';
+		expect(read(file)).toMatchObject({ amounts: [-450, -200], currency: 'CAD', asks: [] });
+	});
+
+	it('are told apart when each amount has its currency before it', () => {
+		const file = `
+			Date,Original currency,Original amount,Currency,Amount
+			2026-03-04,USD,-5.00,EUR,-4.50
+			2026-03-05,USD,-9.00,USD,-9.00`;
+		expect(read(file).asks).toEqual(['currency']);
 	});
 
 	it('of a price abroad do not split the statement', () => {

@@ -46,6 +46,16 @@ describe('a date', () => {
 		}
 	});
 
+	it("is read in Japan's last era too", () => {
+		expect(read(withDates('H30.03.04')).dates).toEqual(['2018-03-04']);
+	});
+
+	it('is not the day that interest starts when the other column has an unknown name', () => {
+		expect(read('Entered,Value date,Amount\n2026-03-04,2026-03-06,-4.50').dates).toEqual([
+			'2026-03-04',
+		]);
+	});
+
 	it('is skipped, not rolled over, when the day does not exist or is years away', () => {
 		const { skips } = read(withDates('2026-02-28', '2026-02-30', '2031-01-01', '2026-03-01'));
 		expect(skips).toEqual(['3 badDate', '4 farDate']);

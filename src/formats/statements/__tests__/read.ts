@@ -3,6 +3,14 @@ import { finish } from '@/src/domain/imports/work';
 import { openStatement, readStatement } from '../open-statement';
 import type { ReadOptions } from '../statement';
 
+/** What most of the small files hold, each in its own way. */
+export const CLEAN = {
+	dates: ['2026-03-04', '2026-03-25'],
+	amounts: [-450, 2000],
+	descriptions: ['Kiosk', 'Gran'],
+	asks: [],
+};
+
 /** Text may be indented with tabs, as in a template string. */
 export function open(file: string | Uint8Array) {
 	const bytes =

@@ -20,11 +20,6 @@ export function cellsAt({ rows }: Table, index = -1): string[] {
 	return index < 0 ? [] : rows.map((row) => (row.skip ? '' : (row.cells[index] ?? '')));
 }
 
-/** Chinese, Japanese and Korean put the month before the day, and their money has no thousandths. */
-export function isEastAsian({ header }: Table): boolean {
-	return /[\u3040-\ud7af]/.test(header.join());
-}
-
 type Section = { header: string[]; key: string; rows: Row[] };
 
 /** How far down a table with no known header may start. */

@@ -17,7 +17,7 @@ function guessDate(surveys: Survey[]): Survey | undefined {
 	const fullest = Math.max(...dates.map(({ values }) => values.length));
 	const score = ({ name, values }: Survey): number =>
 		Number(HEADER.date.foundIn(name)) * 2 -
-		Number(HEADER.sideDate.foundIn(name)) -
+		Number(HEADER.sideDate.foundIn(name)) * 2.5 -
 		Number(!HEADER.date.foundIn(name) && values.every((value) => /^\d+$/.test(value))) -
 		Number(values.length < fullest * 0.6) * 4;
 	return best(dates, score) ?? surveys.find(({ name }) => HEADER.date.foundIn(name));
@@ -85,7 +85,9 @@ const lettersIn = ({ values }: Survey): number => values.join('').replace(/[\d\s
 function isReference(column: Survey): boolean {
 	return (
 		lettersIn(column) < column.values.join('').length * 0.3 ||
-		column.values.every((value) => /^[\w-]*\d[\w-]*$/.test(value.slice(0, 40)))
+		column.values.every((value) =>
+			/^[\w-]*\d[\w-]*$|^[A-Z]{2}\d\d [A-Z\d ]+$/.test(value.slice(0, 40))
+		)
 	);
 }
 
@@ -134,12 +136,11 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 	// The same words on every row, such as the account's name, add nothing to a description.
 	const varies = (column: Survey): boolean =>
 		variety(column) > 1 || column.values.length < Math.max(rows, 3);
+	const saysMore = (column: Survey): boolean =>
+		variety(column) > Math.max(2, variety(first.column));
 	const second =
 		rest.find(({ column, weight }) => weight > 0 && varies(column)) ??
-		rest.find(
-			({ column, weight }) =>
-				weight === 0 && variety(column) > Math.max(2, variety(first.column))
-		);
+		rest.find(({ column, weight }) => weight === 0 && saysMore(column));
 	return (second ? [first, second] : [first])
 		.sort((a, b) => b.weight - a.weight || a.column.index - b.column.index)
 		.map(({ column }) => column);

@@ -108,7 +108,10 @@ function byContent(numbers: Survey[]): MoneyGuess {
 	const open = numbers.filter(({ name }) => roleNamed(name) !== 'figure');
 	const marked = open.filter(hasMoneyMarks);
 	const candidates = (marked.length > 0 ? marked : open).filter(usedRows).slice(0, 8);
-	const movers = candidates.filter(({ name }) => roleNamed(name) !== 'balance');
+	// A few banks give the amount the same name as the balance after it.
+	const movers = candidates.filter(
+		({ name }, at) => roleNamed(name) !== 'balance' || candidates[at + 1]?.name === name
+	);
 
 	const ways = movers.flatMap((a) => [
 		...movers

@@ -6,10 +6,10 @@ import { readAmountColumns, signed } from '../amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from '../assemble';
 import { settleSign } from '../sign';
 import type { ReadOptions, Statement } from '../statement';
-import { currencyInHeader, currencyNamed } from '../words/currencies';
+import { currencyInHeader, currencyNamed, isCurrencyCode } from '../words/currencies';
 import { TEXT_HEADER } from '../words/header-words';
 import { applyFees } from './fees';
-import { cellsAt, isEastAsian } from './find-table';
+import { cellsAt } from './find-table';
 import { readOwnExport } from './own-export';
 import { readDates } from './read-dates';
 import { readMoney } from './read-money';
@@ -17,10 +17,18 @@ import { rowFaults } from './row-faults';
 import type { CsvFile } from './scan-csv';
 import { isBlank } from './survey';
 
+/** An East Asian or Vietnamese header says as much about `1,234` as naming the yen. */
+const NO_THOUSANDTHS = /[\u1ea0-\u1ef9\u3040-\ud7af]/;
+
+/** A cell's words, without the single quotes or the dash for nothing that some banks write. */
+function bare(cell: string): string {
+	if (cell[0] === "'" && cell.endsWith("'")) return cell.slice(1, -1);
+	return cell.length < 5 && isBlank(cell) ? '' : cell;
+}
+
 /** Gives each row's description, which depends on the way its money went. */
 function describer(file: CsvFile, columns: Columns): (row: number, amountMinor?: number) => string {
-	const wordsAt = (index: number | undefined): string[] =>
-		cellsAt(file, index).map((cell) => (cell.length < 5 && isBlank(cell) ? '' : cell));
+	const wordsAt = (index: number | undefined): string[] => cellsAt(file, index).map(bare);
 	const [names, details] = [wordsAt(columns.description), wordsAt(columns.details)];
 	const payers =
 		columns.description === file.columns.description ? wordsAt(file.payerColumn) : [];
@@ -41,7 +49,9 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const ownCurrency = currencyInHeader(header[columns.amount ?? columns.debit ?? -1] ?? '');
 	const currencies = texts('currency').map(remembering(currencyNamed));
 	const markedLike =
-		ownCurrency ?? currencies.find(Boolean) ?? (isEastAsian(file) ? 'JPY' : undefined);
+		ownCurrency ??
+		currencies.find(Boolean) ??
+		(NO_THOUSANDTHS.test(header.join()) ? 'JPY' : undefined);
 	const moneyTexts = (['amount', 'debit', 'credit', 'balance', 'fee'] as const).map(texts);
 	const written = yield* stretch(
 		0.2,
@@ -54,6 +64,11 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const money = readMoney(table);
 	const fees = applyFees(money.values, fee, table, options);
 
+	// A sign that currencies share, such as $, gives way to the header's.
+	const currencyOf = (row: number): string | undefined => {
+		const named = currencies[row] ?? (amount[row] ?? debit[row] ?? credit[row])?.currency;
+		return named && isCurrencyCode(named) ? named : (ownCurrency ?? named);
+	};
 	const describe = describer(file, columns);
 	const categories = texts('category');
 	const faultOf = rowFaults(file, columns);
@@ -76,10 +91,7 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 				amountMinor,
 				description: describe(row, amountMinor),
 				category: categories[row] || undefined,
-				currency:
-					currencies[row] ??
-					(amount[row] ?? debit[row] ?? credit[row])?.currency ??
-					ownCurrency,
+				currency: currencyOf(row),
 			};
 			draft.skip = skip ?? faultOf(draft);
 			if (draft.date && money.undirected?.has(row)) draft.skip ??= 'noDirection';

@@ -4,16 +4,18 @@ import { stretch, type Work } from '@/src/domain/imports/work';
 
 import { readDateColumn, type DateColumn } from '../date-column';
 import { choose, type ReadOptions } from '../statement';
-import { cellsAt, isEastAsian } from './find-table';
+import { cellsAt } from './find-table';
 import type { Row } from './row-kinds';
 import type { CsvFile } from './scan-csv';
 
 const LEAP_YEAR = 2024;
+/** The scripts of Chinese, Japanese and Korean. */
+const YEAR_FIRST = /[\u3040-\ud7af]/;
 const DATE_IN_TEXT = /\b\d\d?([/-])\d\d?\1[12]\d{3}\b/g;
 
 /** `4月30日`, `30.04.` or `30 Apr` with a year, for now. */
 function withYear(text: string, isYearFirst: boolean): string {
-	if (isYearFirst || /[月월]/.test(text)) return `${LEAP_YEAR}年${text}`;
+	if (isYearFirst || YEAR_FIRST.test(text)) return `${LEAP_YEAR}年${text}`;
 	return /^\d\d?\.\d\d?\.?$/.test(text)
 		? text.replace(/\.?$/, `.${LEAP_YEAR}`)
 		: `${text}/${LEAP_YEAR}`;
@@ -59,7 +61,11 @@ export function* readDates(
 	const texts = cellsAt(file, index);
 	const dates = yield* stretch(0, 0.5, readDateColumn(texts, options));
 	if (!dates.days.some(Boolean))
-		return yield* stretch(0.5, 1, readYearless(texts, isEastAsian(file), options));
+		return yield* stretch(
+			0.5,
+			1,
+			readYearless(texts, YEAR_FIRST.test(file.header.join()), options)
+		);
 	if (dates.questions.length === 0) return dates;
 	// The file's other dates are written the same way, and may settle the order.
 	const others = file.dateColumns.flatMap((other) => cellsAt(file, other));

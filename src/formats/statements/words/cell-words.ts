@@ -6,10 +6,11 @@ export const CELL = {
 	out: vocabulary(`
 		d, db, dbit, deb, s, sent, paid out, money out, spesa, uitgaand, wydatek,
 		cheltuieli, udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi,
-		nợ, 借, 支, 支払い`),
+		nợ, 借, 支, 转出, 支払い`),
 	in: vocabulary(`
-		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling, innbetaling,
-		пополнение, дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收`),
+		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling,
+		innbetaling, пополнение, дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收,
+		转入`),
 	booked: vocabulary(`
 		posted, booked, complete*, cleared, settled, completad*, effectué*, comptabilisé*,
 		gebucht, abgeschlossen, contabiliz*, eseguit*, concluíd*, voltooid, geboekt, zaksięgowan*,
@@ -39,7 +40,7 @@ export const CELL = {
 		hylätty, peruttu, reddedildi, iptal, başarısız, отклон*, отмен*, ошибка, відхилен*,
 		скасован*, مرفوض*, ملغ*, נדחה, נדחתה, בוטל*, अस्वीकृत, विफल, रद्द, ปฏิเสธ, ยกเลิก,
 		ไม่สำเร็จ, từ chối, thất bại, đã hủy, ditolak, gagal, dibatalkan, 拒否, 失敗, キャンセル,
-		失败, 关闭, 已取消, 거절, 실패`),
+		失败, 关闭, 已取消, 거절, 실패, 취소`),
 	/** Rows that state a balance, though they may carry a date and an amount. */
 	balance: vocabulary(`
 		opening balance, closing balance, beginning balance, ending balance, starting balance,
@@ -73,12 +74,21 @@ export const CELL = {
 		*payment, pmt, pymt, autopay, pago, paiement, *zahlung, pagamento, betaling, spłata,
 		splátka, plată, *törlesztés, πληρωμή, *betalning, maksu, ödeme, платеж, платіж, سداد,
 		תשלום, भुगतान, ชำระ, thanh toán, pembayaran, 返済, 결제`),
+	/** Often money in, but also a ticket or phone credit: enough to doubt a sign, never to settle it. */
+	maybeReceipt: vocabulary('return, top up, topup'),
+	/** How a card's issuer acknowledges a repayment. Nobody who pays a friend writes this. */
+	repaymentReceived: vocabulary(`
+		payment thank you, payment received, payments and credits, su pago, pago recibido,
+		paiement reçu, paiement merci, zahlung erhalten, überweisung erhalten, zahlung besten dank,
+		pagamento ricevuto, pagamento recebido, betaling ontvangen, bedankt voor uw betaling,
+		betalning mottagen, betaling mottatt`),
 	receipt: vocabulary(`
-		thank you, payment received, refund*, return, cashback, salary, payroll, wages, deposit,
-		top up, topup, income, interest applied, interest earned, interest paid, devolución,
-		nómina, su pago, remboursement, salaire, reçu, merci, besten dank, erhalten, gutschrift, *erstattung, gehalt,
-		lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris, terugbetaling, bedankt, ontvangen, ricevuto, recibido,
-		zwrot, wpływ*, przychodzący, wynagrodzenie, mzda, salariu, munkabér, μισθ*, lön, lønn, insättning, indbetaling,
-		innbetaling, palkka, maaş, iade, зарплата, возврат, пополнение, повернення, راتب, משכורת,
-		वेतन, เงินเดือน, lương, gaji, 給与, 返金, 工资, 退款, 还款, 급여, 환불`),
+		thank you, payment received, refund*, cashback, salary, payroll, wages, deposit, income,
+		interest applied, interest earned, interest paid, devolución, nómina, su pago,
+		remboursement, salaire, reçu, merci, besten dank, erhalten, gutschrift, *erstattung, gehalt,
+		lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris, terugbetaling,
+		bedankt, ontvangen, ricevuto, recibido, zwrot, wpływ*, przychodzący, wynagrodzenie, mzda,
+		salariu, munkabér, μισθ*, lön, lønn, insättning, indbetaling, innbetaling, palkka, maaş,
+		iade, зарплата, возврат, пополнение, повернення, راتب, משכורת, वेतन, เงินเดือน, lương, gaji,
+		給与, 返金, 工资, 退款, 还款, 급여, 환불`),
 };

@@ -8,7 +8,9 @@ export function directionNamed(cell: string): Direction | undefined {
 	// Without its accent, the Vietnamese for a debit is an English word.
 	if (cell.length > 20 || /^no$/i.test(cell)) return;
 	const isOut = [CELL.out, HEADER.debit, CELL.purchase].some((words) => words.is(cell));
-	const isIn = [CELL.in, HEADER.credit, CELL.receipt].some((words) => words.is(cell));
+	const isIn = [CELL.in, HEADER.credit, CELL.receipt, CELL.maybeReceipt].some((words) =>
+		words.is(cell)
+	);
 	if (isOut !== isIn) return isIn ? 1 : -1;
 	// Some banks say it in two languages.
 	const words = cell.split(/[ /]+/);

@@ -3,15 +3,15 @@ import { vocabulary } from './vocabulary';
 /** What banks call the columns that hold dates and money. Each list runs through our languages. */
 export const HEADER = {
 	date: vocabulary(`
-		date*, dt, day, time*, created, posted, fecha*, *datum*, buchung, buchungstag, *bucht am, data, dia,
-		kelt, ημερομηνία, ημ νία, *dag, *dagen, *dato, bokført, *päivä*, pvm, tarih*, дата, تاريخ,
-		التاريخ, תאריך, तारीख*, दिनांक, तिथि, วันที่, วัน, ngày, tanggal, tgl, 日, 时间, 時間,
-		날짜, 일자, 일시, 거래일, 이용일`),
+		date*, dt, day, time*, created, posted, fecha*, *datum*, buchung, buchungstag, *bucht am,
+		data, dia, kelt, ημερομηνία, ημ νία, *dag, *dagen, *dato, bokført, bogført, bokförd,
+		*päivä*, pvm, tarih*, дата, تاريخ, التاريخ, תאריך, तारीख*, दिनांक, तिथि, วันที่, วัน, ngày,
+		tanggal, tgl, 日, 时间, 時間, 날짜, 일자, 일시, 거래일, 이용일`),
 	/** The day interest starts, or any other date than the day of the payment. */
 	sideDate: vocabulary(`
-		value, interest, due, statement, period, initial, final, settle*, clear*, valor, valeur, valuta*, wert*, rente*,
-		waluty, valuty, splatnosti, értéknap, αξίας, arvo*, valör, валютирования, валютування,
-		الاستحقاق, ערך, חיוב, hiệu lực, 起息, 支払日`),
+		value, interest, due, statement, period, initial, final, settle*, clear*, valor, valeur,
+		valuta*, wert*, rente*, waluty, valuty, splatnosti, értéknap, αξίας, arvo*, valör,
+		валютирования, валютування, الاستحقاق, ערך, חיוב, hiệu lực, 起息, 支払日`),
 	amount: vocabulary(`
 		amount*, amt, sum, value, gross, net, total, importe, monto, cantidad, montant, somme,
 		*betrag*, umsatz, brutto, netto, importo, ammontare, valor, quantia, montante, *bedrag,
@@ -20,13 +20,13 @@ export const HEADER = {
 		रकम, रक़म, จำนวนเงิน, ยอดเงิน, số tiền, jumlah, nominal, mutasi, 金額, 正味, 金额, 发生额, 금액`),
 	debit: vocabulary(`
 		debit*, dr, withdraw*, out, outflow*, outgoing*, spent, spend*, expense*, cargo*, debe,
-		retiro*, egreso*, gasto*, retrait*, dépense*, sortie*, soll, belastung*, lastschrift*, ausgang,
-		ausgänge, ausgabe*, addebit*, uscit*, dare, saída*, despesa*, debet*, af, uit, uitgave*,
-		obciążeni*, wydat*, wypłat*, výdaj*, odchozí, plăți, cheltuial*, terhelés*, kiadás*,
-		χρέωση, χρεώσεις, έξοδ*, uttag, ut, utgift*, hævet, ud, udgift*, uttak, otto, otot,
-		veloitus, meno, menot, borç, gider, çıkan, дебет*, расход*, разход, списани*, витрат*, списання,
-		مدين, سحب, مصروف*, *חובה, הוצא*, नामे, निकासी, डेबिट, खर्च, ถอน, เดบิต, รายจ่าย, เงินออก,
-		ghi nợ, phát sinh nợ, tiền ra, rút, keluar, pengeluaran, 出金, 引出, 引き出, 支払,
+		retiro*, egreso*, gasto*, retrait*, dépense*, sortie*, soll, belastung*, lastschrift*,
+		ausgang, ausgänge, ausgabe*, addebit*, uscit*, dare, saída*, despesa*, debet*, af, uit,
+		uitgave*, obciążeni*, wydat*, wypłat*, výdaj*, odchozí, plăți, cheltuial*, terhelés*,
+		kiadás*, χρέωση, χρεώσεις, έξοδ*, uttag, ut, utgift*, hævet, ud, udgift*, uttak, otto, otot,
+		veloitus, meno, menot, borç, gider, çıkan, дебет*, расход*, разход, списани*, витрат*,
+		списання, مدين, سحب, مصروف*, *חובה, הוצא*, नामे, निकासी, डेबिट, खर्च, ถอน, หักบัญชี, เดบิต,
+		รายจ่าย, เงินออก, ghi nợ, phát sinh nợ, tiền ra, rút, keluar, pengeluaran, 出金, 引出, 引き出, 支払,
 		利用金額, 利用額, 払出, 支出, 提款, 借方, 출금, 이용금액, 지출, 찾으신`),
 	credit: vocabulary(`
 		credit*, cr, deposit*, money in, paid in, in amount, inflow*, incoming*, received, income,
@@ -36,7 +36,7 @@ export const HEADER = {
 		venit*, jóváírás*, bevétel*, πίστωση, πιστώσεις, έσοδ*, insättning*, indsat, ind,
 		indtægt*, innskudd, inn, inntekt*, pano, panot, hyvitys, tulo, tulot, alacak, gelir,
 		giren, кредит*, приход*, поступлени*, зачислени*, доход*, надходження, зарахування, دائن,
-		إيداع, دخل, *זכות, הכנס*, जमा, क्रेडिट, आय, ฝาก, เครดิต, รายรับ, เงินเข้า, ghi có,
+		إيداع, دخل, *זכות, הכנס*, जमा, क्रेडिट, आय, ฝาก, เข้าบัญชี, เครดิต, รายรับ, เงินเข้า, ghi có,
 		phát sinh có, tiền vào, masuk, pemasukan, 入金, 預入, 預り, 預かり, 預け, 受取, 受入, 払戻, 収入,
 		收入, 存入, 存款, 贷方, 입금, 수입, 맡기신`),
 	/** One word for money that goes either way, which holds a word for one of them. */
@@ -72,30 +72,29 @@ export const HEADER = {
 /** What banks call the columns that hold words. */
 export const TEXT_HEADER = {
 	party: vocabulary(`
-		payee, merchant, counter party, counterparty, other party, *name, händler, partner*, beneficiar*,
-		vendor, recipient, comercio, nombre, bénéficiaire, tiers, commerçant, *empfänger*,
-		*empfaenger*, begünstigter, beguenstigter, esercente,
-		controparte, estabelecimento, favorecido, naam, tegenpartij, tegenrekeninghouder, odbiorc*, kontrahent*, protiúčtu,
-		protistran*, obchodník*, comerciant, kedvezményezett*, δικαιούχος, mottagare, namn,
-		modtager, mottaker, navn, saaja*, alıcı, получатель, контрагент, отримувач, المستفيد,
-		בית העסק, בית עסק, प्राप्तकर्ता, ร้านค้า, ผู้รับ, người nhận, penerima, 名前, 店名, 店舗, 利用先, 利用箇所,
-		取引先, 对方, 对手, 商户, 商店, 가맹점, 받는분, 거래처`),
+		payee, merchant, counter party, counterparty, other party, *name, händler, partner*,
+		beneficiar*, vendor, recipient, comercio, nombre, bénéficiaire, tiers, commerçant,
+		*empfänger*, *empfaenger*, begünstigter, beguenstigter, esercente, controparte,
+		estabelecimento, favorecido, naam, tegenpartij, tegenrekeninghouder, odbiorc*, kontrahent*,
+		protiúčtu, protistran*, obchodník*, comerciant, kedvezményezett*, δικαιούχος, mottagare,
+		namn, modtager, mottaker, navn, saaja*, alıcı, получатель, контрагент, отримувач, المستفيد,
+		בית העסק, בית עסק, प्राप्तकर्ता, ร้านค้า, ผู้รับ, người nhận, penerima, 名前, 店名, 店舗, 利用先,
+		利用箇所, 取引先, 对方, 对手, 商户, 商店, 가맹점, 이용하신곳, 받는분, 거래처`),
 	/** Who paid, which for money out is the account's own holder. */
 	payer: vocabulary(`
 		payer, sender, debtor, source name, remitente, ordenante, émetteur, auftraggeber*,
 		zahlungspflichtige*, absender, ordinante, mittente, remetente, pagador, afzender, nadawc*,
 		plátce, plătitor, küldő, αποστολέας, avsändare, afsender, avsender, maksaja*, gönderen,
 		плательщик*, отправитель, платник*, المرسل, השולח, प्रेषक, ผู้โอน, người gửi, pengirim,
-		振込人, 付款人, 付款方名, 보낸분`),
+		振込人, 付款人, 付款方名, 보낸분, 입금자`),
 	description: vocabulary(`
 		desc*, narrati*, particulars, detail*, title, summary, concepto, detalle*, movimiento,
 		libellé*, intitulé, verwendungszweck, beschreibung*, causale, dettagli*, histórico,
 		lançamento, título, *omschrijving*, opis*, tytuł*, popis*, detalii, leírás, közlemény,
-		περιγραφή, αιτιολογία, beskrivning, rubrik, specifikation, beskrivelse, forklaring,
-		selitys, kuvaus, otsikko, açıklama*, описание, назначение, основание, опис, призначення,
-		деталі, الوصف, البيان, التفاصيل, תיאור, תאור, פרטים, विवरण, รายละเอียด, mô tả, nội dung,
-		diễn giải, keterangan, deskripsi, uraian, 内容, 摘要, 詳細, 説明, 商品, 说明, 說明, 描述, 적요, 내용,
-		내역`),
+		περιγραφή, αιτιολογία, beskrivning, rubrik, specifikation, beskrivelse, forklaring, selitys,
+		kuvaus, otsikko, açıklama*, описание, назначение, основание, опис, призначення, деталі,
+		الوصف, البيان, التفاصيل, תיאור, תאור, פרטים, विवरण, รายละเอียด, คำอธิบาย, mô tả, nội dung,
+		diễn giải, keterangan, deskripsi, uraian, 内容, 摘要, 詳細, 説明, 商品, 说明, 說明, 描述, 적요, 내용, 내역`),
 	note: vocabulary(`
 		memo*, note, notes, comment*, remark*, message, *text, *tekst, info*, referen*, purpose,
 		reason, label, nota, notas, más datos, notă, notiță, observa*, communication*, motif, notiz*,
@@ -105,9 +104,10 @@ export const TEXT_HEADER = {
 		टिप्पणी, หมายเหตุ, บันทึก, โน้ต, รายการ, ghi chú, catatan, メモ, 備考, 备注, 備註, 附言, 메모`),
 	/** Words that turn a description's header into something else: "Payee account", "Card name". */
 	aside: vocabulary(`
-		id, iban, bic, number, code, account, address, *mail, correo, city, country, *holder, on card, card name, member, user*,
-		bank*, type, status, *konto*, *nummer, adres*, compte, cuenta, rekening, rachun*, numer,
-		číslo, kód, *szám*, címe, *tilinumero, номер, счет*, アドレス, 账号, 계좌`),
+		id, iban, bic, number, code, account, address, *mail, correo, city, country, *holder,
+		on card, card name, member, user*, bank*, type, status, *konto*, *nummer, adres*, compte,
+		cuenta, rekening, rachun*, numer, číslo, kód, *szám*, címe, *tilinumero, номер, счет*,
+		ช่องทาง, アドレス, 账号, 계좌`),
 	category: vocabulary(`
 		categor*, kategor*, κατηγορία, luokka, категори*, категорі*, الفئة, فئة, التصنيف, קטגוריה,
 		श्रेणी, कैटेगरी, หมวด, danh mục, カテゴリ, 分類, 分类, 类别, 카테고리, 분류`),
@@ -124,8 +124,8 @@ export const TEXT_HEADER = {
 		iban, bic, swift, sort code, tegenrekening, protiúčtu, számlaszám*, value date,
 		fecha valor, date de valeur, valutadatum, wertstellung, data valuta, rentedatum`),
 	security: vocabulary(`
-		symbol, ticker, isin, cusip, wkn, security, instrument, fund, asset, courtage, 銘柄, 证券, 交易对,
-		종목`),
+		symbol, ticker, isin, cusip, wkn, security, instrument, fund, asset, per share, courtage,
+		銘柄, 证券, 交易对, 종목`),
 	quantity: vocabulary(`
 		quantity, qty, shares, units, quantité, qté, stück*, anzahl, quantità, quantidade, aantal,
 		antal*, количество, 数量, 수량`),

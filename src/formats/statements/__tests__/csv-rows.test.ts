@@ -1,0 +1,140 @@
+import { describe, expect, it } from 'vitest';
+
+import { CLEAN, read } from './read';
+
+describe('a description', () => {
+	it.each([
+		['payer and payee', 'Payer,Payee', 'Me,Kiosk', 'Gran,Me'],
+		[
+			'a name and an address',
+			'Name,Sender email',
+			'Kiosk,me@example.com',
+			'Gran,gran@example.com',
+		],
+		['a shop and the name on the card', 'Name on card,Description', 'Me,Kiosk', ',Gran'],
+		['a name and a dash for no note', 'Name,Note', 'Kiosk,-', 'Gran,Gran'],
+	])('names the other party alone, given %s', (_, header, out, into) => {
+		const file = `Date,Amount,${header}\n2026-03-04,-4.50,${out}\n2026-03-25,20.00,${into}`;
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it('starts with the first of its numbered parts', () => {
+		const file =
+			'Date,Amount,Text 1,Text 2,Text 3\n2026-03-04,-4.50,Kiosk,Paid by card,At the till';
+		expect(read(file).descriptions).toEqual(['Kiosk · Paid by card']);
+	});
+
+	it('takes in an unknown column that says more than the known one', () => {
+		const rows = ['Kiosk', 'Bus', 'Cinema'].map((shop) => `2026-03-04,-4.50,Card,${shop}`);
+		expect(read(['Date,Amount,Description,Where', ...rows].join('\n')).descriptions[0]).toBe(
+			'Card · Kiosk'
+		);
+	});
+
+	it('is not the account number when there is no header', () => {
+		const file = '2026-03-04,NL00 BANK ABCD EFGH 00,Kiosk,-4.50';
+		expect(read(file).descriptions).toEqual(['Kiosk']);
+	});
+
+	it('is kept when it ends in a date', () => {
+		const file = 'Date,Description,Amount\n2026-03-04,Fee to 3 Mar 2026,-4.50';
+		expect(read(file).descriptions).toEqual(['Fee to 3 Mar 2026']);
+	});
+});
+
+describe('a row', () => {
+	it("shares the date above if it moves the balance, which a total doesn't", () => {
+		const file = `
+			Date,Name,Amount,Balance
+			2026-03-04,Kiosk,-4.50,95.50
+			,Bus,-2.00,93.50
+			,All,-6.50,93.50`;
+		expect(read(file)).toMatchObject({
+			dates: ['2026-03-04', '2026-03-04'],
+			skips: ['4 badDate'],
+		});
+	});
+
+	it.each(['first_balance', 'Total'])(
+		'is skipped when it has no description and is marked %s',
+		(kind) => {
+			const file = `Date,Record,Name,Amount\n2026-03-01,${kind},,100.00\n2026-03-04,entry,Kiosk,-4.50`;
+			expect(read(file)).toMatchObject({ amounts: [-450], skips: ['2 balance'] });
+		}
+	);
+
+	it('takes in the rows that carry its description on', () => {
+		const file =
+			'Date,Name,Amount\n2026-03-04,Kiosk,-4.50\n,by the station,\n2026-03-25,Gran,20.00';
+		expect(read(file)).toMatchObject({
+			descriptions: ['Kiosk by the station', 'Gran'],
+			skips: [],
+		});
+	});
+
+	it('keeps its true line number after a cell with line breaks', () => {
+		const file = 'Date,Name,Amount\n2026-03-04,"Kiosk\n\nStation",-4.50\n\n2026-03-05,Bus,0';
+		expect(read(file)).toMatchObject({ descriptions: ['Kiosk Station'], skips: ['6 zero'] });
+	});
+
+	it('is skipped when pending or declined, wherever the bank says so', () => {
+		const file = `
+			Date,Name,Amount,Info
+			2026-03-04,Pending Records,-4.50,Umsatz gebucht
+			2026-03-05,Bus,-2.00,Umsatz vorgemerkt
+			2026-03-05,Cinema,-9.00,Declined
+			Reserverat,Bakery,-3.00,
+			2026-03-06,AUTHORISATION ONLY Bakery,-3.00,`;
+		expect(read(file)).toMatchObject({
+			amounts: [-450],
+			skips: ['3 pending', '4 declined', '5 pending', '6 pending'],
+		});
+	});
+
+	it('is skipped while it has neither a booking date nor a balance', () => {
+		const file = `
+			Date,Booking date,Name,Amount,Balance
+			2026-03-05,,Bus,-2.00,
+			2026-03-04,2026-03-05,Kiosk,-4.50,95.50`;
+		expect(read(file).skips).toEqual(['2 pending']);
+	});
+
+	it('is skipped under a title that says pending', () => {
+		const file =
+			'Pending transactions\nDate,Name,Amount\n2026-03-05,Bus,-2.00\nPosted\nDate,Name,Amount\n2026-03-04,Kiosk,-4.50';
+		expect(read(file).amounts).toEqual([-450]);
+	});
+
+	it('is kept when only the shop sounds like a summary', () => {
+		const file = 'Date,Name,Amount\n2026-03-04,NEW BALANCE,-80.00\n2026-03-05,TOTAL,-30.00';
+		expect(read(file).amounts).toEqual([-8000, -3000]);
+	});
+
+	it('does not swallow the next rows after a stray quote', () => {
+		const file = 'Date,Name,Amount\n2026-03-04,"Kiosk,-4.50\n2026-03-25,"Gran",20.00';
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
+	it.each([
+		['an unquoted decimal comma', 'Date,Name,Amount\n2026-03-04,Kiosk,-4,50', '2 damaged'],
+		[
+			'a comma that moves a debit under credit',
+			'Date,Name,Debit,Credit\n2026-03-03,Bus,2.00,\n2026-03-03,Bus,2.00,\n2026-03-04,Kiosk, Inc,4.50,',
+			'4 damaged',
+		],
+		[
+			'a download that stopped in an amount',
+			'Date,Name,Amount,Balance\n2026-03-03,Bus,-2.00,98.00\n2026-03-03,Bus,-2.00,96.00\n2026-03-04,Shoes,-4',
+			'4 damaged',
+		],
+	])('is listed, not misread, after %s', (_, file, skip) => {
+		expect(read(file).skips).toEqual([skip]);
+	});
+
+	it('has a description that fits a note', () => {
+		const [description] = read(
+			`Date,Name,Amount\n2026-03-04,a\0${'🍕'.repeat(150)}b,-4.50`
+		).descriptions;
+		expect(description).toBe(`a ${'🍕'.repeat(99)}`);
+	});
+});
