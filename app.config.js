@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const { version } = require('./package.json');
@@ -15,6 +16,15 @@ const LINK_PATHS = [{ path: '/join' }, { pathPrefix: '/r/' }, { pathPrefix: '/p/
 const googleIosClient = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || 'unset';
 const iosUrlScheme = `com.googleusercontent.apps.${googleIosClient.split('.')[0]}`;
 
+const catalogues = path.join(__dirname, 'src/i18n/locales');
+const languages = readdirSync(catalogues).map((file) => path.basename(file, '.json'));
+
+/** What iOS says when it asks for a permission. Android has words of its own. */
+function prompts(language) {
+	const { camera, photos } = require(path.join(catalogues, `${language}.json`)).permissions;
+	return { NSCameraUsageDescription: camera, NSPhotoLibraryUsageDescription: photos };
+}
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
 	name: 'Kelumo',
@@ -26,13 +36,14 @@ module.exports = {
 	orientation: 'portrait',
 	userInterfaceStyle: 'automatic',
 	icon: asset('icon.png'),
+	locales: Object.fromEntries(languages.map((tag) => [tag, { ios: prompts(tag) }])),
 	ios: {
 		bundleIdentifier: 'app.kelumo',
 		supportsTablet: true,
 		usesAppleSignIn: true,
 		associatedDomains: linkHosts.map((host) => `applinks:${host}`),
 		infoPlist: {
-			NSCameraUsageDescription: 'Kelumo uses the camera to scan a parent’s code.',
+			...prompts('en'),
 			// Otherwise the share sheet, the pickers and Apple's button are in English for everyone.
 			CFBundleAllowMixedLocalizations: true,
 		},
@@ -57,17 +68,11 @@ module.exports = {
 		['expo-router', { sitemap: false }],
 		'expo-font',
 		// The direction follows Kelumo's own language, so the system's must not mirror the layout too.
-		['expo-localization', { supportsRTL: false }],
+		['expo-localization', { supportsRTL: false, supportedLocales: languages }],
 		'expo-apple-authentication',
 		'expo-web-browser',
 		['react-native-nitro-google-signin', { iosUrlScheme }],
-		[
-			'expo-image-picker',
-			{
-				photosPermission: 'Kelumo shows the photo you choose on your goal.',
-				microphonePermission: false,
-			},
-		],
+		['expo-image-picker', { microphonePermission: false }],
 		'expo-background-task',
 		'react-native-quick-crypto',
 		require('./plugins/android-backup'),

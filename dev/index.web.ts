@@ -8,4 +8,6 @@ import { standIns } from './stand-ins/stand-ins';
 Reflect.set(globalThis, 'standIns', Object.assign(standIns, Reflect.get(globalThis, 'standIns')));
 
 const runtime = mount({ ...browserServices, ...standIns });
+// `localeStore.setState({ language: 'fi' })` shows the open screen in another language.
+Reflect.set(globalThis, 'localeStore', runtime.locale);
 if (location.hostname === 'sample.localhost') void installSample(runtime);

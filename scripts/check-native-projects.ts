@@ -16,6 +16,7 @@ import path from 'node:path';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { BACKUP_FOLDER } from '@/src/db/kept-backups';
+import { LANGUAGE_TAGS } from '@/src/i18n/languages';
 import { APP_PATHS } from '@/src/protocol/links';
 import palette from '@/src/theme/palette.json';
 
@@ -173,6 +174,21 @@ const CHECKS: Record<string, () => void> = {
 		for (const key of asked) assert.match(String(info[key]), /^Kelumo /);
 		// Both are for the daily task.
 		assert.deepEqual(info.UIBackgroundModes, ['fetch', 'processing']);
+	},
+
+	'Both systems know every language, and iOS has its prompts in each'() {
+		const languages = new Set(LANGUAGE_TAGS);
+		const offered = tags('locale', read(android, 'res/xml/locales_config.xml')).map(nameOf);
+		assert.deepEqual(new Set(offered), languages);
+		assert.deepEqual(new Set(plist('Info.plist').CFBundleLocalizations), languages);
+		for (const language of languages) {
+			const prompts = read(ios, `Supporting/${language}.lproj/InfoPlist.strings`);
+			// Expo escapes nothing here, so a straight quote in a prompt would break the build.
+			const keys = prompts
+				.split('\n')
+				.map((line) => /^"?(\w+)"? = "[^"]+";$/.exec(line)?.[1]);
+			assert.deepEqual(keys, IOS_PERMISSIONS);
+		}
 	},
 
 	'iOS has app links and Sign in with Apple, and no push'() {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import german from '@/src/i18n/locales/de.json';
 import { formatCode } from '@/src/protocol/links';
 import { entryChange, newChild, newParent } from '@/test/family/callers';
 import { setUpWorld } from '@/test/family/world';
@@ -30,6 +31,15 @@ describe('with a mail server', () => {
 		for (const sent of [parent.code, code]) {
 			await expect.poll(texts, { timeout: 10_000 }).toContain(formatCode(sent));
 		}
+	});
+
+	it('writes in the parent’s language, or the closest that Kelumo has', async () => {
+		const { api, familyId } = await newParent(world.server, 'Kim');
+		const email = 'oma@example.com';
+		await api.call('invite', { familyId, role: 'relative', email, language: 'de-AT' });
+		expect(mailTo(email)).toMatchObject([
+			{ subject: german.mail.invitation.subject.replace('{{name}}', 'Kim') },
+		]);
 	});
 
 	it('limits an account’s mail, also across new families, and still gives the link', async () => {

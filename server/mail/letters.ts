@@ -2,13 +2,14 @@ import { eq } from 'drizzle-orm';
 import type { TFunction } from 'i18next';
 
 import type { Id } from '@/src/domain/ids';
+import { closestLanguage } from '@/src/i18n/languages';
+import { createTranslator } from '@/src/i18n/translator';
 import type { Code, Invitation } from '@/src/protocol/family-view';
 import { formatCode } from '@/src/protocol/links';
 
 import type { Context } from '../context';
 import { members, parents } from '../db/schema';
 import { hashToken } from '../sessions/tokens';
-import { translatorFor } from './translator';
 
 type Letter = (t: TFunction, parentName: string) => { subject: string; paragraphs: string[] };
 
@@ -51,10 +52,8 @@ export async function post(
 			'mails',
 			hashToken(`${sender.parents.provider}:${sender.parents.subject}`)
 		);
-		const { subject, paragraphs } = letter(
-			await translatorFor(language),
-			sender.members.displayName
-		);
+		const { t } = await createTranslator(closestLanguage(language));
+		const { subject, paragraphs } = letter(t, sender.members.displayName);
 		await mailer.send({ to: address, subject, text: paragraphs.join('\n\n') });
 		return true;
 	} catch (error) {

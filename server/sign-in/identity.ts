@@ -3,6 +3,8 @@ import { errors, jwtVerify, type JWTPayload } from 'jose';
 import * as z from 'zod';
 
 import { memberName } from '@/src/domain/family/copy-schemas';
+import { closestLanguage } from '@/src/i18n/languages';
+import { createTranslator } from '@/src/i18n/translator';
 import type { Identity, Provider } from '@/src/protocol/calls';
 import { API_LIMITS } from '@/src/protocol/limits';
 
@@ -10,7 +12,6 @@ import type { Context } from '../context';
 import { signInAttempts } from '../db/schema';
 import type { Handler } from '../http/calls';
 import { Refusal } from '../http/refusal';
-import { translatorFor } from '../mail/translator';
 import { expiryAfter, hashToken, newToken } from '../sessions/tokens';
 import { RETURN_PATH } from './browser-return';
 import type { IdentityProvider } from './providers';
@@ -102,6 +103,8 @@ export async function verifyIdentity(context: Context, identity: Identity): Prom
 		provider: identity.provider,
 		subject: claims.sub,
 		email: verifiedEmail.safeParse(claims).data?.email ?? null,
-		displayName: name ?? (await translatorFor(identity.language))('mail.unnamedParent'),
+		displayName:
+			name ??
+			(await createTranslator(closestLanguage(identity.language))).t('mail.unnamedParent'),
 	};
 }

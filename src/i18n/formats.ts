@@ -1,6 +1,9 @@
 import { firstDayOf, type Day, type Month } from '@/src/domain/calendar';
 import { usesWholeUnits } from '@/src/domain/money/currencies';
 
+import { closestLanguage, LANGUAGES } from './languages';
+import { inOrder } from './right-to-left';
+
 export type MoneyStyle = {
 	/** Shows a plus on amounts above zero. */
 	signed?: boolean;
@@ -42,6 +45,8 @@ export type Formats = {
 	month: (month: Month, style?: 'long' | 'short' | 'narrow', year?: YearChoice) => string;
 	/** A moment on the device's clock. */
 	instant: (instant: Date) => string;
+	/** One line of parts, such as a day and a note, that stay in order whatever their scripts. */
+	line: (parts: readonly string[], separator?: string) => string;
 };
 
 /** Building an `Intl` formatter costs far more than using one, above all on Hermes. */
@@ -75,6 +80,7 @@ const exactly = (decimals: number): Intl.NumberFormatOptions => ({
 });
 
 export function createFormats(locale: string, currency: string, today: Day): Formats {
+	const { rightToLeft } = LANGUAGES[closestLanguage(locale)];
 	const moneyFormats: Intl.NumberFormat[] = [];
 	// Hermes formats numbers only. The nearest double to any amount still rounds to its exact hundredths.
 	const typedMoney = (minor: number, decimals: number): string =>
@@ -126,5 +132,7 @@ export function createFormats(locale: string, currency: string, today: Day): For
 				hour: 'numeric',
 				minute: '2-digit',
 			}).format(instant),
+		line: (parts, separator = ' · ') =>
+			rightToLeft ? inOrder(parts, separator) : parts.join(separator),
 	};
 }

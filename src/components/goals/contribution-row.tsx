@@ -42,7 +42,7 @@ export function ContributionRow({ contribution, own, entryName, onPress }: Props
 	return (
 		<Row
 			title={title}
-			detail={note ? `${day} · ${note}` : day}
+			detail={note ? formats.line([day, note]) : day}
 			leading={<Disc glyph={glyph} tone={tone} />}
 			value={
 				<Text weight="semibold" tone={kind === 'deposit' ? 'saving' : 'ink'}>

@@ -1,11 +1,13 @@
+import currencyOf from 'country-to-currency';
 import { assert, integer, property } from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { decimalText } from '@/src/domain/money/amount';
+import { decimalText, readAmount, typedText } from '@/src/domain/money/amount';
+import { usesWholeUnits } from '@/src/domain/money/currencies';
 import { AWKWARD_TIME_ZONES } from '@/test/arbitraries';
 
 import { createFormats } from '../formats';
-import { closestLanguage, localeOf } from '../languages';
+import { closestLanguage, LANGUAGE_TAGS, LANGUAGES, localeOf } from '../languages';
 
 const formats = (locale: string, currency = 'EUR') => createFormats(locale, currency, '2027-01-08');
 
@@ -37,6 +39,18 @@ test('no total is shown a hundredth off', () => {
 		}),
 		{ numRuns: 1000 }
 	);
+});
+
+test.each(LANGUAGE_TAGS)('an amount in %s reads back, typed or pasted', (language) => {
+	for (const region of [LANGUAGES[language].region, 'CH', 'IN', 'SA', 'MA']) {
+		const currency = currencyOf[region as keyof typeof currencyOf];
+		const { digits, money } = formats(localeOf(language, region), currency);
+		const wholeUnits = usesWholeUnits(currency);
+		for (const minor of [5, 4_50, 1234_00, 999_999_99]) {
+			for (const text of [digits(typedText(minor)), money(minor)])
+				expect(readAmount(text, { wholeUnits }), text).toEqual({ minor });
+		}
+	}
 });
 
 test.each(AWKWARD_TIME_ZONES)('an entry keeps its day in %s', (zone) => {

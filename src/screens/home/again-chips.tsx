@@ -36,7 +36,8 @@ function AgainChip({ type, amountMinor, categoryId, note, shared }: Favourite): 
 	const { scheme } = useLook();
 	const save = useSave();
 	const category = useNotebook(({ categories }) => categories.get(categoryId));
-	const label = `${note ?? categoryName(t, category)} ${formats.money(amountMinor, { signed: type === 'income' })}`;
+	const amount = formats.money(amountMinor, { signed: type === 'income' });
+	const label = formats.line([note ?? categoryName(t, category), amount], ' ');
 	return (
 		<Chip
 			label={label}

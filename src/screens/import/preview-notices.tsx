@@ -30,14 +30,14 @@ type Props = {
 /** What a person should know before confirming. */
 export function PreviewNotices({ preview, onTick, onShowSkipped }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { currency } = useFormats();
+	const { currency, line } = useFormats();
 	const { rows, statement, newCategories } = preview;
 	if (rows.length === 0) return <Notice tone="danger" text={t('import.preview.nothing')} />;
 
 	const unread = statement.skipped.filter(({ reason }) => UNREAD.has(reason)).length;
 	const possible = rows.filter((row) => row.duplicate?.kind === 'possible');
 	const allTicked = possible.every((row) => row.ticked);
-	const names = newCategories.map(({ name }) => name).join(' · ');
+	const names = line(newCategories.flatMap(({ name }) => name ?? []));
 	return (
 		<>
 			{statement.currency !== undefined && statement.currency !== currency && (

@@ -28,7 +28,7 @@ type Props = {
 
 export function PreviewRow({ row, categories, onTick, onCategory }: Props): ReactNode {
 	const { t } = useTranslation();
-	const { day } = useFormats();
+	const { day, line } = useFormats();
 	const { payment, ticked, duplicate } = row;
 	const category = categories.get(row.categoryId);
 	const name =
@@ -59,9 +59,7 @@ export function PreviewRow({ row, categories, onTick, onCategory }: Props): Reac
 					detail={
 						<>
 							<Text variant="caption" tone="soft">
-								{[day(payment.date, 'short'), categoryName(t, category)].join(
-									' · '
-								)}
+								{line([day(payment.date, 'short'), categoryName(t, category)])}
 							</Text>
 							{duplicate && (
 								<DuplicateFlag duplicate={duplicate} categories={categories} />

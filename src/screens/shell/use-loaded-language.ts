@@ -1,7 +1,9 @@
 import type { i18n } from 'i18next';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useRuntime } from '@/src/hooks/use-runtime';
 import { LANGUAGES, type Language } from '@/src/i18n/languages';
 import { createTranslator } from '@/src/i18n/translator';
 import { loadFonts } from '@/src/theme/fonts';
@@ -10,20 +12,21 @@ type LoadedLanguage = { language: Language; translator: i18n };
 
 const RETRY_MS = 3000;
 
-async function load(language: Language): Promise<LoadedLanguage> {
+async function load(language: Language, region?: string): Promise<LoadedLanguage> {
 	// Without its typeface, text still shows in the system's.
 	const fonts = loadFonts(LANGUAGES[language].script).catch(() => undefined);
-	const [translator] = await Promise.all([createTranslator(language), fonts]);
+	const [translator] = await Promise.all([createTranslator(language, region), fonts]);
 	return { language, translator };
 }
 
 /** The wanted language once its words and typeface are here, and the previous one until then. */
 export function useLoadedLanguage(wanted: Language): LoadedLanguage | undefined {
+	const region = useStore(useRuntime().locale, (state) => state.region);
 	const [loaded, setLoaded] = useState<LoadedLanguage>();
 	useEffect(() => {
 		let current = true;
 		const attempt = (): void =>
-			void load(wanted).then(
+			void load(wanted, region).then(
 				(language) => {
 					if (!current) return;
 					if (Platform.OS === 'web') document.documentElement.lang = wanted;
@@ -35,6 +38,6 @@ export function useLoadedLanguage(wanted: Language): LoadedLanguage | undefined 
 		return () => {
 			current = false;
 		};
-	}, [wanted]);
+	}, [wanted, region]);
 	return loaded;
 }
