@@ -163,6 +163,26 @@ describe('the direction', () => {
 		expect(read(['Date,Description,Amount', ...rows].join('\n')).asks).toEqual(['sign']);
 	});
 
+	it.each([
+		['settled by purchases above zero', 'Purchase', 'Payment', []],
+		["asked about for sales above zero, which may be a seller's", 'Sale', 'Refund', ['sign']],
+	])('is %s', (_, above, below, asks) => {
+		const rows = [`${above},4.50`, `${above},2.00`, `${below},-2.00`].map(
+			(row) => `2026-03-04,${row}`
+		);
+		expect(read(['Date,Type,Amount', ...rows].join('\n'))).toMatchObject({
+			amounts: [-450, -200, 200],
+			asks,
+		});
+	});
+
+	it('of an amount marked CR stays when the answer turns the others round', () => {
+		const file = withAmounts('4.50', '2.00', '-1.00', '20.00 CR');
+		expect(read(file, { answers: { sign: 'flipped' } }).amounts).toEqual([
+			-450, -200, 100, 2000,
+		]);
+	});
+
 	it('is settled when every row says that it is income', () => {
 		expect(read('Date,Name,Amount\n2026-03-04,Wages,80.00')).toMatchObject({
 			amounts: [8000],
@@ -246,6 +266,10 @@ describe('currencies', () => {
 			2026-03-04,USD,-5.00,EUR,-4.50
 			2026-03-05,USD,-9.00,USD,-9.00`;
 		expect(read(file).asks).toEqual(['currency']);
+	});
+
+	it('are not found in a word that spells a code', () => {
+		expect(read('Filter,Date,Amount\nAll,2026-03-04,-4.50').currency).toBeUndefined();
 	});
 
 	it('of a price abroad do not split the statement', () => {

@@ -91,6 +91,13 @@ describe('a row', () => {
 		});
 	});
 
+	it('is skipped as pending by a status that otherwise names directions', () => {
+		const rows = ['Received,20.00', 'Sent,-4.50', 'Scheduled,-2.00'].map(
+			(row) => `2026-03-04,${row}`
+		);
+		expect(read(['Date,Status,Amount', ...rows].join('\n')).skips).toEqual(['4 pending']);
+	});
+
 	it('is skipped while it has neither a booking date nor a balance', () => {
 		const file = `
 			Date,Booking date,Name,Amount,Balance
@@ -102,6 +109,11 @@ describe('a row', () => {
 	it('is skipped under a title that says pending', () => {
 		const file =
 			'Pending transactions\nDate,Name,Amount\n2026-03-05,Bus,-2.00\nPosted\nDate,Name,Amount\n2026-03-04,Kiosk,-4.50';
+		expect(read(file).amounts).toEqual([-450]);
+	});
+
+	it('is kept under a sentence about pending payments', () => {
+		const file = 'Pending payments are not shown.\nDate,Name,Amount\n2026-03-04,Kiosk,-4.50';
 		expect(read(file).amounts).toEqual([-450]);
 	});
 

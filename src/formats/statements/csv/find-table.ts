@@ -62,6 +62,12 @@ function unnamedTable(rows: Row[]): Table | undefined {
 	return { titles: rows.slice(0, at), header, rows: rows.slice(at), width };
 }
 
+/** Whether the row is a title such as "Pending payments", rather than a sentence about them. */
+function titlesPending(row: Row | undefined): boolean {
+	const [title = '', ...more] = row?.cells.filter(Boolean) ?? [];
+	return more.length === 0 && !/[.。]$/.test(title) && CELL.pending.starts(title);
+}
+
 /** Finds the table of payments among a file's titles, summaries and other tables. */
 export function* findTable(rows: Row[]): Work<Table | undefined> {
 	const titles: Row[] = [];
@@ -72,8 +78,7 @@ export function* findTable(rows: Row[]): Work<Table | undefined> {
 			(sections.at(-1)?.rows ?? titles).push(isPending ? { ...row, skip: 'pending' } : row);
 			return;
 		}
-		const title = rows[index - 1]?.cells.filter(Boolean) ?? [];
-		isPending = title.length === 1 && CELL.pending.starts(title.join(''));
+		isPending = titlesPending(rows[index - 1]);
 		sections.push({ header: row.cells, key: row.cells.join(' ').trim(), rows: [] });
 	});
 

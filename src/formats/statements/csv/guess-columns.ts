@@ -152,7 +152,9 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 	const money = guessMoney(surveys);
 	const words = surveys.filter(
 		(column) =>
-			column.holds === 'words' || (column.holds === 'directions' && directionsIn(column) < 2)
+			column.holds === 'words' ||
+			(column.holds === 'directions' &&
+				(directionsIn(column) < 2 || TEXT_HEADER.status.is(column.name)))
 	);
 	const status = guessStatus(words);
 	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));

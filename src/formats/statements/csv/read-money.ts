@@ -76,6 +76,23 @@ function fromTwoColumns({ header, columns, texts, debit, credit, balances }: Mon
 	return { values, form: isConfirmed ? 'proven' : 'doubtful' };
 }
 
+/** The signs stand if every word agrees with them, and turn round if every word is their reverse. */
+function fromSignsAndWords(
+	amount: AmountColumn,
+	directions: (Direction | undefined)[],
+	cells: string[]
+): Money | undefined {
+	const turns = new Set(amount.map((each, row) => (directions[row] ?? 0) * (each?.sign ?? 1)));
+	if (turns.has(1) === turns.has(-1) || !directions.includes(-1)) return;
+	const turn = turns.has(1) ? 1 : -1;
+	const sayEnough =
+		directions.includes(1) || directions.filter(Boolean).length * 2 > amount.length;
+	// A sale above zero is spending on a card, but income in a seller's wallet.
+	if (!sayEnough || (turn === -1 && cells.some((cell) => /^sale$/i.test(cell)))) return;
+	const values = amount.map((each) => each && each.size * (each.sign ?? 1) * turn);
+	return { values, form: 'proven' };
+}
+
 function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money | undefined {
 	const [cells, named] = [texts('direction'), remembering(directionNamed)];
 	const directions = amount.map(
@@ -84,16 +101,8 @@ function fromDirections({ header, columns, texts, amount }: MoneyColumns): Money
 	const kinds = new Set(directions.filter(Boolean));
 	if (kinds.size === 0) return;
 
-	if (amount.some((each) => each?.sign === -1)) {
-		// The signs stand, unless every one of them is the reverse of its word.
-		const turns = new Set(
-			amount.map((each, row) => (directions[row] ?? 0) * (each?.sign ?? 1))
-		);
-		if (turns.has(1) === turns.has(-1) || kinds.size === 1) return;
-		const turn = turns.has(1) ? 1 : -1;
-		const values = amount.map((each) => each && each.size * (each.sign ?? 1) * turn);
-		return { values, form: 'proven' };
-	}
+	if (amount.some((each) => each?.sign === -1))
+		return fromSignsAndWords(amount, directions, cells);
 
 	if (
 		kinds.size === 1 &&
@@ -172,7 +181,11 @@ function fromOneColumn({ header, amount, balances }: MoneyColumns): Money {
 		(balances.some((each) => each !== undefined)
 			? followsBalance(values, balances)
 			: header.some(HEADER.balance.foundIn));
-	return { values, form: isAccount ? 'customary' : 'unknown' };
+	// An amount marked CR or DR is never in doubt.
+	const doubted = amount.some((each) => each?.direction)
+		? new Set(amount.flatMap((each, row) => (each?.direction ? [] : row)))
+		: undefined;
+	return { values, form: isAccount ? 'customary' : 'unknown', doubted };
 }
 
 /** Works out each row's signed amount, however the bank shows which way the money went. */

@@ -32,7 +32,7 @@ export const CELL = {
 		pending transaction, authorisation only, authorization only, skyddat belopp, prel kortköp,
 		reservert transaksjon, katevaraus`),
 	declined: vocabulary(`
-		declined, denied, failed, rejected, cancel*, void*, reverted, expired, rechazad*,
+		declined, denied, failed, error, rejected, cancel*, void*, reverted, expired, rechazad*,
 		denegad*, fallid*, anulad*, refusé*, rejeté*, annul*, échoué*, abgelehnt, storniert,
 		rückgängig, fehlgeschlagen, rifiutat*, recusad*, negad*, geweigerd, mislukt, geannuleerd,
 		odrzucon*, anulowan*, zamítnut*, zrušen*, respins*, refuzat*, anulat*, elutasít*,

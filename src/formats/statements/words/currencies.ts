@@ -5,7 +5,7 @@ const CODES = new Set([...CURRENCIES, 'BGN', 'HRK', 'LTL', 'LVL', 'BTC', 'ETH'])
 
 /** Signs and names, each with its code. One that several currencies share stands for itself. */
 const SIGNS = new Map(
-	`EUR € euro euros, GBP £, USD us$ $us 美元, CAD ca$ c$, AUD a$ au$, NZD nz$, HKD hk$, SGD s$,
+	`EUR € eur euro euros, GBP £, USD us$ $us 美元, CAD ca$ c$, AUD a$ au$, NZD nz$, HKD hk$, SGD s$,
 	MXN mx$, TWD nt$, BRL r$, INR ₹, KRW ₩ ￦ 원, RUB ₽ руб р rur, UAH ₴ грн, TRY ₺ tl, ILS ₪ שח ש"ח,
 	THB ฿ บาท, VND ₫ đ vnđ, IDR rp, PLN zł zl, CZK kč, HUF ft, RON lei, CNY 元 人民币 人民币元 rmb cn¥,
 	JPY 円 jp¥, CHF fr sfr, PHP ₱, NGN ₦, MYR rm, ZAR r, KES ksh, BGN лв, SAR رس, AED دإ, EGP جم,
@@ -20,7 +20,9 @@ const SIGNS = new Map(
 
 export function currencyNamed(text: string): string | undefined {
 	const code = text.toUpperCase();
-	return CODES.has(code) ? code : SIGNS.get(text.toLowerCase().replaceAll('.', ''));
+	// "All" and "Top" are words, though ALL and TOP are currencies.
+	const isCode = CODES.has(code) && !/^[A-Z][a-z]/.test(text);
+	return isCode ? code : SIGNS.get(text.toLowerCase().replaceAll('.', ''));
 }
 
 export function isCurrencyCode(text: string): boolean {
