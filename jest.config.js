@@ -40,7 +40,11 @@ module.exports = {
 				`/node_modules/(?!${COMPILED.join('|')})`,
 				'/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/',
 			],
-			setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules.ts'],
+			setupFilesAfterEnv: [
+				'<rootDir>/test/phone/hermes.ts',
+				'<rootDir>/platform/phone/plural-rules.ts',
+				'<rootDir>/test/phone/native-modules.ts',
+			],
 		};
 	}),
 };

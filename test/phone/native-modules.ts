@@ -39,11 +39,3 @@ for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
 		dismiss: jest.fn(async () => true),
 	};
 }
-
-// On Android the date picker demands its dialogs on import. Its own `jest` helpers answer for them.
-for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
-	jest.doMock(
-		`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`,
-		() => ({})
-	);
-}
