@@ -44,8 +44,6 @@ module.exports = {
 		associatedDomains: linkHosts.map((host) => `applinks:${host}`),
 		infoPlist: {
 			...prompts('en'),
-			// Otherwise the share sheet, the pickers and Apple's button are in English for everyone.
-			CFBundleAllowMixedLocalizations: true,
 		},
 	},
 	android: {
