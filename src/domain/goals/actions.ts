@@ -1,5 +1,6 @@
 import { saveEntry, type EntryDraft } from '../entries/actions';
 import type { Id } from '../ids';
+import { LIMITS } from '../limits';
 import { created, sequence, type Action } from '../notebook/action';
 import type { Contribution, Goal } from '../records';
 import { optionalText } from '../text';
@@ -84,6 +85,14 @@ export function deleteContribution(id: Id): Action {
 
 export type Purchase = Pick<EntryDraft, 'id' | 'amountMinor' | 'categoryId' | 'shared'>;
 
+/** A goal can hold more than one record can. Nothing, or less, has no parts. */
+function inRecordableParts(totalMinor: number): number[] {
+	const most = LIMITS.amountMinor;
+	return Array.from({ length: Math.ceil(totalMinor / most) }, (_, index) =>
+		Math.min(most, totalMinor - index * most)
+	);
+}
+
 /** "I bought it": one spend paid from the goal, the rest released, and the goal archived. */
 export function buyGoal(goalId: Id, purchase: Purchase): Action {
 	return (notebook, moment) => {
@@ -91,17 +100,13 @@ export function buyGoal(goalId: Id, purchase: Purchase): Action {
 		if (!goal || goal.archived) return {};
 		const date = moment.today;
 		const restMinor = savedIn(notebook.contributions, goalId) - purchase.amountMinor;
-		const release = saveContribution({
-			id: moment.newId(),
-			goalId,
-			kind: 'withdraw',
-			amountMinor: restMinor,
-			date,
-		});
+		const releases = inRecordableParts(restMinor).map((amountMinor) =>
+			saveContribution({ id: moment.newId(), goalId, kind: 'withdraw', amountMinor, date })
+		);
 		return sequence(
 			// No note: lists show the goal's name through the link, which a hidden goal never shares.
 			saveEntry({ ...purchase, type: 'spend', date, goalId }),
-			...(restMinor > 0 ? [release] : []),
+			...releases,
 			archiveGoal(goalId, { achieved: true })
 		)(notebook, moment);
 	};

@@ -5,6 +5,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { deleteEntry } from '../../entries/actions';
+import { LIMITS } from '../../limits';
+import { notebookToData } from '../../notebook/notebook';
+import { notebookDataSchema } from '../../notebook/schema';
 import { buyGoal, deleteContribution, deleteGoal, saveContribution } from '../actions';
 
 let teen: TestNotebook;
@@ -102,4 +105,14 @@ test('deleting a goal keeps its entries and frees the money', () => {
 	teen.run(deleteGoal(goalId));
 	expect(teen.overview).toMatchObject({ balanceMinor: 15_00, freeMinor: 15_00 });
 	expect(teen.notebook.contributions.size).toBe(0);
+});
+
+test('buying with more left over than one withdrawal can hold still leaves a notebook to back up', () => {
+	teen.deposit(goalId, LIMITS.amountMinor);
+	teen.deposit(goalId, LIMITS.amountMinor);
+	const categoryId = teen.category('games');
+	teen.run(buyGoal(goalId, { id: randomUUID(), amountMinor: 95_00, categoryId, shared: true }));
+
+	expect(saved()).toBe(0);
+	expect(notebookDataSchema.safeParse(notebookToData(teen.notebook)).error).toBeUndefined();
 });
