@@ -9,6 +9,7 @@ import { mend } from '@/src/domain/notebook/mend';
 import { newNotebook } from '@/src/domain/notebook/new-notebook';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { runAction, type Outcome } from '@/src/domain/notebook/run-action';
+import { oneAtATime } from '@/src/domain/one-at-a-time';
 import type { Profile } from '@/src/domain/records';
 import type { FileStore } from '@/src/services/files';
 
@@ -32,7 +33,7 @@ export class NotebookStore {
 		status: 'opening',
 	}));
 	private readonly journal: Journal;
-	private queue: Promise<unknown> = Promise.resolve();
+	private readonly enqueue = oneAtATime();
 	private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
 	constructor(private readonly dependencies: Dependencies) {
@@ -150,11 +151,5 @@ export class NotebookStore {
 		if (state.status === 'ready' && this.journal.wantsSnapshot) {
 			this.idleTimer = setTimeout(() => void this.tidy(), IDLE_MS);
 		}
-	}
-
-	private enqueue<Result>(job: () => Promise<Result>): Promise<Result> {
-		const result = this.queue.then(job);
-		this.queue = result.catch(() => undefined);
-		return result;
 	}
 }

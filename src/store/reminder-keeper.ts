@@ -1,5 +1,6 @@
 import type { i18n } from 'i18next';
 
+import { oneAtATime } from '@/src/domain/one-at-a-time';
 import { plannedReminders, REMINDER_IDS } from '@/src/domain/reminders';
 import { closestLanguage } from '@/src/i18n/languages';
 import { createTranslator } from '@/src/i18n/translator';
@@ -14,7 +15,7 @@ type Worded = { id: string; date: Date; text: string };
 export class ReminderKeeper {
 	/** What the device was last told about each id. At start nothing is known, so it is told everything. */
 	private readonly told = new Map<string, string>();
-	private queue: Promise<unknown> = Promise.resolve();
+	private readonly enqueue = oneAtATime();
 	private translator: i18n | undefined;
 
 	constructor(
@@ -26,9 +27,7 @@ export class ReminderKeeper {
 
 	/** Whatever fails is tried again by the next call. */
 	refresh(): Promise<void> {
-		const done = this.queue.then(() => this.tellDevice());
-		this.queue = done.catch(() => undefined);
-		return done;
+		return this.enqueue(() => this.tellDevice());
 	}
 
 	private async tellDevice(): Promise<void> {

@@ -1,3 +1,5 @@
+import { oneAtATime } from '@/src/domain/one-at-a-time';
+
 import { Api } from './api';
 import { failureOf } from './failure';
 import { readSecret, writeSecret } from './keyring';
@@ -7,6 +9,7 @@ import type { SyncContext } from './state';
 /** Seats that were left. They live outside the notebook, so they outlast erasing it. */
 export class Departures {
 	private readonly loop = new RetryLoop(() => this.tellServer());
+	private readonly enqueue = oneAtATime();
 	private readonly unsubscribes: (() => void)[];
 
 	constructor(private readonly context: SyncContext) {
@@ -18,7 +21,7 @@ export class Departures {
 
 	/** Resolves once the departure is saved. The server is told when it can be. */
 	async add(token: string): Promise<void> {
-		await this.save([...(await this.tokens()), token]);
+		await this.update((tokens) => [...tokens, token]);
 		this.loop.nudge();
 	}
 
@@ -43,7 +46,7 @@ export class Departures {
 				// A seat that the server doesn't know is as good as left.
 				if (failureOf(error) !== 'signedOut') throw error;
 			}
-			await this.save((await this.tokens()).filter((other) => other !== token));
+			await this.update((left) => left.filter((other) => other !== token));
 		}
 	}
 
@@ -51,9 +54,12 @@ export class Departures {
 		return (await readSecret(this.context.secrets, 'departures')) ?? [];
 	}
 
-	private async save(tokens: string[]): Promise<void> {
-		const leaving = tokens.length > 0;
-		await writeSecret(this.context.secrets, 'departures', leaving ? tokens : undefined);
-		this.context.state.setState({ leaving });
+	private update(change: (tokens: string[]) => string[]): Promise<void> {
+		return this.enqueue(async () => {
+			const tokens = change(await this.tokens());
+			const leaving = tokens.length > 0;
+			await writeSecret(this.context.secrets, 'departures', leaving ? tokens : undefined);
+			this.context.state.setState({ leaving });
+		});
 	}
 }
