@@ -33,19 +33,28 @@ function hasBatch({ sharing, shareQueue }: ChildNotebook): boolean {
 	return sharing.phase === 'resetting' || (sharing.phase === 'live' && shareQueue.size > 0);
 }
 
+/** Each attempt is noted in the notebook too, which must not cut short the wait after it fails. */
+function hasNewBatch(now: ChildNotebook, before: ChildNotebook | undefined): boolean {
+	const same =
+		now.shareQueue === before?.shareQueue && now.sharing.phase === before.sharing.phase;
+	return !same && hasBatch(now);
+}
+
 /** A child's seat: it sends the notebook's queue, and brings the parents' rules into the notebook. */
 export class ChildConnection extends Connection {
 	/** What the server held at a point in the chain, while a restore waits to be reviewed. */
 	private held: (Held & { at: Id }) | undefined;
 	private estimatedOn: Day | undefined;
+	private lastSeen: ChildNotebook | undefined;
 	/** The pictures sent or refused since the view last listed the server's. */
 	private readonly triedPictures = new Set<Id>();
 
 	notebookChanged(): void {
-		const { notebook } = this;
+		const { notebook, lastSeen } = this;
+		this.lastSeen = notebook;
 		if (notebook?.sharing.phase === 'restored') return this.loop.nudge();
 		this.endReview();
-		if (notebook && hasBatch(notebook)) this.loop.nudge();
+		if (notebook && hasNewBatch(notebook, lastSeen)) this.loop.nudge();
 	}
 
 	async finishRestore(choice: RestoreChoice): Promise<void> {
@@ -105,8 +114,10 @@ export class ChildConnection extends Connection {
 
 	private async commit(action: Action): Promise<void> {
 		if (!this.notebook) return;
-		await this.context.notebooks.commit((notebook, moment) =>
-			this.isSeated(notebook) ? action(notebook, moment) : {}
+		await this.context.notebooks.commit(
+			(notebook, moment) => (this.isSeated(notebook) ? action(notebook, moment) : {}),
+			// Only an edit that is brought back can shrink one, and the teen agreed when making it.
+			{ shrinkWithdrawals: true }
 		);
 	}
 

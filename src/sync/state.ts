@@ -56,7 +56,7 @@ export type SyncContext = {
 	now: () => Date;
 	notebooks: {
 		readonly notebook: Notebook | undefined;
-		commit(action: Action): Promise<Outcome>;
+		commit(action: Action, options?: { shrinkWithdrawals: boolean }): Promise<Outcome>;
 	};
 	state: StoreApi<FamilyState>;
 };

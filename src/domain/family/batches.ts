@@ -34,10 +34,18 @@ function advanced(sharing: Sharing, accepted: Id): Sharing {
 
 export type Link = { after: Id; batchId: Id };
 
+/** Should an even older batch still arrive, it is taken for a restore, which asks and loses nothing. */
+const UNANSWERED_KEPT = 100;
+
 /** Saved before the request leaves, so that the batch is known again if its reply is lost. */
 export function noteSent({ after, batchId }: Link): Action {
 	return onChain(after, (sharing) => ({
-		set: { sharing: { ...sharing, unanswered: [...sharing.unanswered, batchId] } },
+		set: {
+			sharing: {
+				...sharing,
+				unanswered: [...sharing.unanswered, batchId].slice(-UNANSWERED_KEPT),
+			},
+		},
 	}));
 }
 

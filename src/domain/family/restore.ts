@@ -135,9 +135,12 @@ function adoptCategories({ shared }: Held): Action {
 	return ({ categories, entries, repeats }) => {
 		const missing = shared.categories.all().filter(({ id }) => !categories.has(id));
 		const twins = new Map<Id, Id>();
-		for (const { id, preset } of categories.all()) {
+		const limits = new Map<Id, number | undefined>();
+		for (const { id, preset, limitMinor } of categories.all()) {
 			const twin = preset && missing.find((category) => category.preset === preset);
-			if (twin) twins.set(id, twin.id);
+			if (!twin) continue;
+			twins.set(id, twin.id);
+			limits.set(twin.id, limitMinor);
 		}
 		const moved = <Row extends { categoryId: Id }>(rows: readonly Row[]): Row[] =>
 			rows.flatMap((row) => {
@@ -146,7 +149,7 @@ function adoptCategories({ shared }: Held): Action {
 			});
 		return {
 			put: {
-				categories: missing,
+				categories: missing.map((twin) => ({ ...twin, limitMinor: limits.get(twin.id) })),
 				entries: moved(entries.all()),
 				repeats: moved(repeats.all()),
 			},

@@ -147,3 +147,22 @@ it.each(histories)(
 		expect(sent.filter(([, text]) => !everAllowed.has(text!))).toEqual([]);
 	}
 );
+
+it('waits before sending again when reading works and only uploads fail', async () => {
+	const { parent, teen } = await world.family();
+	let uploads = 0;
+	teen.network.fate = (request) => {
+		if (request !== 'PUT /sync') return 'delivered';
+		uploads++;
+		return 'lost';
+	};
+	const started = performance.now();
+	await teen.spend('stuck');
+	await expect.poll(() => uploads, { timeout: 30_000 }).toBeGreaterThanOrEqual(3);
+	// The first two waits come to at least this, and a slow machine only adds to them.
+	expect(performance.now() - started).toBeGreaterThan(1_400);
+
+	teen.network.fate = () => 'delivered';
+	await settle(teen, parent);
+	expect(parent.notesOf(teen)).toEqual(['stuck']);
+});

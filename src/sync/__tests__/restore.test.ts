@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { addDays } from '@/src/domain/calendar';
+import { presetCategory, saveCategory } from '@/src/domain/categories';
 import { deleteEntry } from '@/src/domain/entries/actions';
 import { chooseHistory } from '@/src/domain/family/membership';
 import { updateGoal } from '@/src/domain/goals/actions';
@@ -173,4 +174,37 @@ it('doesn’t rejoin a family by restoring a backup from before leaving it', asy
 	await teen.restore(backup);
 	await settle(teen, parent);
 	expect([teen.notebook.membership, parent.view.children]).toEqual([null, []]);
+});
+
+it('brings back an edit that shrinks a withdrawal which the family never saw', async () => {
+	const { teen } = await world.family();
+	const goalId = await teen.goal('Secret', { visibleToFamily: false });
+	const wage = await teen.spend('wage', { type: 'income', amountMinor: 50_00, goalId });
+	await teen.spend('paid from it', { amountMinor: 40_00, goalId });
+	const backup = teen.notebook;
+	await teen.edit(wage, { amountMinor: 20_00 });
+	await settle(teen);
+
+	await teen.restore(backup);
+	await settle(teen);
+	await teen.run('finishRestore', CAUTIOUS);
+	expect(teen.notebook.entries.get(wage)?.amountMinor).toBe(20_00);
+	expect(savedIn(teen.notebook.contributions, goalId)).toBe(0);
+});
+
+it('keeps a limit set on a new phone when the old phone’s category takes its place', async () => {
+	const { parent, teen: oldPhone } = await world.family();
+	await oldPhone.spend('lunch');
+	await settle(oldPhone);
+	const teen = await world.phone();
+	await teen.commit(
+		saveCategory({ ...presetCategory(teen.notebook, 'food'), limitMinor: 30_00 })
+	);
+
+	await world.join(teen, parent, 'all', (await parent.run('issueSeatCode', oldPhone.id)).code);
+	await teen.run('finishRestore', CAUTIOUS);
+	expect(presetCategory(teen.notebook, 'food')).toMatchObject({
+		id: presetCategory(oldPhone.notebook, 'food').id,
+		limitMinor: 30_00,
+	});
 });
