@@ -1,8 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { AppState, Platform, TextInput } from 'react-native';
 
+import { useOverlayOpen } from '../ui/overlay';
+
 export type HardwareKeysProps = {
-	/** False while a text field or a sheet has the keyboard. */
+	/** False while a text field or another screen has the keyboard. */
 	listening: boolean;
 	/** A character, or `Backspace`. */
 	onType: (key: string) => void;
@@ -19,8 +21,9 @@ export function HardwareKeys({
 }: HardwareKeysProps): ReactNode {
 	const input = useRef<TextInput>(null);
 	const seen = useRef('');
+	const covered = useOverlayOpen();
 	useEffect(() => {
-		if (!listening) return undefined;
+		if (!listening || covered) return undefined;
 		input.current?.focus();
 		if (Platform.OS !== 'android') return undefined;
 		// Android opens its own keyboard for a field that has the focus when the app comes back.
@@ -30,7 +33,7 @@ export function HardwareKeys({
 			leaving.remove();
 			returning.remove();
 		};
-	}, [listening]);
+	}, [listening, covered]);
 
 	return (
 		<TextInput

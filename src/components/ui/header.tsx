@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from './button';
 import { goBack } from './go-back';
 import { Text } from './text';
+import { useBackButton } from './use-back-button';
 
 /** The large title of a tab. Children go at its end. */
 export function TabHeader({ title, children }: { title: string; children?: ReactNode }): ReactNode {
@@ -35,6 +36,7 @@ export function BackHeader({
 	children,
 }: BackHeaderProps): ReactNode {
 	const { t } = useTranslation();
+	useBackButton(onBack === goBack ? undefined : onBack);
 	return (
 		<View className="min-h-14 flex-row items-center px-2.5">
 			<IconButton label={t('common.back')} icon={ChevronLeft} directional onPress={onBack} />

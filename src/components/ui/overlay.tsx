@@ -8,9 +8,13 @@ export type OverlayProps = { label: string; onClose: () => void; children: React
 
 const useOpenCount = create(() => 0);
 
+export function useOverlayOpen(): boolean {
+	return useOpenCount((count) => count > 0);
+}
+
 /** Wraps the app, and hides it from screen readers while an overlay is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-	const covered = useOpenCount((count) => count > 0);
+	const covered = useOverlayOpen();
 	return (
 		<PortalProvider>
 			{/* If it came and went with `aria-hidden`, every screen would be taken out and put back. */}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { takeSeat } from '@/src/domain/family/membership';
 import { scopeFor } from '@/src/domain/family/scope';
@@ -140,4 +141,13 @@ test('a child is told how many rows parents will see, and can keep them all priv
 	await tap('Confirm');
 
 	expect(store.notebook!.entries.all().map((entry) => entry.shared)).toEqual([false, false]);
+});
+
+test('going back from the columns returns to the preview instead of dropping the file', async () => {
+	await choose(STATEMENT);
+	await tap('Columns');
+	if (Platform.OS === 'android') act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+	else await tap('Back');
+
+	expect(await row(/Kiosk/)).toBeChecked();
 });
