@@ -93,19 +93,14 @@ export function createFormats(locale: string, currency: string, today: Day): For
 		numberFormat(locale, exactly(decimals)).format(value);
 	const decimalMark = number(1.5, 1).charAt(1);
 
-	const date = (
-		day: Day,
-		options: Intl.DateTimeFormatOptions,
-		{ year = 'other' }: YearChoice = {}
-	): string => {
-		const showsYear =
+	const showsYear = (day: Day, { year = 'other' }: YearChoice = {}): boolean =>
 			year === 'always' || (year === 'other' && day.slice(0, 4) !== today.slice(0, 4));
-		return dateFormat(locale, {
+	const date = (day: Day, options: Intl.DateTimeFormatOptions, year?: YearChoice): string =>
+		dateFormat(locale, {
 			...options,
-			...(showsYear && { year: 'numeric' }),
+			...(showsYear(day, year) && { year: 'numeric' }),
 			timeZone: 'UTC',
 		}).format(Date.parse(day));
-	};
 
 	return {
 		locale,
@@ -124,7 +119,13 @@ export function createFormats(locale: string, currency: string, today: Day): For
 		},
 		percent: (percent) => numberFormat(locale, { style: 'percent' }).format(percent / 100),
 		day: (day, style = 'long', year) => date(day, DAY_STYLES[style], year),
-		month: (month, style = 'long', year) => date(firstDayOf(month), { month: style }, year),
+		month(month, style = 'long', year) {
+			const day = firstDayOf(month);
+			// Alone, a Greek month comes out as "of May". Beside a year it has its plain form.
+			return locale.startsWith('el') && !showsYear(day, year)
+				? date(day, { month: style }, { year: 'always' }).replace(/\s*\d+/, '')
+				: date(day, { month: style }, year);
+		},
 		instant: (instant) =>
 			dateFormat(locale, {
 				...DAY_STYLES.short,

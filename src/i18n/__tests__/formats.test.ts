@@ -53,6 +53,10 @@ test.each(LANGUAGE_TAGS)('an amount in %s reads back, typed or pasted', (languag
 	}
 });
 
+test('a Greek month that stands alone is not in the genitive', () => {
+	expect(formats('el-GR').month('2027-05')).toBe('Μάιος');
+});
+
 test.each(AWKWARD_TIME_ZONES)('an entry keeps its day in %s', (zone) => {
 	vi.stubEnv('TZ', zone);
 	expect([formats('en-GB').day('2027-03-01'), formats('en-GB').day('2026-12-31')]).toEqual([
