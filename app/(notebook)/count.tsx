@@ -1,1 +1,3 @@
-export { CountScreen as default } from '@/src/screens/count/count-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('CountScreen');

@@ -1,1 +1,3 @@
-export { PocketMoneyScreen as default } from '@/src/screens/pocket-money/pocket-money-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('PocketMoneyScreen');

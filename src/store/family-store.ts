@@ -76,7 +76,7 @@ export class FamilyStore {
 	}
 
 	private async load(): Promise<FamilyClient> {
-		const { startClient } = await import('@/src/sync/client').catch(() => {
+		const { startClient } = await import('./on-demand').catch(() => {
 			throw new FamilyError('offline');
 		});
 		const { notebooks, state } = this;

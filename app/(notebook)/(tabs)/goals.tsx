@@ -1,1 +1,3 @@
-export { GoalsScreen as default } from '@/src/screens/goals/goals-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('GoalsScreen');

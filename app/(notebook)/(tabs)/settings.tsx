@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/src/screens/settings/settings-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('SettingsScreen');

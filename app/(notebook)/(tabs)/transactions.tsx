@@ -1,1 +1,3 @@
-export { TransactionsScreen as default } from '@/src/screens/transactions/transactions-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('TransactionsScreen');

@@ -1,1 +1,3 @@
-export { CategoryScreen as default } from '@/src/screens/categories/category-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('CategoryScreen');

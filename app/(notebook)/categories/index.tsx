@@ -1,1 +1,3 @@
-export { CategoriesScreen as default } from '@/src/screens/categories/categories-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('CategoriesScreen');

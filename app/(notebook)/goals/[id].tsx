@@ -1,1 +1,3 @@
-export { GoalScreen as default } from '@/src/screens/goals/goal-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('GoalScreen');

@@ -1,1 +1,3 @@
-export { PurchaseScreen as default } from '@/src/screens/goals/purchase-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('PurchaseScreen');

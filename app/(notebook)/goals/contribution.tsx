@@ -1,1 +1,3 @@
-export { ContributionScreen as default } from '@/src/screens/goals/contribution-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('ContributionScreen');

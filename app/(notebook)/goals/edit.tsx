@@ -1,1 +1,3 @@
-export { GoalFormScreen as default } from '@/src/screens/goals/goal-form-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('GoalFormScreen');

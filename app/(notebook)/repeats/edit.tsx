@@ -1,1 +1,3 @@
-export { RepeatFormScreen as default } from '@/src/screens/repeats/repeat-form-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('RepeatFormScreen');

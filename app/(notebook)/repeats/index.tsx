@@ -1,1 +1,3 @@
-export { RepeatsScreen as default } from '@/src/screens/repeats/repeats-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('RepeatsScreen');

@@ -1,5 +1,3 @@
-import { lazyScreen } from '@/src/components/ui/lazy-screen';
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
 
-export default lazyScreen(
-	async () => (await import('@/src/screens/sharing/review-screen')).ReviewScreen
-);
+export default lazyScreen('ReviewScreen');

@@ -22,7 +22,8 @@ type Props = Omit<ComponentProps<typeof Text>, 'variant' | 'children'> & {
 
 /** Text that is part of a drawing, and so keeps its size whatever the system's text size is. */
 export function ChartText({ size, fit = Infinity, style, ...props }: Props): ReactNode {
-	const fontSize = Math.min(size, fit / widthOf(props.children));
+	const largest = fit / widthOf(props.children);
+	const fontSize = Math.min(size, largest);
 	return (
 		<Text
 			allowFontScaling={false}

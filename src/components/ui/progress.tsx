@@ -1,29 +1,16 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-	createAnimatedComponent,
-	useAnimatedProps,
-	useAnimatedStyle,
-	useSharedValue,
-	withTiming,
-	type SharedValue,
-} from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 
 import type { Tone } from '@/src/theme/colours';
 import { useLook } from '@/src/theme/look';
 
-const AnimatedCircle = createAnimatedComponent(Circle);
+import { BarFill, RingFill } from './progress-fill';
+
 const FILL_MS = 500;
 const TRACK_ALPHA = '2E';
 
-/** Starts where it is, and moves only when the value changes. Reanimated skips that under "reduce motion". */
-function useFill(percent: number): SharedValue<number> {
-	const target = Math.max(0, Math.min(100, percent)) / 100;
-	const fill = useSharedValue(target);
-	useEffect(() => fill.set(withTiming(target, { duration: FILL_MS })), [fill, target]);
-	return fill;
-}
+const shareOf = (percent: number): number => Math.max(0, Math.min(100, percent)) / 100;
 
 type Props = { percent: number; tone?: Tone; colour?: string };
 
@@ -38,7 +25,6 @@ export function ProgressRing({
 }: Props & { size: number; thickness?: number; children?: ReactNode }): ReactNode {
 	const { colours } = useLook();
 	const ink = colour ?? colours[tone];
-	const fill = useFill(percent);
 	const ring = {
 		cx: size / 2,
 		cy: size / 2,
@@ -46,8 +32,6 @@ export function ProgressRing({
 		strokeWidth: thickness,
 		fill: 'none',
 	};
-	const length = 2 * Math.PI * ring.r;
-	const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: length * (1 - fill.get()) }));
 	return (
 		<View
 			aria-hidden
@@ -57,12 +41,11 @@ export function ProgressRing({
 			<View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
 				<Svg width={size} height={size}>
 					<Circle {...ring} stroke={ink + TRACK_ALPHA} />
-					<AnimatedCircle
-						{...ring}
-						stroke={ink}
-						strokeLinecap={percent > 0 ? 'round' : 'butt'}
-						strokeDasharray={[length, length]}
-						animatedProps={animatedProps}
+					<RingFill
+						ring={ring}
+						share={shareOf(percent)}
+						colour={ink}
+						duration={FILL_MS}
 					/>
 				</Svg>
 			</View>
@@ -80,8 +63,6 @@ export function ProgressBar({
 }: Props & { label?: string }): ReactNode {
 	const { colours } = useLook();
 	const ink = colour ?? colours[tone];
-	const fill = useFill(percent);
-	const width = useAnimatedStyle(() => ({ width: `${fill.get() * 100}%` }));
 	const access =
 		label === undefined
 			? { 'aria-hidden': true }
@@ -99,9 +80,7 @@ export function ProgressBar({
 			className="h-2 overflow-hidden rounded-full"
 			style={{ backgroundColor: ink + TRACK_ALPHA }}
 		>
-			<Animated.View
-				style={[{ height: '100%', borderRadius: 4, backgroundColor: ink }, width]}
-			/>
+			<BarFill share={shareOf(percent)} colour={ink} duration={FILL_MS} />
 		</View>
 	);
 }

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from './above-keyboard';
+import { FormScroll } from './form-scroll';
 
 type Props = {
 	/** A `TabHeader` or `BackHeader`. It doesn't scroll. */
@@ -42,13 +42,13 @@ export function Screen({
 		>
 			{header}
 			{scroll ? (
-				<KeyboardAwareScrollView
+				<FormScroll
 					bottomOffset={footerHeight + FIELD_CLEARANCE}
 					keyboardShouldPersistTaps="handled"
 					contentContainerStyle={{ flexGrow: 1 }}
 				>
 					<View className={clsx('grow pb-4', className)}>{children}</View>
-				</KeyboardAwareScrollView>
+				</FormScroll>
 			) : (
 				<View className={clsx('flex-1', className)}>{children}</View>
 			)}

@@ -4,8 +4,6 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { LookScope } from '@/src/components/ui/look-scope';
@@ -16,6 +14,7 @@ import { LANGUAGES, localeOf } from '@/src/i18n/languages';
 import { PALETTES, type Scheme } from '@/src/theme/colours';
 import { LookContext } from '@/src/theme/look';
 
+import { InputRoot } from './input-root';
 import { useLoadedLanguage } from './use-loaded-language';
 
 function useScheme(): Scheme {
@@ -54,12 +53,10 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
 				value={createFormats(localeOf(loaded.language, region), currency, today)}
 			>
 				<LookContext value={{ scheme, colours: PALETTES[scheme], script, rightToLeft }}>
-					<GestureHandlerRootView>
-						<KeyboardProvider>
-							<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-							<LookScope>{children}</LookScope>
-						</KeyboardProvider>
-					</GestureHandlerRootView>
+					<InputRoot>
+						<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+						<LookScope>{children}</LookScope>
+					</InputRoot>
 				</LookContext>
 			</FormatsContext>
 		</I18nextProvider>

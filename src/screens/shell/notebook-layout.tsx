@@ -1,14 +1,12 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { lazyScreen } from '@/src/components/ui/lazy-screen';
 import { useNotebookStatus } from '@/src/hooks/use-runtime';
 
+import { lazyScreen } from './lazy-screen';
 import { STACK_OPTIONS } from './stack-options';
 
-const RecoveryScreen = lazyScreen(
-	async () => (await import('../recovery/recovery-screen')).RecoveryScreen
-);
+const RecoveryScreen = lazyScreen('RecoveryScreen');
 
 /** Lets the screens inside count on an open notebook. */
 export function NotebookLayout(): ReactNode {

@@ -7,7 +7,8 @@ import type { BackupContext } from './context';
 
 export type BackupJobs = typeof import('./jobs');
 
-export const loadBackupJobs = (): Promise<BackupJobs> => import('./jobs');
+export const loadBackupJobs = async (): Promise<BackupJobs> =>
+	(await import('../on-demand')).backupJobs;
 
 /** Half a frame, since nobody asked for this work and the teen may be typing. */
 const SLICE_MS = 8;

@@ -1,4 +1,4 @@
-// The heavy half of backups. Reach it only through `loadBackupJobs`, which keeps it in a chunk of its own.
+// The heavy half of backups. Reach it only through `loadBackupJobs`, which keeps it out of the first screen.
 import { listBackups } from '@/src/db/kept-backups';
 import { photoPath } from '@/src/db/photos';
 import { localDay } from '@/src/domain/calendar';

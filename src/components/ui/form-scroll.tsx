@@ -1,0 +1,1 @@
+export { KeyboardAwareScrollView as FormScroll } from 'react-native-keyboard-controller';

@@ -1,0 +1,38 @@
+// What a browser fetches after the first screen. It is one file because Metro loads at start
+// whatever two lazy files share, which would be Reanimated, FlashList and the charts.
+export { SlidingSheet } from '@/src/components/ui/sliding-sheet';
+export { BackupScreen } from './backup/backup-screen';
+export { ProtectScreen } from './backup/protect-screen';
+export { RestoreScreen } from './backup/restore-screen';
+export { CategoriesScreen } from './categories/categories-screen';
+export { CategoryScreen } from './categories/category-screen';
+export { ChartsScreen } from './charts/charts-screen';
+export { ChildScreen } from './child/child-screen';
+export { ChildPocketMoneyScreen, ExtraScreen, ParentPledgeScreen } from './child/giving-screens';
+export { CountScreen } from './count/count-screen';
+export { ExportScreen } from './export/export-screen';
+export { FamilyScreen } from './family/family-screen';
+export { ContributionScreen } from './goals/contribution-screen';
+export { GoalFormScreen } from './goals/goal-form-screen';
+export { GoalScreen } from './goals/goal-screen';
+export { GoalsScreen } from './goals/goals-screen';
+export { PurchaseScreen } from './goals/purchase-screen';
+export { HelpScreen } from './help/help-screen';
+export { PrivacyScreen } from './help/privacy-screen';
+export { ImportScreen } from './import/import-screen';
+export { JoinScreen } from './join/join-screen';
+export { PocketMoneyScreen } from './pocket-money/pocket-money-screen';
+export { RecoveryScreen } from './recovery/recovery-screen';
+export { RelativePledgeScreen, RelativeScreen } from './relative/relative-screens';
+export { RemindersScreen } from './reminders/reminders-screen';
+export { RepeatFormScreen } from './repeats/repeat-form-screen';
+export { RepeatsScreen } from './repeats/repeats-screen';
+export { SettingsScreen } from './settings/settings-screen';
+export { ShareScreen } from './share/share-screen';
+export { MembersScreen } from './sharing/members-screen';
+export { PreviewScreen } from './sharing/preview-screen';
+export { ReviewScreen } from './sharing/review-screen';
+export { SharingScreen } from './sharing/sharing-screen';
+export { CreateFamilyScreen, InvitedParentScreen, SignedInScreen } from './sign-in/sign-in-screens';
+export { SupportScreen } from './support/support-screen';
+export { TransactionsScreen } from './transactions/transactions-screen';
