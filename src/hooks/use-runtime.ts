@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Day } from '@/src/domain/calendar';
@@ -28,6 +28,11 @@ export function useNotebookStatus(): NotebookState['status'] {
 	return useStore(useRuntime().store.state, (state) => state.status);
 }
 
+/** True in a tab that isn't the open one. It catches up when it opens, so no save pays for it. */
+export const HiddenTabContext = createContext(false);
+
+const ignoreChanges = (): (() => void) => () => undefined;
+
 /**
  * For screens under `app/(notebook)`. Select a stored part or a plain value, and derive the rest
  * while rendering: a selector that builds a new object never settles.
@@ -35,7 +40,9 @@ export function useNotebookStatus(): NotebookState['status'] {
 export function useNotebook(): Notebook;
 export function useNotebook<Part>(select: (notebook: Notebook) => Part): Part;
 export function useNotebook(select?: (notebook: Notebook) => unknown): unknown {
-	return useStore(useRuntime().store.state, (state) => {
+	const { subscribe, getState } = useRuntime().store.state;
+	return useSyncExternalStore(use(HiddenTabContext) ? ignoreChanges : subscribe, () => {
+		const state = getState();
 		if (state.status !== 'ready') throw new Error('No notebook is open');
 		return select ? select(state.notebook) : state.notebook;
 	});

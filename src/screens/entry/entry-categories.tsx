@@ -27,13 +27,13 @@ export function EntryCategories({ fields, onChange }: EntryFieldsProps): ReactNo
 	// The order is that of the moment the form opened, so nothing moves under a finger.
 	const [opened] = useState(useNotebook());
 	const categories = useNotebook((notebook) => notebook.categories);
-	const offered = categoriesByUse({ entries: opened.entries, categories }, fields.type);
 
 	// A category chosen anywhere but in the strip moves to its start, where it can be seen.
 	const [tappedId, setTappedId] = useState<Id>();
 	const [firstId, setFirstId] = useState(fields.categoryId);
 	if (fields.categoryId !== firstId && fields.categoryId !== tappedId)
 		setFirstId(fields.categoryId);
+	const offered = categoriesByUse({ entries: opened.entries, categories }, fields.type);
 	const strip = [categories.get(firstId), ...offered.filter(({ id }) => id !== firstId)]
 		.filter((category) => category !== undefined)
 		.slice(0, IN_STRIP);

@@ -31,7 +31,10 @@ export function useEntryFields(
 	stored: Entry | undefined,
 	categoryId: Id | undefined
 ): EntryFieldsProps & { initial: EntryFields } {
-	const notebook = useNotebook();
+	// Only the categories are followed, so that saving doesn't redraw the form as it closes.
+	const [opened] = useState(useNotebook());
+	const categories = useNotebook((latest) => latest.categories);
+	const notebook = { ...opened, categories };
 	const today = useToday();
 	const id = useDraftId(stored?.id);
 	const [initial] = useState((): EntryFields => ({

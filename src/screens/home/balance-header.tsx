@@ -26,11 +26,12 @@ export function BalanceHeader(): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const today = useToday();
+	const narrow = useNarrowScreen();
 	const overview = overviewOf(useNotebook(), today);
 	const { balanceMinor, futureMinor, inGoalsMinor, freeMinor, nextPocketMoney, dailyMinor } =
 		overview;
 	const month = monthOf(today);
-	const monthName = formats.month(month, useNarrowScreen() ? 'short' : 'long');
+	const monthName = formats.month(month, narrow ? 'short' : 'long');
 
 	return (
 		<View className="border-b border-line px-5 pb-2.5 pt-6">

@@ -25,7 +25,8 @@ const MOST_USED = 12;
 export function SpendOn(): ReactNode {
 	const { t } = useTranslation();
 	const notebook = useNotebook();
-	const spent = spendingByCategory(notebook.entries.page(monthOf(useToday())));
+	const today = useToday();
+	const spent = spendingByCategory(notebook.entries.page(monthOf(today)));
 	const shown = categoriesByUse(notebook, 'spend').filter(
 		({ limitMinor }, rank) => rank < MOST_USED || limitMinor
 	);

@@ -25,7 +25,7 @@ const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-	const { t, i18n } = useTranslation();
+	const { i18n } = useTranslation();
 	const width = useColumnWidth();
 	const isParent = useNotebook(({ membership }) => membership?.role === 'parent');
 	const tabs = TABS.filter(
@@ -51,28 +51,51 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 					nativeEvent.layout.width > width + 1 && setCrowdedLayout(layout)
 				}
 			>
-				{tabs.map(({ name, label, icon }) => {
-					const selected = state.routes[state.index]?.name === name;
-					const tone = selected ? 'brand' : 'soft';
-					return (
-						<Touchable
-							key={name}
-							role="tab"
-							aria-selected={selected}
-							aria-label={t(`common.tabs.${label}`)}
-							onPress={() => navigation.navigate(name)}
-							className="h-14.5 min-w-11 grow items-center gap-1 px-1 pt-2"
-						>
-							<Icon glyph={icon} tone={tone} size={22} />
-							{(selected || !crowded) && (
-								<Text variant="tab" tone={tone}>
-									{t(`common.tabs.${label}`)}
-								</Text>
-							)}
-						</Touchable>
-					);
-				})}
+				{tabs.map((tab) => (
+					<TabButton
+						key={tab.name}
+						{...tab}
+						selected={state.routes[state.index]?.name === tab.name}
+						crowded={crowded}
+						navigation={navigation}
+					/>
+				))}
 			</View>
 		</View>
+	);
+}
+
+type TabButtonProps = (typeof TABS)[number] & {
+	selected: boolean;
+	crowded: boolean;
+	navigation: BottomTabBarProps['navigation'];
+};
+
+function TabButton({
+	name,
+	label,
+	icon,
+	selected,
+	crowded,
+	navigation,
+}: TabButtonProps): ReactNode {
+	const { t } = useTranslation();
+	const tone = selected ? 'brand' : 'soft';
+	return (
+		<Touchable
+			key={name}
+			role="tab"
+			aria-selected={selected}
+			aria-label={t(`common.tabs.${label}`)}
+			onPress={() => navigation.navigate(name)}
+			className="h-14.5 min-w-11 grow items-center gap-1 px-1 pt-2"
+		>
+			<Icon glyph={icon} tone={tone} size={22} />
+			{(selected || !crowded) && (
+				<Text variant="tab" tone={tone}>
+					{t(`common.tabs.${label}`)}
+				</Text>
+			)}
+		</Touchable>
 	);
 }

@@ -1,5 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { HiddenTabContext } from '@/src/hooks/use-runtime';
 
 import { TabBar } from './tab-bar';
 
@@ -7,9 +11,21 @@ export function TabsLayout(): ReactNode {
 	return (
 		<Tabs
 			screenOptions={{ headerShown: false, freezeOnBlur: true }}
+			screenLayout={({ route, children }) => <Tab routeKey={route.key}>{children}</Tab>}
 			tabBar={(props) => <TabBar {...props} />}
 		>
 			<Tabs.Screen name="index" />
 		</Tabs>
+	);
+}
+
+function Tab({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+	const hidden = useNavigationState(({ routes, index }) => routes[index]?.key !== routeKey);
+	// A browser would lay out and paint every tab behind the open one.
+	const display = hidden && Platform.OS === 'web' ? 'none' : 'flex';
+	return (
+		<HiddenTabContext value={hidden}>
+			<View style={{ flex: 1, display }}>{children}</View>
+		</HiddenTabContext>
 	);
 }
