@@ -2,8 +2,8 @@
 import { readFileSync } from 'node:fs';
 
 import { localDay } from '@/src/domain/calendar';
-import { finish } from '@/src/domain/imports/work';
 import { openStatement, readStatement } from '@/src/formats/statements/open-statement';
+import { finish } from '@/src/work/steps';
 
 function report(path: string): object {
 	const file = finish(openStatement(readFileSync(path)));

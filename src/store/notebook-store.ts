@@ -9,9 +9,9 @@ import { mend } from '@/src/domain/notebook/mend';
 import { newNotebook } from '@/src/domain/notebook/new-notebook';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { runAction, type Outcome } from '@/src/domain/notebook/run-action';
-import { oneAtATime } from '@/src/domain/one-at-a-time';
 import type { Profile } from '@/src/domain/records';
 import type { FileStore } from '@/src/services/files';
+import { oneAtATime } from '@/src/work/one-at-a-time';
 
 export type NotebookState = Opened | { status: 'opening' };
 

@@ -1,11 +1,11 @@
 import type { i18n } from 'i18next';
 
-import { oneAtATime } from '@/src/domain/one-at-a-time';
 import { plannedReminders, REMINDER_IDS } from '@/src/domain/reminders';
 import { closestLanguage } from '@/src/i18n/languages';
 import { createTranslator } from '@/src/i18n/translator';
 import type { NotificationPermission } from '@/src/services/notifier';
 import type { Services } from '@/src/services/services';
+import { oneAtATime } from '@/src/work/one-at-a-time';
 
 import type { NotebookStore } from './notebook-store';
 

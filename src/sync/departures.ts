@@ -1,4 +1,4 @@
-import { oneAtATime } from '@/src/domain/one-at-a-time';
+import { oneAtATime } from '@/src/work/one-at-a-time';
 
 import { Api } from './api';
 import { failureOf } from './failure';

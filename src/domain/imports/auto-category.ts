@@ -1,10 +1,11 @@
+import { inSteps, type Work } from '@/src/work/steps';
+
 import { isOffered, isPermanent } from '../categories';
 import type { Id } from '../ids';
 import type { Notebook } from '../notebook/notebook';
 import type { Entry, EntryType } from '../records';
 import { shopOf } from './keywords';
 import type { ShopCategory } from './records';
-import { inSteps, type Work } from './work';
 
 type Lesson = Entry | ShopCategory;
 type Lessons = Record<EntryType, Map<string, Lesson>>;

@@ -1,9 +1,10 @@
+import { remembering } from '@/src/work/remembering';
+import { inSteps, type Work } from '@/src/work/steps';
+
 import { dayNumber } from '../calendar';
 import { signedAmount, type Ledger } from '../notebook/ledger';
 import type { Entry } from '../records';
-import { remembering } from './remembering';
 import type { StatementRow } from './statement-row';
-import { inSteps, type Work } from './work';
 
 export type Duplicate = { kind: 'imported' } | { kind: 'possible'; entry: Entry };
 

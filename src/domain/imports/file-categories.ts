@@ -1,10 +1,11 @@
+import { remembering } from '@/src/work/remembering';
+
 import { CATEGORY_COLOURS } from '../category-colours';
 import { derivedId } from '../ids';
 import { LIMITS } from '../limits';
 import type { Notebook } from '../notebook/notebook';
 import type { Category } from '../records';
 import { fold } from '../text';
-import { remembering } from './remembering';
 import type { StatementRow } from './statement-row';
 
 /** What to make of a file's own category column. */

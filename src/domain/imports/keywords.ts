@@ -1,5 +1,6 @@
+import { remembering } from '@/src/work/remembering';
+
 import { fold } from '../text';
-import { remembering } from './remembering';
 
 /** What banks and people write around a shop's name. */
 const FILLER = fold(`

@@ -1,3 +1,5 @@
+import { inSteps, stretch, type Work } from '@/src/work/steps';
+
 import { isOffered, presetCategory } from '../categories';
 import type { Id } from '../ids';
 import type { Notebook } from '../notebook/notebook';
@@ -6,7 +8,6 @@ import { duplicateFinder, type Duplicate } from './duplicates';
 import type { FileCategories } from './file-categories';
 import { keywordReader, shopOf } from './keywords';
 import { typeOf, type StatementRow } from './statement-row';
-import { inSteps, stretch, type Work } from './work';
 
 /** A row of the preview. */
 export type ReviewRow = {

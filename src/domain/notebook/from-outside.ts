@@ -1,5 +1,6 @@
+import { inSteps, stretch, type Work } from '@/src/work/steps';
+
 import type { Id } from '../ids';
-import { inSteps, stretch, type Work } from '../imports/work';
 import { COLLECTION_NAMES, notebookFromData, type Notebook } from './notebook';
 import type { NotebookData } from './schema';
 

@@ -2,10 +2,10 @@ import { Deflate, Inflate } from 'pako';
 import * as z from 'zod';
 
 import { field } from '@/src/domain/fields';
-import type { Work } from '@/src/domain/imports/work';
 import { sumOf } from '@/src/domain/money/amount';
 import { COLLECTION_NAMES } from '@/src/domain/notebook/notebook';
 import { notebookDataSchema, type CollectionName } from '@/src/domain/notebook/schema';
+import type { Work } from '@/src/work/steps';
 
 import { checked, FORMAT_VERSION, parseJson, readVersioned, within } from './checked';
 import { columnSchema, fromColumns, toColumns } from './columns';

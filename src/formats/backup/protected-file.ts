@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import { derivedId, type Id } from '@/src/domain/ids';
 import type { Cipher, CipherKey } from '@/src/services/cipher';
+import { paced, partOf, type Pause } from '@/src/work/pace';
 
-import { paced, partOf, type Pause } from '../pace';
 import { readArchive, writeArchive, type Archive } from './archive';
 import { FORMAT_VERSION, readVersioned } from './checked';
 import { BackupError } from './problem';

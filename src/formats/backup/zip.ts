@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 
-import type { Pause } from '../pace';
+import type { Pause } from '@/src/work/pace';
+
 import { within } from './checked';
 import { BACKUP_LIMITS, BackupError } from './problem';
 

@@ -1,7 +1,7 @@
-import { remembering } from '@/src/domain/imports/remembering';
-import { inSteps, type Work } from '@/src/domain/imports/work';
 import { decimalText } from '@/src/domain/money/amount';
 import { categoryName } from '@/src/i18n/names';
+import { remembering } from '@/src/work/remembering';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { entryHeader, exportedEntries, typeNames, type ExportJob } from './export-job';
 

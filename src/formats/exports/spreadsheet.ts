@@ -9,11 +9,11 @@ import writeExcelFile, {
 import { firstDayOf, type Day } from '@/src/domain/calendar';
 import { pagesWithin, totalsOf, type Totals } from '@/src/domain/charts/spending';
 import { withProgress } from '@/src/domain/goals/progress';
-import { remembering } from '@/src/domain/imports/remembering';
-import { inSteps, type Work } from '@/src/domain/imports/work';
 import { signedAmount } from '@/src/domain/notebook/ledger';
 import { categoryName } from '@/src/i18n/names';
 import { PALETTES } from '@/src/theme/colours';
+import { remembering } from '@/src/work/remembering';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import {
 	entryHeader,

@@ -3,8 +3,6 @@ import { barCeiling } from '@/src/domain/charts/axis';
 import { donutPaths } from '@/src/domain/charts/donut';
 import { hasFlow } from '@/src/domain/charts/months';
 import { foldSlices, pagesWithin, spendingSlices, totalsOf } from '@/src/domain/charts/spending';
-import { remembering } from '@/src/domain/imports/remembering';
-import { inSteps, type Work } from '@/src/domain/imports/work';
 import { LIMITS } from '@/src/domain/limits';
 import { sumOf } from '@/src/domain/money/amount';
 import { signedAmount, type MonthPage } from '@/src/domain/notebook/ledger';
@@ -12,6 +10,8 @@ import { rangeName, shareName, sliceName } from '@/src/i18n/chart-words';
 import { categoryName } from '@/src/i18n/names';
 import type { Paper } from '@/src/services/printer';
 import { sliceColour } from '@/src/theme/chart-colours';
+import { remembering } from '@/src/work/remembering';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { exportedEntries, isRightToLeft, type ExportJob } from './export-job';
 import { paperFor, statementStyle } from './statement-style';

@@ -1,5 +1,5 @@
-import { inSteps, type Work } from '@/src/domain/imports/work';
 import { smallAmountMinor } from '@/src/domain/money/currencies';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { readWrittenAmount, type WrittenAmount } from './amount-text';
 import { choose, type Question, type ReadOptions } from './statement';

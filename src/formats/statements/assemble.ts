@@ -1,7 +1,7 @@
 import { addMonths, type Day } from '@/src/domain/calendar';
-import { remembering } from '@/src/domain/imports/remembering';
-import { inSteps, type Work } from '@/src/domain/imports/work';
 import { LIMITS } from '@/src/domain/limits';
+import { remembering } from '@/src/work/remembering';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { choose } from './statement';
 import type { Question, ReadOptions, SkipReason, Statement } from './statement';

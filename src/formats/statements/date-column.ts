@@ -1,5 +1,5 @@
 import { daysBetween, type Day } from '@/src/domain/calendar';
-import { inSteps, type Work } from '@/src/domain/imports/work';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { dateReadings, withoutTime, type DateReadings } from './date-text';
 import { choose, type DateOrder, type Question, type ReadOptions } from './statement';

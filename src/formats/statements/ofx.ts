@@ -1,6 +1,6 @@
 import { Tokenizer } from 'htmlparser2';
 
-import type { Work } from '@/src/domain/imports/work';
+import type { Work } from '@/src/work/steps';
 
 import { STATEMENT_LIMITS } from './limits';
 import { lineCounter } from './lines';

@@ -1,4 +1,4 @@
-import type { Work } from '@/src/domain/imports/work';
+import type { Work } from '@/src/work/steps';
 
 import { readCsv } from './csv/read-csv';
 import { scanCsv, type CsvFile } from './csv/scan-csv';

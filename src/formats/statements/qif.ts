@@ -1,4 +1,4 @@
-import { inSteps, type Work } from '@/src/domain/imports/work';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { STATEMENT_LIMITS } from './limits';
 import type { Refusal } from './statement';

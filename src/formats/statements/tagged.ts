@@ -1,5 +1,5 @@
-import { remembering } from '@/src/domain/imports/remembering';
-import { stretch, type Work } from '@/src/domain/imports/work';
+import { remembering } from '@/src/work/remembering';
+import { stretch, type Work } from '@/src/work/steps';
 
 import { readAmountColumns, signed } from './amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from './assemble';

@@ -9,13 +9,13 @@ import { Button } from '@/src/components/ui/button';
 import { ProgressBar } from '@/src/components/ui/progress';
 import { EmptyState, Loading } from '@/src/components/ui/states';
 import { BACKUP_LIMITS, problemOf } from '@/src/formats/backup/problem';
-import { pacer, type Pause } from '@/src/formats/pace';
 import { useNotebookStatus, useRuntime } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import type { PickedDocument } from '@/src/services/documents';
 import { loadBackupJobs } from '@/src/store/backups/daily';
 import type { LockedFile, Restorable } from '@/src/store/backups/jobs';
 import type { Runtime } from '@/src/store/runtime';
+import { pacer, type Pause } from '@/src/work/pace';
 
 import { BackupRows } from './backup-rows';
 import { LeadIn } from './lead-in';

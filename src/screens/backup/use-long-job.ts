@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { pacer, type Pause } from '@/src/formats/pace';
 import { loadBackupJobs, type BackupJobs } from '@/src/store/backups/daily';
+import { pacer, type Pause } from '@/src/work/pace';
 
 type Job = (jobs: BackupJobs, pause: Pause) => Promise<void>;
 

@@ -2,8 +2,8 @@ import { writeCsv } from '@/src/formats/exports/csv';
 import type { ExportJob } from '@/src/formats/exports/export-job';
 import { buildWorkbook, packWorkbook } from '@/src/formats/exports/spreadsheet';
 import { writeStatement } from '@/src/formats/exports/statement';
-import { paced, pacer } from '@/src/formats/pace';
 import type { Services } from '@/src/services/services';
+import { paced, pacer } from '@/src/work/pace';
 
 export type FileFormat = 'spreadsheet' | 'csv' | 'pdf';
 

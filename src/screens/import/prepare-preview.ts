@@ -5,10 +5,8 @@ import { fileCategories } from '@/src/domain/imports/file-categories';
 import { importHashes, type Digest } from '@/src/domain/imports/import-hash';
 import type { ImportLayout } from '@/src/domain/imports/records';
 import { reviewRows, type ReviewRow } from '@/src/domain/imports/review';
-import { stretch } from '@/src/domain/imports/work';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Category } from '@/src/domain/records';
-import { paced, type Pause } from '@/src/formats/pace';
 import type { CsvFile } from '@/src/formats/statements/csv/scan-csv';
 import { isTooBig } from '@/src/formats/statements/limits';
 import {
@@ -18,6 +16,8 @@ import {
 } from '@/src/formats/statements/open-statement';
 import type { DateOrder, Refusal, Statement } from '@/src/formats/statements/statement';
 import type { PickedDocument } from '@/src/services/documents';
+import { paced, partOf, type Pause } from '@/src/work/pace';
+import { stretch } from '@/src/work/steps';
 
 export type Surroundings = {
 	notebook: Notebook;
@@ -51,9 +51,7 @@ export async function previewOf(source: Source, around: Surroundings): Promise<P
 	const { file, reading } = source;
 	const options = { ...reading, today, dateOrder, currency: notebook.profile.currency };
 	const statement = await paced(stretch(0.3, 0.5, readStatement(file, options)), pause);
-	const hashes = await importHashes(statement.rows, around.digest, (share) =>
-		pause(0.5 + share * 0.3)
-	);
+	const hashes = await importHashes(statement.rows, around.digest, partOf(pause, 0.5, 0.8));
 	const { isOwnExport = false } = statement;
 	const categories = fileCategories(notebook, statement.rows, around.categoryName, isOwnExport);
 	const rows = await paced(

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { keepChoices, type ReviewRow } from '@/src/domain/imports/review';
 import { latinDigits } from '@/src/domain/text';
-import { pacer } from '@/src/formats/pace';
 import type { DateOrder, Refusal } from '@/src/formats/statements/statement';
 import { useNotebook, useServices } from '@/src/hooks/use-runtime';
 import type { Formats } from '@/src/i18n/formats';
 import { useFormats } from '@/src/i18n/formats-context';
 import { categoryName } from '@/src/i18n/names';
+import { pacer } from '@/src/work/pace';
 
 import {
 	previewDocument,

@@ -1,7 +1,7 @@
 import { listBackups } from '@/src/db/kept-backups';
 import { localDay } from '@/src/domain/calendar';
 import { isUnused } from '@/src/domain/notebook/new-notebook';
-import { pacer } from '@/src/formats/pace';
+import { pacer } from '@/src/work/pace';
 
 import type { BackupContext } from './context';
 

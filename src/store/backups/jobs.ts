@@ -13,8 +13,8 @@ import {
 	writeProtectedFile,
 	type Backup,
 } from '@/src/formats/backup/protected-file';
-import { paced, partOf, type Pause } from '@/src/formats/pace';
 import type { PickedDocument } from '@/src/services/documents';
+import { paced, partOf, type Pause } from '@/src/work/pace';
 
 import type { BackupContext } from './context';
 import { backupOf, dropOutdated, keep, readKept } from './keep';

@@ -14,8 +14,8 @@ import { notebookToData, type Notebook } from '@/src/domain/notebook/notebook';
 import { photosOf, readArchive, writeArchive } from '@/src/formats/backup/archive';
 import { BackupError } from '@/src/formats/backup/problem';
 import type { Backup } from '@/src/formats/backup/protected-file';
-import { paced, type Pause } from '@/src/formats/pace';
 import type { FileStore } from '@/src/services/files';
+import { paced, type Pause } from '@/src/work/pace';
 
 import type { BackupContext } from './context';
 

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { finish } from '@/src/work/steps';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { deleteCategory } from '../../categories';
@@ -13,7 +14,6 @@ import { fileCategories } from '../file-categories';
 import { importHashes } from '../import-hash';
 import { changeRows, reviewRows, sameShop, totalsOf, type ReviewRow } from '../review';
 import type { StatementRow } from '../statement-row';
-import { finish } from '../work';
 
 let book: TestNotebook;
 beforeEach(() => {

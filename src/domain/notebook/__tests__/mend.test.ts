@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { sampleTeen } from '@/dev/sample/sample-teen';
+import { finish } from '@/src/work/steps';
 import { EVERY_FIELD } from '@/test/every-field';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { savedIn } from '../../goals/savings';
-import { finish } from '../../imports/work';
 import { postDue } from '../../schedules/post-due';
 import { notebookFromOutside } from '../from-outside';
 import { mend } from '../mend';

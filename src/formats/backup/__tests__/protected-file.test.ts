@@ -6,10 +6,10 @@ import * as z from 'zod';
 
 import { largeNotebook } from '@/dev/sample/large-notebook';
 import { derivedId } from '@/src/domain/ids';
-import { finish } from '@/src/domain/imports/work';
 import { notebookToData } from '@/src/domain/notebook/notebook';
 import { notebookDataSchema } from '@/src/domain/notebook/schema';
 import type { Cipher, CipherKey } from '@/src/services/cipher';
+import { finish } from '@/src/work/steps';
 import { EVERY_FIELD, EVERY_PHOTO } from '@/test/every-field';
 import { nodeCipher } from '@/test/node-cipher';
 

@@ -10,13 +10,13 @@ import { describe, expect, test } from 'vitest';
 import { sampleTeen } from '@/dev/sample/sample-teen';
 import { saveCategory } from '@/src/domain/categories';
 import { countMoney } from '@/src/domain/entries/counts';
-import { finish } from '@/src/domain/imports/work';
 import { sumOf } from '@/src/domain/money/amount';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { updateProfile } from '@/src/domain/profile';
 import { createFormats } from '@/src/i18n/formats';
 import { LANGUAGE_TAGS, localeOf } from '@/src/i18n/languages';
 import { createTranslator } from '@/src/i18n/translator';
+import { finish } from '@/src/work/steps';
 import { AWKWARD_NOTES } from '@/test/awkward-notes';
 import { TestNotebook } from '@/test/test-notebook';
 

@@ -1,4 +1,4 @@
-import { finish } from '@/src/domain/imports/work';
+import { finish } from '@/src/work/steps';
 
 import { openStatement, readStatement } from '../open-statement';
 import type { ReadOptions } from '../statement';

@@ -1,4 +1,4 @@
-import { inSteps, type Work } from '@/src/domain/imports/work';
+import { inSteps, type Work } from '@/src/work/steps';
 
 import { CELL } from '../words/cell-words';
 import { HEADER } from '../words/header-words';

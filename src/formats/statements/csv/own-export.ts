@@ -1,4 +1,4 @@
-import { stretch, type Work } from '@/src/domain/imports/work';
+import { stretch, type Work } from '@/src/work/steps';
 
 import { signed } from '../amount-column';
 import { readWrittenAmount } from '../amount-text';

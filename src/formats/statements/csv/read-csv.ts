@@ -1,6 +1,6 @@
 import type { Columns } from '@/src/domain/imports/records';
-import { remembering } from '@/src/domain/imports/remembering';
-import { inSteps, stretch, type Work } from '@/src/domain/imports/work';
+import { remembering } from '@/src/work/remembering';
+import { inSteps, stretch, type Work } from '@/src/work/steps';
 
 import { readAmountColumns, signed } from '../amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from '../assemble';

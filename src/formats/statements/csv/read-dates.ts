@@ -1,6 +1,6 @@
 import { addMonths, isDay, type Day } from '@/src/domain/calendar';
-import { remembering } from '@/src/domain/imports/remembering';
-import { stretch, type Work } from '@/src/domain/imports/work';
+import { remembering } from '@/src/work/remembering';
+import { stretch, type Work } from '@/src/work/steps';
 
 import { readDateColumn, type DateColumn } from '../date-column';
 import { choose, type ReadOptions } from '../statement';

@@ -1,5 +1,5 @@
 import type { Columns } from '@/src/domain/imports/records';
-import { remembering } from '@/src/domain/imports/remembering';
+import { remembering } from '@/src/work/remembering';
 
 import type { Draft } from '../assemble';
 import type { SkipReason } from '../statement';

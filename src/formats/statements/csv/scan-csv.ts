@@ -1,5 +1,5 @@
 import type { Columns } from '@/src/domain/imports/records';
-import { stretch, type Work } from '@/src/domain/imports/work';
+import { stretch, type Work } from '@/src/work/steps';
 
 import { STATEMENT_LIMITS } from '../limits';
 import type { Refusal } from '../statement';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { finish, type Work } from '@/src/domain/imports/work';
+import { finish, type Work } from '@/src/work/steps';
 
 import { lineCounter } from '../lines';
 import { isHeader, isPayment, type Row } from './row-kinds';

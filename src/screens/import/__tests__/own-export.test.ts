@@ -4,13 +4,13 @@ import { expect, it } from 'vitest';
 import { saveCategory } from '@/src/domain/categories';
 import { countMoney } from '@/src/domain/entries/counts';
 import { confirmImport } from '@/src/domain/imports/actions';
-import { finish } from '@/src/domain/imports/work';
 import { signedAmount } from '@/src/domain/notebook/ledger';
 import { writeCsv } from '@/src/formats/exports/csv';
 import { createFormats } from '@/src/i18n/formats';
 import { LANGUAGE_TAGS, localeOf, type Language } from '@/src/i18n/languages';
 import { categoryName } from '@/src/i18n/names';
 import { createTranslator } from '@/src/i18n/translator';
+import { finish } from '@/src/work/steps';
 import { TestNotebook } from '@/test/test-notebook';
 import { testServices } from '@/test/test-services';
 

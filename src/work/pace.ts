@@ -1,4 +1,4 @@
-import type { Work } from '@/src/domain/imports/work';
+import type { Work } from './steps';
 
 /** Called between the steps of long work, with the share that is done. It rejects once cancelled. */
 export type Pause = (share: number) => Promise<void>;

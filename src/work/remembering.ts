@@ -1,4 +1,4 @@
-/** Statements repeat their dates, shops and amounts, so each distinct text is worked out once. */
+/** Rows repeat their dates, shops and amounts, so each distinct text is worked out once. */
 export function remembering<Value>(compute: (text: string) => Value): (text: string) => Value {
 	const known = new Map<string, Value>();
 	return (text) => {
