@@ -1,14 +1,14 @@
 import { NOTEBOOK_FOLDER } from '@/src/db/stored-file';
 import { addDays, localDay, localTime } from '@/src/domain/calendar';
-import { postDue } from '@/src/domain/schedules/post-due';
 
 import { backUpIfDue } from './backups/daily';
+import { postWhatIsDue } from './post-what-is-due';
 import type { Runtime } from './runtime';
 import { removeUnusedPhotos } from './unused-photos';
 
 /** Each is safe to repeat, and one that fails is tried again on the next run. */
 const CHORES: ((runtime: Runtime) => Promise<unknown>)[] = [
-	({ store }) => store.commit(postDue),
+	(runtime) => postWhatIsDue(runtime, runtime.today.getState()),
 	({ reminders }) => reminders.refresh(),
 	removeUnusedPhotos,
 ];

@@ -1,9 +1,9 @@
-import type { Day } from '../calendar';
+import { localDay, type Day } from '../calendar';
 import type { Id } from '../ids';
 import { sequence, type Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
 import { adoptParentRules, type ParentRule } from '../schedules/pocket-money';
-import { postDue } from '../schedules/post-due';
+import { payOffReplacedRule, postDue } from '../schedules/post-due';
 import { emptyQueue, sendAgain } from './batches';
 import { isShared } from './copies';
 import type { History, Membership, Role, Sharing } from './records';
@@ -74,7 +74,7 @@ export function showOnlyGoals(ids: readonly Id[]): Action {
 }
 
 /** Takes on the parents' rules, pays what is due, and reports any payment that they don't know of. */
-export function followParentRules(rules: readonly ParentRule[]): Action {
+export function followParentRules(rules: readonly (ParentRule & { updatedAt: number })[]): Action {
 	return (notebook, moment) => {
 		if (!notebook.sharing) return {};
 		const unreported = rules
@@ -83,8 +83,11 @@ export function followParentRules(rules: readonly ParentRule[]): Action {
 					(notebook.pocketMoneyRules.get(id)?.lastPaid ?? '') > lastPaid
 			)
 			.map(({ id }) => id);
+		const payOffs = rules
+			.filter(({ origin }) => origin === 'parent')
+			.map((rule) => payOffReplacedRule(rule, localDay(new Date(rule.updatedAt))));
 		const steps = [adoptParentRules(rules), postDue, sendAgain('payment', unreported)];
-		return sequence(...steps)(notebook, moment);
+		return sequence(...payOffs, ...steps)(notebook, moment);
 	};
 }
 

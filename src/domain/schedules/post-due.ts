@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { addDays, type Day } from '../calendar';
 import { presetCategory } from '../categories';
 import { linkedContribution } from '../goals/links';
 import { savedIn } from '../goals/savings';
@@ -7,12 +7,16 @@ import { sumOf } from '../money/amount';
 import { created, sequence, type Action, type Moment } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
 import type { Contribution, Entry, PocketMoneyRule, Repeat, SaveFirst } from '../records';
-import { scheduleOf } from './pocket-money';
-import { dueDates } from './schedule';
+import { currentRule, ownRegularRule, planOf, scheduleOf, type ParentRule } from './pocket-money';
+import { dueDates, type Schedule } from './schedule';
 
 type Template = Omit<Entry, 'id' | 'date' | 'createdAt' | 'updatedAt'>;
 
 /** An id from the profile, the rule and the date is what makes a date pay once, on any device. */
+function paymentId({ profile }: Notebook, ruleId: Id, date: Day): Id {
+	return derivedId(profile.id, ruleId, date);
+}
+
 function entriesOn(
 	dates: Day[],
 	ruleId: Id,
@@ -22,7 +26,7 @@ function entriesOn(
 ): Entry[] {
 	return dates
 		.map((date) => ({
-			...created(moment, derivedId(notebook.profile.id, ruleId, date)),
+			...created(moment, paymentId(notebook, ruleId, date)),
 			...template,
 			date,
 		}))
@@ -56,6 +60,13 @@ function saveFirstFrom(
 	return { entries, contributions };
 }
 
+/** A parent's rule takes the place of the teen's own, so a payday that both have pays once. */
+function notPaidByOwnRule(dates: Day[], rule: PocketMoneyRule, notebook: Notebook): Day[] {
+	const own = ownRegularRule(notebook);
+	if (!own || rule.origin !== 'parent' || rule.mode !== 'regular') return dates;
+	return dates.filter((date) => !notebook.entries.has(paymentId(notebook, own.id, date)));
+}
+
 function payRule(rule: PocketMoneyRule): Action {
 	return (notebook, moment) => {
 		const schedule = scheduleOf(rule);
@@ -75,7 +86,13 @@ function payRule(rule: PocketMoneyRule): Action {
 		return {
 			put: {
 				...saveFirstFrom(
-					entriesOn(dates, id, template, notebook, moment),
+					entriesOn(
+						notPaidByOwnRule(dates, rule, notebook),
+						id,
+						template,
+						notebook,
+						moment
+					),
 					notebook,
 					moment
 				),
@@ -114,20 +131,47 @@ function running(repeats: Notebook['repeats']): Repeat[] {
 	return repeats.all().filter(({ paused }) => !paused);
 }
 
-const noteSkipped: Action = ({ pocketMoneyRules, repeats, skippedPayments }, { today }) => {
-	const schedules = [...pocketMoneyRules.all().map(scheduleOf), ...running(repeats)];
-	const skipped = sumOf(schedules, (schedule) =>
-		schedule ? dueDates(schedule, today).skipped : 0
-	);
-	return skipped > 0 ? { set: { skippedPayments: skippedPayments + skipped } } : {};
-};
+function noteSkipped(schedules: (Schedule | undefined)[]): Action {
+	return ({ skippedPayments }, { today }) => {
+		const skipped = sumOf(schedules, (schedule) =>
+			schedule ? dueDates(schedule, today).skipped : 0
+		);
+		return skipped > 0 ? { set: { skippedPayments: skippedPayments + skipped } } : {};
+	};
+}
 
 export const dismissSkipped: Action = () => ({ set: { skippedPayments: 0 } });
 
 /** Posts the pocket money and repeating entries that have come due. */
 export const postDue: Action = (notebook, moment) =>
 	sequence(
-		noteSkipped,
+		noteSkipped([
+			...notebook.pocketMoneyRules.all().map(scheduleOf),
+			...running(notebook.repeats),
+		]),
 		...notebook.pocketMoneyRules.all().map(payRule),
 		...running(notebook.repeats).map(postRepeat)
 	)(notebook, moment);
+
+export function isPocketMoneyDue({ pocketMoneyRules }: Notebook, today: Day): boolean {
+	return pocketMoneyRules
+		.all()
+		.map(scheduleOf)
+		.some((schedule) => schedule && dueDates(schedule, today).dates.length > 0);
+}
+
+/** Pays, on its own terms, what the regular rule owed before the day that a parent replaced it. */
+export function payOffReplacedRule(next: ParentRule, setOn: Day): Action {
+	return (notebook, moment) => {
+		const old = currentRule(notebook.pocketMoneyRules);
+		if (old?.mode !== 'regular') return {};
+		const stays =
+			old.origin === 'own'
+				? !scheduleOf(next)
+				: JSON.stringify(planOf(old)) === JSON.stringify(planOf(next));
+		if (stays) return {};
+		const eve = addDays(setOn < moment.today ? setOn : moment.today, -1);
+		const payOff = sequence(noteSkipped([scheduleOf(old)]), payRule(old));
+		return payOff(notebook, { ...moment, today: eve });
+	};
+}

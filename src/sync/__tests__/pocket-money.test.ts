@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { addDays } from '@/src/domain/calendar';
 import { deleteEntry } from '@/src/domain/entries/actions';
@@ -10,7 +10,10 @@ import {
 	scheduleOf,
 	setOwnPocketMoney,
 } from '@/src/domain/schedules/pocket-money';
+import { postDue } from '@/src/domain/schedules/post-due';
 import { dueDates } from '@/src/domain/schedules/schedule';
+import { DAY_MS } from '@/src/protocol/limits';
+import { postWhatIsDue } from '@/src/store/post-what-is-due';
 import { tokenOf } from '@/test/family/callers';
 import type { Phone } from '@/test/family/phone';
 import { settle, setUpWorld } from '@/test/family/world';
@@ -116,4 +119,53 @@ it('keeps the later of two parents’ rules, whichever arrives last', async () =
 	await settle(parent, teen);
 	expect(parent.view.rules).toMatchObject([{ amountMinor: 7_00 }]);
 	expect(paid(teen)).toEqual([7_00]);
+});
+
+it('does not pay again a payday that the teen’s own rule has paid', async () => {
+	const { parent, teen } = await world.family();
+	await teen.commit(setOwnPocketMoney(weekly(teen.today, 8_00)));
+	await teen.commit(postDue);
+	await parent.run('setPocketMoney', teen.id, weekly(teen.today));
+	await settle(parent, teen, parent);
+
+	expect(paid(teen)).toEqual([8_00]);
+	expect(parent.view.rules).toMatchObject([{ lastPaid: teen.today }]);
+});
+
+describe('a phone that is closed for four paydays, with a change after the second', () => {
+	async function paidAfter(change: object, { own = false, online = true } = {}) {
+		const { parent, teen } = await world.family();
+		const plan = weekly(addDays(teen.today, 2));
+		if (own) await teen.commit(setOwnPocketMoney(plan));
+		else await parent.run('setPocketMoney', teen.id, plan);
+		await settle(parent, teen);
+		await teen.stop();
+
+		parent.clockAheadMs = 12 * DAY_MS;
+		await parent.run('setPocketMoney', teen.id, { ...plan, ...change });
+		await settle(parent);
+
+		teen.clockAheadMs = 26 * DAY_MS;
+		teen.network.online = online;
+		await teen.start();
+		await postWhatIsDue({ store: teen.notebooks, family: teen.family }, teen.today);
+		return paid(teen);
+	}
+
+	it('pays nothing from after the rule was stopped', async () => {
+		expect(await paidAfter({ mode: 'disabled' })).toEqual([10_00, 10_00]);
+	});
+
+	it.each([{ own: false }, { own: true }])(
+		'pays a rise from when it was given (%o)',
+		async (rule) => {
+			expect(await paidAfter({ amountMinor: 12_00 }, rule)).toEqual([
+				10_00, 10_00, 12_00, 12_00,
+			]);
+		}
+	);
+
+	it('still pays offline, by the rule that it knows', async () => {
+		expect(await paidAfter({ mode: 'disabled' }, { online: false })).toHaveLength(4);
+	});
 });
