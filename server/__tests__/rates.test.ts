@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { newParent } from '@/test/family/callers';
+import { entryChange, newChild, newParent } from '@/test/family/callers';
 import { setUpWorld } from '@/test/family/world';
 
 import { RATES } from '../http/rate-limits';
@@ -51,6 +51,21 @@ describe('behind a proxy', () => {
 
 describe('without a proxy', () => {
 	const world = setUpWorld();
+
+	it('stops one member’s reads at their rate, and neither their writes nor another member', async () => {
+		const parent = await newParent(world.server);
+		const child = await newChild(world.server, parent.code);
+		await child.shared();
+		await world.server.query('update rate_limits set points = $1 where key = $2', [
+			RATES.reads.points - 1,
+			`reads:${child.memberId}`,
+		]);
+
+		await child.shared();
+		await expect(child.shared()).rejects.toThrow('tooManyTries');
+		expect(await child.send(entryChange())).toEqual([]);
+		expect((await parent.view()).children).toHaveLength(1);
+	});
 
 	it('believes no X-Forwarded-For', async () => {
 		expect(await answered(world.server.url, (n) => `192.0.2.${n}`)).toBe(points);

@@ -40,7 +40,7 @@ export async function admit(
 	}
 	const { familyId = caller.familyId } = request.params;
 	if (familyId !== caller.familyId) throw new Refusal('notFound', 'No such family.');
-	if (request.method !== 'GET') await context.rates.spend('writes', caller.id);
+	await context.rates.spend(request.method === 'GET' ? 'reads' : 'writes', caller.id);
 	return caller;
 }
 

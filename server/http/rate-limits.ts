@@ -14,7 +14,8 @@ export const RATES = {
 	signIns: { points: 60, duration: 15 * 60 },
 	/** On behalf of one Apple or Google account. */
 	mails: { points: 20, duration: 24 * 60 * 60 },
-	/** By one member, like `pictures`. */
+	/** By one member, like `writes` and `pictures`. A parent reads every child after each change. */
+	reads: { points: 3_000, duration: 60 },
 	writes: { points: 600, duration: 60 },
 	pictures: { points: 200, duration: 60 * 60 },
 } as const;
