@@ -21,11 +21,17 @@ export type Runtime = {
 export function createRuntime(services: Services): Runtime {
 	const { files, device } = services;
 	const store = new NotebookStore({ files, newId: device.newId, now: device.now });
+	const locale = createLocaleStore(services, store);
 	return {
 		services,
 		store,
-		family: new FamilyStore(store, { ...services, newId: device.newId, now: device.now }),
-		locale: createLocaleStore(services, store),
+		family: new FamilyStore(store, {
+			...services,
+			newId: device.newId,
+			now: device.now,
+			locale: locale.getState,
+		}),
+		locale,
 		reminders: new ReminderKeeper(store, services),
 		today: createStore(() => localDay(device.now())),
 	};

@@ -1,7 +1,6 @@
 import { giveUpSeat } from '@/src/domain/family/membership';
 import type { Membership } from '@/src/domain/family/records';
 import type { Action } from '@/src/domain/notebook/action';
-import type { Profile } from '@/src/domain/records';
 import type { Seat } from '@/src/protocol/calls';
 
 import { ChildConnection } from './child-connection';
@@ -11,7 +10,7 @@ import { readSecret, writeSecret } from './keyring';
 import { ParentConnection } from './parent-connection';
 import { RetryLoop } from './retry-loop';
 import { SeatFiles } from './seat-files';
-import type { SyncContext } from './state';
+import type { Locale, SyncContext } from './state';
 
 /** Keeps a connection open to whichever seat the notebook has, as a parent or as a child. */
 export class OwnSeat {
@@ -40,15 +39,18 @@ export class OwnSeat {
 		throw new FamilyError(connection ? 'forbidden' : 'signedOut');
 	}
 
-	/** Asks the server for a seat and records it. A notebook has one seat at most. */
+	/**
+	 * Asks the server for a seat and records it. A notebook has one seat at most. A device without a
+	 * notebook gets one only with the seat, so that whoever is refused is still at Welcome.
+	 */
 	async take<Granted extends Seat>(
-		request: (profile: Profile) => Promise<Granted>,
+		request: (locale: Locale) => Promise<Granted>,
 		record: (granted: Granted) => Action
 	): Promise<void> {
-		const { notebooks, secrets } = this.context;
-		if (!notebooks.notebook) throw new FamilyError('notSaved');
+		const { notebooks, secrets, locale } = this.context;
 		if (await this.current()) throw new FamilyError('inAnotherFamily');
-		const granted = await request(notebooks.notebook.profile);
+		const granted = await request(notebooks.notebook?.profile ?? locale());
+		await notebooks.create(locale());
 		const { token, familyId, memberId } = granted;
 		await writeSecret(secrets, 'seat', { token, familyId, memberId });
 		await notebooks.commit(record(granted));

@@ -6,6 +6,7 @@ import type { Id } from '@/src/domain/ids';
 import type { Action } from '@/src/domain/notebook/action';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Outcome } from '@/src/domain/notebook/run-action';
+import type { Profile } from '@/src/domain/records';
 import type { FamilyView } from '@/src/protocol/family-view';
 import type { FileStore } from '@/src/services/files';
 import type { KeyValueStore } from '@/src/services/key-value';
@@ -46,6 +47,8 @@ export type FamilyState = {
 	relativeLinks: string[];
 };
 
+export type Locale = Pick<Profile, 'currency' | 'language'>;
+
 /** All that syncing is handed. */
 export type SyncContext = {
 	serverUrl: string;
@@ -54,9 +57,12 @@ export type SyncContext = {
 	lifecycle: Lifecycle;
 	newId: () => Id;
 	now: () => Date;
+	/** What a notebook would start with, on a device that has none yet. */
+	locale: () => Locale;
 	notebooks: {
 		readonly notebook: Notebook | undefined;
 		commit(action: Action, options?: { shrinkWithdrawals: boolean }): Promise<Outcome>;
+		create(locale: Locale): Promise<void>;
 	};
 	state: StoreApi<FamilyState>;
 };

@@ -13,6 +13,8 @@ import type { FamilyCommands } from '@/src/sync/client';
 import { memoryFiles } from '../memory-files';
 import { memoryKeyValue } from '../memory-key-value';
 
+const LOCALE = { currency: 'EUR', language: 'en' };
+
 /** The app without its screens: the real stores and sync client, on files and secrets in memory. */
 export class Phone {
 	readonly files = memoryFiles();
@@ -30,6 +32,7 @@ export class Phone {
 		this.notebooks = new NotebookStore(device);
 		this.family = new FamilyStore(this.notebooks, {
 			...device,
+			locale: () => LOCALE,
 			serverUrl: this.serverUrl,
 			secrets: memoryKeyValue(this.secrets),
 			lifecycle: {
@@ -40,9 +43,7 @@ export class Phone {
 				},
 			},
 		});
-		await (onboard
-			? this.notebooks.create({ currency: 'EUR', language: 'en' })
-			: this.notebooks.open());
+		await (onboard ? this.notebooks.create(LOCALE) : this.notebooks.open());
 		await this.family.start();
 		return this;
 	}

@@ -13,7 +13,6 @@ import type { Id } from '@/src/domain/ids';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { useRuntime } from '@/src/hooks/use-runtime';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
-import { ensureNotebook } from '@/src/store/runtime';
 import type { FamilyFailure } from '@/src/sync/failure';
 
 import type { FoundFamily } from './code-step';
@@ -50,8 +49,6 @@ export function JoinChoices({ found, notebook, onBack }: Props): ReactNode {
 
 	const join = useSingleFlight(async () => {
 		setProgress({ index, busy: true });
-		// Without a notebook, joining reports that nothing could be saved.
-		await ensureNotebook(runtime).catch(() => undefined);
 		const result = await runtime.family.run('join', found.code, {
 			displayName,
 			history,

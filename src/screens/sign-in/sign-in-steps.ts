@@ -7,7 +7,7 @@ import { updateProfile } from '@/src/domain/profile';
 import { optionalText } from '@/src/domain/text';
 import type { Provider } from '@/src/protocol/calls';
 import type { AnsweredAttempt } from '@/src/services/sign-in';
-import { ensureNotebook, type Runtime } from '@/src/store/runtime';
+import type { Runtime } from '@/src/store/runtime';
 import type { FamilyFailure } from '@/src/sync/failure';
 
 export type SignInOutcome = 'signedIn' | 'cancelled' | FamilyFailure;
@@ -35,9 +35,6 @@ export async function finishSignIn(
 	if (answer === 'cancelled') return answer;
 	if (answer === 'failed') return 'signInRefused';
 	const { store, family } = runtime;
-	// Not before now, so that someone who backs out is still at Welcome. `signIn` reports its absence.
-	await ensureNotebook(runtime).catch(() => undefined);
-
 	const name = store.notebook?.profile.displayName || answer.givenName;
 	const displayName = optionalText(name?.slice(0, LIMITS.displayNameLength));
 	const identity = { provider, proof, idToken: answer.idToken, displayName };

@@ -28,8 +28,14 @@ export type ParentCommands = {
 	removeMember(memberId: Id): Promise<unknown>;
 };
 
-export function parentCommands({ visitor, ownSeat, departures, notebooks }: Parts): ParentCommands {
-	const language = (): string => notebooks.notebook?.profile.language ?? 'en';
+export function parentCommands({
+	visitor,
+	ownSeat,
+	departures,
+	notebooks,
+	locale,
+}: Parts): ParentCommands {
+	const language = (): string => (notebooks.notebook?.profile ?? locale()).language;
 
 	async function manage<Result>(
 		call: (api: Api, familyId: Id) => Promise<Result>

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 
 import { takeSeat } from '@/src/domain/family/membership';
 import { FamilyStore } from '@/src/store/family-store';
-import type { Runtime } from '@/src/store/runtime';
+import { ensureNotebook, type Runtime } from '@/src/store/runtime';
 import { UNREAD_SEAT, type SeatState } from '@/src/sync/state';
 import { openApp, settle, tap } from '@/test/phone/open-app';
 import { sampleView } from '@/test/phone/sample-view';
@@ -53,6 +53,7 @@ describe('signing in', () => {
 		const runtime = await openApp({ services, ...options });
 		grant('beginSignIn', { proof: 'secret', nonce: 'ab12', authorizeUrl: '/authorize' });
 		replies.set('signIn', async () => {
+			await ensureNotebook(runtime);
 			await runtime.store.commit(sitDown);
 			runtime.family.state.setState({ seat: SEAT });
 		});
