@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { APP_PATHS, APP_SCHEME } from '@/src/protocol/links';
+import { SIGNED_IN_LINK } from '@/src/protocol/links';
 import type { SignIn, SignInAnswer } from '@/src/services/sign-in';
 
 import { answerIn } from '../common/sign-in-answer';
@@ -9,7 +9,7 @@ type GoogleClients = { webClientId: string; iosClientId?: string };
 
 export async function askInBrowser(authorizeUrl: string): Promise<SignInAnswer> {
 	const { openAuthSessionAsync } = await import('expo-web-browser');
-	const result = await openAuthSessionAsync(authorizeUrl, `${APP_SCHEME}:/${APP_PATHS.signedIn}`);
+	const result = await openAuthSessionAsync(authorizeUrl, SIGNED_IN_LINK);
 	return result.type === 'success' ? answerIn(result.url) : 'cancelled';
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { DAY_MS } from '@/src/protocol/limits';
+import { DAY_MS } from '@/src/domain/calendar';
 import { formatCode, readJoinLink } from '@/src/protocol/links';
 import { callerAt, newChild, newParent, outcomeOf, tokenOf } from '@/test/family/callers';
 import { setUpWorld } from '@/test/family/world';

@@ -4,8 +4,8 @@ import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, it } from 'vitest';
 
 import { createLocalIssuer } from '@/dev/server/local-issuer';
+import { DAY_MS } from '@/src/domain/calendar';
 import type { Provider } from '@/src/protocol/calls';
-import { DAY_MS } from '@/src/protocol/limits';
 import { callerAt, newParent, outcomeOf } from '@/test/family/callers';
 import { setUpWorld } from '@/test/family/world';
 

@@ -8,3 +8,7 @@ export const room = {
 	member: (memberId: Id): string => `member:${memberId}`,
 	session: (tokenHash: string): string => `session:${tokenHash}`,
 };
+
+export function grownUpRooms(familyId: Id): [string, string] {
+	return [room.role(familyId, 'parent'), room.role(familyId, 'relative')];
+}

@@ -15,7 +15,7 @@ import { writeFamily } from '../families/family-lock';
 import { requireChild } from '../families/roster';
 import { admit, readBody } from '../http/calls';
 import { Refusal } from '../http/refusal';
-import { room } from '../live/rooms';
+import { grownUpRooms } from '../live/rooms';
 import type { Caller } from '../sessions/sessions';
 import { goalsKnownTo } from '../sharing/goals';
 import { isPicture, type PictureKey } from './pictures';
@@ -89,10 +89,7 @@ export function pictureRoutes(context: Context): Router {
 					);
 				}
 			});
-			live.changed(
-				room.role(caller.familyId, 'parent'),
-				room.role(caller.familyId, 'relative')
-			);
+			live.changed(...grownUpRooms(caller.familyId));
 			response.json({ url: `${publicUrl}/media/${key.childId}/${key.photoId}` });
 		})
 		.get('/media/:childId/:photoId', async (request, response) => {

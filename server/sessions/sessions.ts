@@ -1,9 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { DAY_MS } from '@/src/domain/calendar';
 import type { Role } from '@/src/domain/family/records';
 import type { Id } from '@/src/domain/ids';
 import type { Seat } from '@/src/protocol/calls';
-import { API_LIMITS, DAY_MS } from '@/src/protocol/limits';
+import { API_LIMITS } from '@/src/protocol/limits';
 
 import type { Database } from '../db/database';
 import { members, sessions } from '../db/schema';

@@ -9,7 +9,7 @@ import type { Database } from '../db/database';
 import { children } from '../db/schema';
 import { lockFamily } from '../families/family-lock';
 import { Refusal } from '../http/refusal';
-import { room } from '../live/rooms';
+import { grownUpRooms } from '../live/rooms';
 import { signedOut, type Caller } from '../sessions/sessions';
 
 type Batch = {
@@ -48,7 +48,7 @@ export function applyInTurn<Result>(
 			.where(eq(children.id, caller.id));
 		if (!child) throw signedOut();
 		// The phone missed a reply. If a process died after that commit, the readers missed it too.
-		live.changed(room.role(caller.familyId, 'parent'), room.role(caller.familyId, 'relative'));
+		live.changed(...grownUpRooms(caller.familyId));
 		throw new Refusal('outOfStep', 'The batch does not follow the last one accepted.', child);
 	});
 }

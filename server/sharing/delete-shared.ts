@@ -6,7 +6,7 @@ import { pictures, sharedRecords } from '../db/schema';
 import { deleteMember } from '../families/members';
 import type { Handler } from '../http/calls';
 import { Refusal } from '../http/refusal';
-import { room } from '../live/rooms';
+import { grownUpRooms } from '../live/rooms';
 import { applyInTurn } from './chain';
 
 /** Leaves the family, or starts sharing afresh under a new scope. Either wipes every copy. */
@@ -25,8 +25,5 @@ export const deleteShared: Handler<'deleteShared'> = async (context, input, call
 		await tx.delete(sharedRecords).where(eq(sharedRecords.childId, caller.id));
 		await tx.delete(pictures).where(eq(pictures.childId, caller.id));
 	});
-	context.live.changed(
-		room.role(caller.familyId, 'parent'),
-		room.role(caller.familyId, 'relative')
-	);
+	context.live.changed(...grownUpRooms(caller.familyId));
 };

@@ -2,12 +2,12 @@ import { Router, urlencoded } from 'express';
 import * as z from 'zod';
 
 import { API_LIMITS } from '@/src/protocol/limits';
-import { APP_PATHS, APP_SCHEME } from '@/src/protocol/links';
+import { APP_PATHS, SIGNED_IN_LINK } from '@/src/protocol/links';
 
 /** The redirect address to register with Apple and Google. */
 export const RETURN_PATH = '/auth/return';
 
-const DESTINATIONS = { app: `${APP_SCHEME}:/${APP_PATHS.signedIn}`, web: APP_PATHS.signedIn };
+const DESTINATIONS = { app: SIGNED_IN_LINK, web: APP_PATHS.signedIn };
 
 const postedSchema = z.object({
 	state: z.enum(['app', 'web']),

@@ -10,7 +10,7 @@ export type Month = string;
 /** Both ends are included. */
 export type DayRange = { from: Day; to: Day };
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // Arithmetic runs in UTC, where every day exists and has 24 hours.
 const read = (day: Day): Dayjs => dayjs.utc(day);
@@ -63,6 +63,10 @@ export function firstDayOf(month: Month): Day {
 
 export function lastDayOf(month: Month): Day {
 	return write(read(firstDayOf(month)).endOf('month'));
+}
+
+export function wholeMonth(month: Month): DayRange {
+	return { from: firstDayOf(month), to: lastDayOf(month) };
 }
 
 export function shiftMonth(month: Month, months: number): Month {

@@ -2,7 +2,7 @@ import { CATEGORY_COLOURS, type CategoryColourName } from './category-colours';
 import type { Id } from './ids';
 import { created, type Action, type Moment } from './notebook/action';
 import type { Notebook } from './notebook/notebook';
-import type { Category, CategoryPreset, EntryType } from './records';
+import type { Category, CategoryPreset, Entry, EntryType, Repeat } from './records';
 
 type Categories = Pick<Notebook, 'categories'>;
 
@@ -85,9 +85,9 @@ export function setCategoryArchived(id: Id, archived: boolean): Action {
 	};
 }
 
-/** How many entries and repeating entries would need another category. */
-export function categoryUses({ entries, repeats }: Notebook, id: Id): number {
-	return [...entries.all(), ...repeats.all()].filter((row) => row.categoryId === id).length;
+/** The entries and repeating entries that would need another category. */
+export function categoryUses({ entries, repeats }: Notebook, id: Id): (Entry | Repeat)[] {
+	return [...entries.all(), ...repeats.all()].filter((row) => row.categoryId === id);
 }
 
 export function deleteCategory(id: Id, replacementId?: Id): Action {

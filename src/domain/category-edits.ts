@@ -1,4 +1,4 @@
-import { inListOrder, isOffered } from './categories';
+import { categoryUses, inListOrder, isOffered } from './categories';
 import { CATEGORY_COLOURS } from './category-colours';
 import type { Id } from './ids';
 import type { Notebook } from './notebook/notebook';
@@ -37,10 +37,9 @@ export function twinOf(
 }
 
 /** The categories that could take everything in this one. "Other" always can. */
-export function replacementsFor({ categories, entries, repeats }: Notebook, id: Id): Category[] {
-	const uses = [...entries.all(), ...repeats.all()].filter((row) => row.categoryId === id);
-	const types = [...new Set(uses.map(({ type }) => type))];
-	return inListOrder(categories.all()).filter(
+export function replacementsFor(notebook: Notebook, id: Id): Category[] {
+	const types = [...new Set(categoryUses(notebook, id).map(({ type }) => type))];
+	return inListOrder(notebook.categories.all()).filter(
 		(category) => category.id !== id && types.every((type) => isOffered(category, type))
 	);
 }

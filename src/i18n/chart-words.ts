@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { monthOf, type DayRange } from '@/src/domain/calendar';
-import { THE_REST, wholeMonth, type Slice } from '@/src/domain/charts/spending';
+import { monthOf, wholeMonth, type DayRange } from '@/src/domain/calendar';
+import { THE_REST, type Slice } from '@/src/domain/charts/spending';
 
 import type { Formats } from './formats';
 import { categoryName } from './names';

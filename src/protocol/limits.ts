@@ -1,5 +1,4 @@
-const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS } from '@/src/domain/calendar';
 
 /** The family server's limits of size and time. Its rates are in `server/http/rate-limits.ts`. */
 export const API_LIMITS = {
@@ -22,7 +21,7 @@ export const API_LIMITS = {
 	codeLifeMs: DAY_MS,
 	linkLifeMs: 14 * DAY_MS,
 	usedLinkLifeMs: DAY_MS,
-	signInLifeMs: HOUR_MS / 4,
+	signInLifeMs: 15 * 60_000,
 	/** Counted from the last use, and longer than a year for relatives who come by on birthdays. */
 	sessionLifeMs: 400 * DAY_MS,
 } as const;

@@ -3,7 +3,7 @@ import type { Id } from '@/src/domain/ids';
 /** No 0, O, 1, I or L, and one each of 2 and Z, 5 and S, 6 and G, 8 and B, U and V. */
 export const CODE_ALPHABET = '23456789ACDEFHJKMNPQRTVWXY';
 export const CODE_LENGTH = 8;
-export const APP_SCHEME = 'kelumo';
+const APP_SCHEME = 'kelumo';
 
 /** The app's own routes that the server sends people to. */
 export const APP_PATHS = {
@@ -12,6 +12,9 @@ export const APP_PATHS = {
 	parent: '/p',
 	signedIn: '/signed-in',
 } as const;
+
+/** Where a phone's browser is sent once Apple or Google has answered. */
+export const SIGNED_IN_LINK = `${APP_SCHEME}:/${APP_PATHS.signedIn}`;
 
 /** A scanned code names its family. A typed one doesn't need to. */
 export type JoinCode = { joinCode: string; familyId?: Id };

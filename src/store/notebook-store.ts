@@ -65,7 +65,8 @@ export class NotebookStore {
 	commit(action: Action, { shrinkWithdrawals = false } = {}): Promise<Outcome> {
 		return this.enqueue(async () => {
 			for (;;) {
-				const outcome = this.preview(action);
+				if (!this.notebook) throw new Error('No notebook is open');
+				const outcome = runAction(this.notebook, action, this.moment());
 				if (outcome.notebook === outcome.before) return outcome;
 				if (outcome.shrunkWithdrawals > 0 && !shrinkWithdrawals) {
 					throw new ShrinksWithdrawals(outcome.shrunkWithdrawals);
@@ -77,12 +78,6 @@ export class NotebookStore {
 				await this.read();
 			}
 		});
-	}
-
-	/** What an action would do, without saving it. */
-	preview(action: Action): Outcome {
-		if (!this.notebook) throw new Error('No notebook is open');
-		return runAction(this.notebook, action, this.moment());
 	}
 
 	/** Puts a whole notebook in place of whatever is there, after `prepare`, in one atomic step. */

@@ -1,9 +1,9 @@
 import { PHOTO_FOLDER, photoPath } from '@/src/db/photos';
+import { DAY_MS } from '@/src/domain/calendar';
 
 import type { Runtime } from './runtime';
 
 const FLAG = 'unusedPhotos';
-const GRACE_MS = 24 * 3_600_000;
 
 /**
  * Removes the pictures that no goal has used for a day. The wait keeps one that Undo may bring
@@ -26,7 +26,7 @@ export async function removeUnusedPhotos({
 	for (const path of names.map((name) => `${PHOTO_FOLDER}/${name}`)) {
 		if (used.has(path)) continue;
 		const since = Math.min(unusedSince[path] ?? now, now);
-		if (now - since < GRACE_MS) waiting[path] = since;
+		if (now - since < DAY_MS) waiting[path] = since;
 		else await files.remove(path);
 	}
 	if (JSON.stringify(waiting) !== noted) await flags.set(FLAG, JSON.stringify(waiting));

@@ -2,11 +2,13 @@ import type { Id } from '@/src/domain/ids';
 import type { Seat } from '@/src/protocol/calls';
 import type { KeyValueStore } from '@/src/services/key-value';
 
+export type RelativeSeat = Seat & { link: string };
+
 /** What the device's secure storage holds. None of it is in the notebook, or in any backup. */
 type Keyring = {
 	/** The notebook's own seat. */
 	seat: Seat;
-	relativeSeats: (Seat & { link: string })[];
+	relativeSeats: RelativeSeat[];
 	/** The tokens of seats that were left, kept until the server has deleted them. */
 	departures: string[];
 	/** Kept from a child's first attempt to join until one succeeds. */

@@ -2,11 +2,9 @@ import type { Seat } from '@/src/protocol/calls';
 
 import { AdultConnection } from './adult-connection';
 import { FamilyError } from './failure';
-import { readSecret, writeSecret } from './keyring';
+import { readSecret, writeSecret, type RelativeSeat } from './keyring';
 import { SeatFiles } from './seat-files';
 import type { SyncContext } from './state';
-
-type RelativeSeat = Seat & { link: string };
 
 /**
  * The seats that this device holds as a relative, of which one is open at a time. They need no

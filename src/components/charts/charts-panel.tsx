@@ -2,10 +2,10 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { monthOf, type Month } from '@/src/domain/calendar';
+import { monthOf, wholeMonth, type Month } from '@/src/domain/calendar';
 import { isBlank, type Books } from '@/src/domain/charts/books';
 import { monthSpan } from '@/src/domain/charts/months';
-import { limitUses, spendingSlices, wholeMonth } from '@/src/domain/charts/spending';
+import { limitUses, spendingSlices } from '@/src/domain/charts/spending';
 import { openGoals } from '@/src/domain/goals/savings';
 import type { Id } from '@/src/domain/ids';
 import { useFormats } from '@/src/i18n/formats-context';

@@ -13,7 +13,7 @@ test('deleting a category leaves no entry or repeat pointing at it', () => {
 	teen.run(deleteCategory(food, snacks));
 
 	expect(teen.notebook.categories.has(food)).toBe(false);
-	expect(categoryUses(teen.notebook, snacks)).toBe(3);
+	expect(categoryUses(teen.notebook, snacks)).toHaveLength(3);
 });
 
 test('"Other" can be neither deleted nor archived', () => {

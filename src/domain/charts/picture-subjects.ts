@@ -1,16 +1,17 @@
-import { firstDayOf, isDay, monthOf, type Day, type DayRange, type Month } from '../calendar';
+import {
+	firstDayOf,
+	isDay,
+	monthOf,
+	wholeMonth,
+	type Day,
+	type DayRange,
+	type Month,
+} from '../calendar';
 import { withProgress } from '../goals/progress';
 import type { Notebook } from '../notebook/notebook';
 import { hasFlow, monthlyFlow, type MonthFlow } from './months';
 import { hasSavings, savingsGrowth, type SavingsPoint } from './savings-growth';
-import {
-	pagesWithin,
-	spendingSlices,
-	totalsOf,
-	wholeMonth,
-	type Slice,
-	type Totals,
-} from './spending';
+import { pagesWithin, spendingSlices, totalsOf, type Slice, type Totals } from './spending';
 
 /** All that a picture is given. There is no person's or goal's name, no photo and no note in it. */
 export type Subject =

@@ -1,9 +1,8 @@
 import {
 	addMonths,
-	firstDayOf,
-	lastDayOf,
 	monthOf,
 	shiftMonth,
+	wholeMonth,
 	type Day,
 	type DayRange,
 	type Month,
@@ -24,10 +23,6 @@ export type Slice = {
 	/** Of all spending, from 0 to 1. */
 	share: number;
 };
-
-export function wholeMonth(month: Month): DayRange {
-	return { from: firstDayOf(month), to: lastDayOf(month) };
-}
 
 /** The range's months that have entries, oldest first. Those at its ends hold only its own days. */
 export function pagesWithin(entries: Ledger, { from, to }: DayRange): MonthPage[] {

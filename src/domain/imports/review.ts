@@ -104,10 +104,9 @@ export function sameShop(rows: readonly ReviewRow[], row: ReviewRow, categoryId:
 	);
 }
 
-export type Totals = { count: number; inMinor: number; outMinor: number };
+export type TickedTotals = { count: number; inMinor: number; outMinor: number };
 
-/** Of the ticked rows. */
-export function totalsOf(rows: readonly ReviewRow[]): Totals {
+export function tickedTotals(rows: readonly ReviewRow[]): TickedTotals {
 	const totals = { count: 0, inMinor: 0, outMinor: 0 };
 	for (const { ticked, payment } of rows) {
 		if (!ticked) continue;

@@ -1,5 +1,4 @@
-import { monthOf, shiftMonth, type Day, type DayRange } from '@/src/domain/calendar';
-import { wholeMonth } from '@/src/domain/charts/spending';
+import { monthOf, shiftMonth, wholeMonth, type Day, type DayRange } from '@/src/domain/calendar';
 import type { Ledger } from '@/src/domain/notebook/ledger';
 
 export const PERIODS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'all'] as const;

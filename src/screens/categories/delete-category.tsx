@@ -23,7 +23,7 @@ export function DeleteCategory({ category, onDeleted }: Props): ReactNode {
 	const save = useSave();
 	const notebook = useNotebook();
 	const [choosing, setChoosing] = useState(false);
-	const count = categoryUses(notebook, category.id);
+	const count = categoryUses(notebook, category.id).length;
 
 	const remove = async (replacementId?: Id): Promise<void> => {
 		const agreed = await confirm({

@@ -15,7 +15,7 @@ import { useSheets } from '@/src/components/ui/use-sheets';
 import { inListOrder, isOffered } from '@/src/domain/categories';
 import type { Id } from '@/src/domain/ids';
 import type { Answers } from '@/src/domain/imports/records';
-import { changeRows, sameShop, totalsOf, type ReviewRow } from '@/src/domain/imports/review';
+import { changeRows, sameShop, tickedTotals, type ReviewRow } from '@/src/domain/imports/review';
 import { typeOf } from '@/src/domain/imports/statement-row';
 import type { Skipped } from '@/src/formats/statements/statement';
 import { useNotebook } from '@/src/hooks/use-runtime';
@@ -63,7 +63,7 @@ export function PreviewStep({
 	const categories = useNotebook((notebook) => notebook.categories).with(preview.newCategories);
 
 	const { rows, statement } = preview;
-	const totals = totalsOf(rows);
+	const totals = tickedTotals(rows);
 	const lists = {
 		all: rows,
 		duplicates: rows.filter((row) => row.duplicate),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/src/components/ui/text';
-import type { Totals } from '@/src/domain/imports/review';
+import type { TickedTotals } from '@/src/domain/imports/review';
 
 import { PaymentAmount } from './payment-amount';
 
@@ -12,7 +12,7 @@ export function PreviewSummary({
 	totals,
 }: {
 	fileName: string;
-	totals: Totals;
+	totals: TickedTotals;
 }): ReactNode {
 	const { t } = useTranslation();
 	const sides = [

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/src/components/ui/go-back';
 import { confirmImport } from '@/src/domain/imports/actions';
-import { totalsOf } from '@/src/domain/imports/review';
+import { tickedTotals } from '@/src/domain/imports/review';
 import { useDraftId } from '@/src/hooks/use-draft-id';
 import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
 import { useSave } from '@/src/hooks/use-save';
@@ -30,7 +30,7 @@ export function ReviewSteps({ preview, importer }: Props): ReactNode {
 
 	async function confirm(): Promise<void> {
 		setSaving(true);
-		const done = t('import.preview.done', { count: totalsOf(preview.rows).count });
+		const done = t('import.preview.done', { count: tickedTotals(preview.rows).count });
 		if (await save(confirmImport(planOf(preview, id, shared)), { done })) leave();
 		else setSaving(false);
 	}

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { TestNotebook } from '@/test/test-notebook';
 
+import { wholeMonth } from '../../calendar';
 import { saveCategory, setCategoryArchived } from '../../categories';
 import { countMoney } from '../../entries/counts';
 import { archiveGoal, buyGoal } from '../../goals/actions';
@@ -12,14 +13,7 @@ import { isBlank } from '../books';
 import { monthlyFlow, monthSpan } from '../months';
 import { pictureSubjects } from '../picture-subjects';
 import { savingsGrowth } from '../savings-growth';
-import {
-	foldSlices,
-	limitUses,
-	spendingChange,
-	spendingSlices,
-	THE_REST,
-	wholeMonth,
-} from '../spending';
+import { foldSlices, limitUses, spendingChange, spendingSlices, THE_REST } from '../spending';
 
 const JANUARY = wholeMonth('2027-01');
 

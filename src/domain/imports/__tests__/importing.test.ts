@@ -12,7 +12,7 @@ import { notebookDataSchema } from '../../notebook/schema';
 import { confirmImport, undoImport } from '../actions';
 import { fileCategories } from '../file-categories';
 import { importHashes } from '../import-hash';
-import { changeRows, reviewRows, sameShop, totalsOf, type ReviewRow } from '../review';
+import { changeRows, reviewRows, sameShop, tickedTotals, type ReviewRow } from '../review';
 import type { StatementRow } from '../statement-row';
 
 let book: TestNotebook;
@@ -61,7 +61,7 @@ describe('duplicates', () => {
 			true,
 		]);
 		expect(rows[2]?.duplicate).toMatchObject({ kind: 'possible', entry: { id } });
-		expect(totalsOf(rows)).toEqual({ count: 3, inMinor: 200, outMinor: 400 });
+		expect(tickedTotals(rows)).toEqual({ count: 3, inMinor: 200, outMinor: 400 });
 	});
 
 	it('are never rows of the same file, until that file comes again', async () => {
