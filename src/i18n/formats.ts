@@ -94,7 +94,7 @@ export function createFormats(locale: string, currency: string, today: Day): For
 	const decimalMark = number(1.5, 1).charAt(1);
 
 	const showsYear = (day: Day, { year = 'other' }: YearChoice = {}): boolean =>
-			year === 'always' || (year === 'other' && day.slice(0, 4) !== today.slice(0, 4));
+		year === 'always' || (year === 'other' && day.slice(0, 4) !== today.slice(0, 4));
 	const date = (day: Day, options: Intl.DateTimeFormatOptions, year?: YearChoice): string =>
 		dateFormat(locale, {
 			...options,

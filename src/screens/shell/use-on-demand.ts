@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 export type OnDemand = typeof import('../on-demand');
 
 type Fetched = { parts?: OnDemand; failed: boolean };
 
-/** One tap from Home or the keypad. */
+/** One tap from Home or the keypad. Reading a part runs its code. */
 const NEAREST: (keyof OnDemand)[] = [
 	'SlidingSheet',
 	'TransactionsScreen',
@@ -34,10 +35,12 @@ export function useOnDemand(): Fetched {
 /** Once the first screen is up, fetches the rest and runs the nearest parts, so that no tap waits. */
 export function useWarmUp(): void {
 	const parts = useFetched((fetched) => fetched.parts);
+	useEffect(() => void fetchOnDemand(), []);
 	useEffect(() => {
-		const steps = parts ? NEAREST.map((name) => () => parts[name]) : [fetchOnDemand];
-		const timers = steps.map((step, place) =>
-			setTimeout(() => void step(), (place + 1) * BREATH_MS)
+		// A phone has already run the slow part, Reanimated, for Home.
+		if (!parts || Platform.OS !== 'web') return;
+		const timers = NEAREST.map((name, place) =>
+			setTimeout(() => parts[name], (place + 1) * BREATH_MS)
 		);
 		return () => timers.forEach(clearTimeout);
 	}, [parts]);
