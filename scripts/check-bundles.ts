@@ -1,4 +1,5 @@
-// Exports the production app for every platform, and fails if a stand-in or a test got into it.
+// Exports the production app for every platform, and fails if a stand-in or a test got into it,
+// or a heavy library into what a browser loads first.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -6,11 +7,12 @@ import path from 'node:path';
 const OUTPUT = 'dist/bundles';
 const NEVER_SHIPPED = ['dev', 'test', 'e2e', 'bench', 'server'];
 const OWN_SERVICES = { ios: 'phone', android: 'phone', web: 'browser' };
+const NEVER_FIRST = /\/(zod|react-native-(reanimated|gesture-handler)|@shopify\/flash-list)\//;
 
-function sourcesOf(platform: string): string[] {
+function sourcesOf(platform: string, counts: (script: string) => boolean = () => true): string[] {
 	const folder = path.join(OUTPUT, '_expo/static/js', platform);
 	return readdirSync(folder)
-		.filter((name) => name.endsWith('.map'))
+		.filter((name) => name.endsWith('.map') && counts(path.basename(name, '.map')))
 		.flatMap(
 			(name) =>
 				(JSON.parse(readFileSync(path.join(folder, name), 'utf8')) as { sources: string[] })
@@ -39,3 +41,9 @@ for (const [platform, own] of Object.entries(OWN_SERVICES)) {
 	if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
 	console.log(`${platform}: ${sources.length} modules, none of them a stand-in or a test`);
 }
+
+const page = readFileSync(path.join(OUTPUT, 'index.html'), 'utf8');
+const first = sourcesOf('web', (script) => page.includes(script));
+const heavy = first.find((source) => NEVER_FIRST.test(source));
+if (heavy) throw new Error(`A browser loads ${heavy} before its first screen`);
+console.log(`web: ${first.length} modules come before the first screen`);
