@@ -21,6 +21,7 @@ export function MonthStepper({ month, first, last, onChange }: Props): ReactNode
 				label={t('charts.previousMonth')}
 				icon={ChevronLeft}
 				directional
+				repeatable
 				disabled={month <= first}
 				onPress={() => onChange(shiftMonth(month, -1))}
 			/>
@@ -38,6 +39,7 @@ export function MonthStepper({ month, first, last, onChange }: Props): ReactNode
 				label={t('charts.nextMonth')}
 				icon={ChevronRight}
 				directional
+				repeatable
 				disabled={month >= last}
 				onPress={() => onChange(shiftMonth(month, 1))}
 			/>

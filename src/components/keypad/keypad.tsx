@@ -58,6 +58,7 @@ export function Keypad({ onKey }: { onKey: (key: Key) => void }): ReactNode {
 									? t(`common.keypad.${SPOKEN[key as keyof typeof SPOKEN]}`)
 									: undefined
 							}
+							repeatable
 							onPress={() => onKey(key)}
 							onLongPress={key === 'erase' ? () => onKey('clear') : undefined}
 							className={clsx(

@@ -68,6 +68,7 @@ type IconButtonProps = {
 	onPress: () => unknown;
 	tone?: Tone;
 	directional?: boolean;
+	repeatable?: boolean;
 	disabled?: boolean;
 	className?: string;
 };

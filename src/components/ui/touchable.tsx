@@ -2,9 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
+import { isSecondTap } from './double-tap';
+
 export type TouchableProps = Omit<PressableProps, 'children' | 'onPress'> & {
 	children: ReactNode;
 	onPress: () => unknown;
+	/** For keys and steppers, where each quick tap counts. Elsewhere a double tap is one press. */
+	repeatable?: boolean;
 };
 
 /** The base of everything that can be pressed. Its text names it; without text, give it `aria-label`. */
@@ -13,6 +17,7 @@ export function Touchable({
 	className,
 	onPress,
 	disabled,
+	repeatable = false,
 	...props
 }: TouchableProps): ReactNode {
 	// react-native-web presses only buttons with the space bar, but people expect it of every control.
@@ -27,7 +32,7 @@ export function Touchable({
 		<Pressable
 			role={role}
 			disabled={disabled}
-			onPress={() => onPress()}
+			onPress={(event) => isSecondTap(event, repeatable) || onPress()}
 			className={clsx('active:opacity-60', disabled && 'opacity-50', className)}
 			{...keyboard}
 			{...props}

@@ -41,6 +41,7 @@ export function WhatIf({ goal }: { goal: GoalWithProgress }): ReactNode {
 					icon={Minus}
 					tone="saving"
 					className="bg-saving/15"
+					repeatable
 					disabled={!lower}
 					onPress={() => setStep(lower ?? step)}
 				/>
@@ -61,6 +62,7 @@ export function WhatIf({ goal }: { goal: GoalWithProgress }): ReactNode {
 					icon={Plus}
 					tone="saving"
 					className="bg-saving/15"
+					repeatable
 					disabled={!higher}
 					onPress={() => setStep(higher ?? step)}
 				/>
