@@ -1,13 +1,16 @@
+import { useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { Icon } from './icon';
+import { keepToastsAside } from './toast';
 import { Touchable } from './touchable';
 
 /** What a list leaves free at its end, so that the "+" covers no row. */
 export const ADD_BUTTON_CLEARANCE = 88;
 
 export function AddButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+	useFocusEffect(keepToastsAside);
 	return (
 		<Touchable
 			aria-label={label}

@@ -12,7 +12,8 @@ import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
 type EmptyStateProps = {
-	icon: Glyph;
+	/** Without one it is compact, for where there is little room. */
+	icon?: Glyph;
 	tone?: Tone;
 	title: string;
 	message?: string;
@@ -23,8 +24,8 @@ type EmptyStateProps = {
 /** Fills a screen that has nothing to show, or that failed. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactNode {
 	return (
-		<View className="grow items-center justify-center gap-2 px-6 py-8">
-			<Disc glyph={icon} tone={tone} size={80} />
+		<View className={clsx('grow items-center justify-center gap-2 px-6', icon && 'py-8')}>
+			{icon && <Disc glyph={icon} tone={tone} size={80} />}
 			<Text
 				role="heading"
 				aria-level={2}

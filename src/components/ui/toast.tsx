@@ -28,6 +28,14 @@ export function hideToast(): void {
 	useToast.setState({ toast: undefined });
 }
 
+const useFloating = create(() => ({ buttons: 0 }));
+
+/** Keeps toasts clear of the floating "+", until the returned function is called. */
+export function keepToastsAside(): () => void {
+	useFloating.setState(({ buttons }) => ({ buttons: buttons + 1 }));
+	return () => useFloating.setState(({ buttons }) => ({ buttons: buttons - 1 }));
+}
+
 const SHORT_MS = 5000;
 const LONG_MS = 9000;
 /** Above the tab bar and its "+", or a screen's main action. */
@@ -48,6 +56,7 @@ export function ToastHost(): ReactNode {
 }
 
 function ToastCard({ text, detail, failed, action }: Toast): ReactNode {
+	const aside = useFloating(({ buttons }) => buttons > 0);
 	useAnnouncement(detail ? `${text}. ${detail}` : text);
 	useEffect(() => {
 		const timer = setTimeout(hideToast, detail ? LONG_MS : SHORT_MS);
@@ -55,11 +64,11 @@ function ToastCard({ text, detail, failed, action }: Toast): ReactNode {
 	}, [detail]);
 
 	return (
-		// It stops short of the end, where the "+" floats.
 		<View
 			className={clsx(
 				'ms-4 min-h-14 flex-row flex-wrap content-center items-center justify-end rounded-button',
-				failed ? 'me-4 bg-danger' : 'me-22 bg-ink'
+				failed ? 'bg-danger' : 'bg-ink',
+				aside && !failed ? 'me-22' : 'me-4'
 			)}
 		>
 			<View className="grow basis-1/2 px-4 py-2.5">

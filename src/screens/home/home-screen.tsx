@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRoomyScreen } from '@/src/components/keypad/keypad';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/components/ui/add-button';
 import { Button, IconButton } from '@/src/components/ui/button';
 import { EmptyState, Notice } from '@/src/components/ui/states';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
 	const { t } = useTranslation();
 	const save = useSave();
 	const { top } = useSafeAreaInsets();
+	const roomy = useRoomyScreen();
 	const empty = useNotebook(({ entries }) => entries.size === 0);
 	const skipped = useNotebook(({ skippedPayments }) => skippedPayments);
 	const add = (): void => router.navigate('/entry');
@@ -57,7 +59,7 @@ export function HomeScreen(): ReactNode {
 					<TopGoals inviting={!empty} />
 					{empty && (
 						<EmptyState
-							icon={NotebookPen}
+							icon={roomy ? NotebookPen : undefined}
 							title={t('home.empty.title')}
 							message={t('home.empty.message')}
 						>
