@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** How long the second half of a double tap may take to come. */
-export const DOUBLE_TAP_MS = 400;
+export { DOUBLE_TAP_MS } from '@/src/components/ui/double-tap';
 
 /** False until the component has been mounted for this long. */
 export function useTimePassed(ms: number): boolean {

@@ -1,9 +1,9 @@
 import type { GestureResponderEvent } from 'react-native';
 
-import { DOUBLE_TAP_MS } from '@/src/hooks/use-time-passed';
-
 type Tap = { x: number; y: number; at: number };
 
+/** How long the second half of a double tap may take to come. */
+export const DOUBLE_TAP_MS = 400;
 /** How far a finger drifts between the halves of a double tap. */
 const DRIFT = 24;
 
