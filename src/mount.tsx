@@ -5,6 +5,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { watchHistory } from './hooks/use-page-guard';
 import { RuntimeContext } from './hooks/use-runtime';
 import { AppShell } from './screens/shell/app-shell';
 import type { Services } from './services/services';
@@ -16,6 +17,7 @@ const routes = require.context('../app');
 /** Starts Kelumo on the services that an entry point hands in. */
 export function mount(services: Services): Runtime {
 	void preventAutoHideAsync();
+	watchHistory();
 	const runtime = createRuntime(services);
 	keepCurrent(runtime);
 	registerRootComponent(function Kelumo(): ReactNode {

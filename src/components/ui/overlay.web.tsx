@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { LookScope } from './look-scope';
@@ -10,6 +10,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
 /** react-native-web's modal traps the focus, gives it back, and closes on Escape. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+	// The browser's Back would otherwise leave it open over another screen.
+	useEffect(() => {
+		addEventListener('popstate', onClose);
+		return () => removeEventListener('popstate', onClose);
+	}, [onClose]);
+
 	return (
 		<Modal transparent aria-label={label} onRequestClose={onClose}>
 			{/* Takes the first focus, which would otherwise scroll to a control that is still sliding in. */}
