@@ -165,6 +165,13 @@ test('a long list has no gaps, keeps its place behind other screens, and shows a
 	await expect.poll(offset).toBe(place);
 	expect(await rows(page).count()).toBeLessThan(80);
 
+	const middleRow = () =>
+		page.evaluate(() => document.elementFromPoint(5, innerHeight / 2)?.textContent);
+	const seen = await middleRow();
+	await openTab(page, 'Home');
+	await openTab(page, 'Transactions');
+	await expect.poll(middleRow).toBe(seen);
+
 	await button(page, 'Add transaction').click();
 	await tapKeys(page, '987');
 	await button(page, 'Save').click();

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useNavigationState } from 'expo-router/react-navigation';
+import { useIsFocused, useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -20,7 +20,9 @@ export function TabsLayout(): ReactNode {
 }
 
 function Tab({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
-	const hidden = useNavigationState(({ routes, index }) => routes[index]?.key !== routeKey);
+	const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+	// Focus comes one render sooner, and a list measures itself as soon as it has that.
+	const hidden = !useIsFocused() && !chosen;
 	// A browser would lay out and paint every tab behind the open one.
 	const display = hidden && Platform.OS === 'web' ? 'none' : 'flex';
 	return (
