@@ -5,7 +5,7 @@ import { photograph } from '@/test/family/photograph';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { choosePassword, downloadFile, pickFile, unlock } from './support/backup';
-import { openNotebook, today } from './support/notebook';
+import { openNotebook, storedPaths, today } from './support/notebook';
 import { addSpend, balance, button, openTab, text } from './support/steps';
 import { familyOfTwo } from './support/teen';
 import { expect, test } from './support/test';
@@ -43,17 +43,6 @@ async function erase(page: Page): Promise<void> {
 	await button(page, 'Erase everything').click();
 	await button(page.getByRole('dialog'), 'Erase everything').click();
 	await expect(button(page, /^Use alone/)).toBeVisible();
-}
-
-function storedPaths(page: Page): Promise<IDBValidKey[]> {
-	return page.evaluate(async () => {
-		const opening = indexedDB.open('kelumo');
-		await new Promise((resolve) => opening.addEventListener('success', resolve));
-		const listing = opening.result.transaction('files').objectStore('files').getAllKeys();
-		await new Promise((resolve) => listing.addEventListener('success', resolve));
-		opening.result.close();
-		return listing.result;
-	});
 }
 
 const backedUpByItself = (page: Page) =>

@@ -25,3 +25,14 @@ export async function openNotebook(page: Page, notebook: Notebook, path = '/'): 
 	await putFiles(page, { [pathOf('step', 1)]: encode({ notebook: notebookToData(notebook) }) });
 	await page.goto(path);
 }
+
+export function storedPaths(page: Page): Promise<IDBValidKey[]> {
+	return page.evaluate(async () => {
+		const opening = indexedDB.open('kelumo');
+		await new Promise((resolve) => opening.addEventListener('success', resolve));
+		const listing = opening.result.transaction('files').objectStore('files').getAllKeys();
+		await new Promise((resolve) => listing.addEventListener('success', resolve));
+		opening.result.close();
+		return listing.result;
+	});
+}
