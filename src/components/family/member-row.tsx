@@ -6,7 +6,7 @@ import type { Member } from '@/src/protocol/family-view';
 import { Row, type RowProps } from '../ui/row';
 import { MemberAvatar } from './member-avatar';
 
-type Props = Pick<RowProps, 'detail' | 'trailing' | 'plain' | 'onPress'> & {
+type Props = Pick<RowProps, 'detail' | 'value' | 'trailing' | 'plain' | 'onPress'> & {
 	member: Pick<Member, 'displayName' | 'role'>;
 	isMe?: boolean;
 };
@@ -21,7 +21,7 @@ export function MemberRow({ member, isMe = false, detail, ...row }: Props): Reac
 			titleLines={2}
 			detail={detail ?? t(`family.roles.${member.role}`)}
 			leading={<MemberAvatar name={member.displayName} />}
-			chevron={row.onPress !== undefined}
+			chevron={row.onPress !== undefined && !row.value}
 		/>
 	);
 }

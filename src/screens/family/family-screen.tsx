@@ -1,9 +1,8 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MemberRow } from '@/src/components/family/member-row';
 import { Button } from '@/src/components/ui/button';
 import { TabHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
@@ -11,14 +10,12 @@ import { Band } from '@/src/components/ui/section';
 import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { useSheets } from '@/src/components/ui/use-sheets';
-import { allowanceOf } from '@/src/domain/family/allowance';
 import { LIMITS } from '@/src/domain/limits';
 import { useNotebook } from '@/src/hooks/use-runtime';
-import { CurrencyScope, useFormats } from '@/src/i18n/formats-context';
+import { useFormats } from '@/src/i18n/formats-context';
 import type { FamilyView } from '@/src/protocol/family-view';
 
-import { AllowanceLine } from './allowance-line';
-import { childrenIn } from './children';
+import { ChildRows } from './child-rows';
 import { GrownUpRows } from './grown-up-rows';
 import { InviteSheet, type InviteRequest } from './invite-sheet';
 import { JoinCodeCard } from './join-code';
@@ -56,7 +53,6 @@ export function FamilyScreen(): ReactNode {
 
 function Family({ view }: { view: FamilyView }): ReactNode {
 	const { t } = useTranslation();
-	const { today } = useFormats();
 	const sheets = useSheets<'invite'>();
 	const [request, setRequest] = useState<InviteRequest>({ role: 'relative' });
 	const invite = (wanted: InviteRequest): void => {
@@ -68,15 +64,7 @@ function Family({ view }: { view: FamilyView }): ReactNode {
 		<>
 			<SeatNotices as="parent" />
 			<Band title={t('family.children')} />
-			{childrenIn(view).map(({ id, currency, ...child }) => (
-				<CurrencyScope key={id} currency={currency}>
-					<MemberRow
-						member={child}
-						detail={<AllowanceLine {...allowanceOf(view.rules, id, today)} />}
-						onPress={() => router.navigate({ pathname: '/child/[id]', params: { id } })}
-					/>
-				</CurrencyScope>
-			))}
+			<ChildRows view={view} />
 			{view.children.length === 0 && (
 				<Text variant="small" tone="soft" className="px-5 py-4">
 					{t('parent.noChildren')}

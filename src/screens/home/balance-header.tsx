@@ -30,6 +30,8 @@ export function BalanceHeader(): ReactNode {
 	const overview = overviewOf(useNotebook(), today);
 	const { balanceMinor, futureMinor, inGoalsMinor, freeMinor, nextPocketMoney, dailyMinor } =
 		overview;
+	// To a parent, "Set up" would read as the children's pocket money.
+	const isParent = useNotebook(({ membership }) => membership?.role === 'parent');
 	const month = monthOf(today);
 	const monthName = formats.month(month, narrow ? 'short' : 'long');
 
@@ -81,16 +83,20 @@ export function BalanceHeader(): ReactNode {
 					value={formats.money(-overview.monthSpendMinor)}
 					href={{ pathname: '/transactions', params: { month, type: 'spend' } }}
 				/>
-				<Figure
-					label={t('common.categories.pocketMoney')}
-					value={
-						nextPocketMoney
-							? dayName(t, formats, nextPocketMoney, 'weekdayShort')
-							: t('home.setUp')
-					}
-					tone={nextPocketMoney ? 'ink' : 'brand'}
-					href="/pocket-money"
-				/>
+				{isParent && !nextPocketMoney ? (
+					<View />
+				) : (
+					<Figure
+						label={t('common.categories.pocketMoney')}
+						value={
+							nextPocketMoney
+								? dayName(t, formats, nextPocketMoney, 'weekdayShort')
+								: t('home.setUp')
+						}
+						tone={nextPocketMoney ? 'ink' : 'brand'}
+						href="/pocket-money"
+					/>
+				)}
 			</View>
 		</View>
 	);

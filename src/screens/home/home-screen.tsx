@@ -18,6 +18,7 @@ import { useSave } from '@/src/hooks/use-save';
 import { FamilyAlerts, FamilyNews } from '../family-notices/family-notices';
 import { AgainChips } from './again-chips';
 import { BalanceHeader } from './balance-header';
+import { ChildrenGlance } from './children-glance';
 import { SpendOn } from './spend-on';
 import { TopGoals } from './top-goals';
 
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactNode {
 						</Notice>
 					)}
 					<FamilyAlerts />
+					<ChildrenGlance />
 					<SpendOn />
 					<AgainChips />
 					<FamilyNews />

@@ -111,6 +111,14 @@ describe('signing in', () => {
 });
 
 describe('a parent', () => {
+	test('Home shows each child in their own currency, and offers the parent no pocket money', async () => {
+		await openAsParent('/');
+		expect(screen.queryByText('Set up')).toBeNull();
+		await tap(/−£4\.50/);
+
+		expect(await screen.findByText('Lunch')).toBeOnTheScreen();
+	});
+
 	test('a code that has run out in an old copy is not offered for scanning', async () => {
 		const joinCode = { ...view.joinCode!, expiresAt: at(10) };
 		await openAsParent('/family', { view: { ...view, joinCode }, connection: 'offline' });
