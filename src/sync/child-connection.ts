@@ -152,8 +152,9 @@ export class ChildConnection extends Connection {
 			return this.readAgain();
 		}
 		const changes = nextBatch({ notebook, scope, today }, API_LIMITS.changesPerBatch);
-		await this.api.call('sync', { ...link, changes });
-		await this.commit(noteUploaded(link, changes));
+		const { rejected } = await this.api.call('sync', { ...link, changes });
+		const full = rejected.some(({ reason }) => reason === 'full');
+		await this.commit(noteUploaded(link, changes, full));
 		// A picture goes with its goal, so the server's list of them may have changed.
 		if (changes.some(({ kind }) => kind === 'goal')) this.readAgain();
 	}

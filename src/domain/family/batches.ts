@@ -50,11 +50,15 @@ export function noteSent({ after, batchId }: Link): Action {
 }
 
 /** A record that was edited while its batch travelled stays in the queue. */
-export function noteUploaded({ after, batchId }: Link, sent: readonly SharedChange[]): Action {
+export function noteUploaded(
+	{ after, batchId }: Link,
+	sent: readonly SharedChange[],
+	full: boolean
+): Action {
 	return onChain(after, (sharing, { shareQueue }) => {
 		const done = sent.filter(({ id, updatedAt }) => shareQueue.get(id)?.queuedAt === updatedAt);
 		return {
-			set: { sharing: advanced(sharing, batchId) },
+			set: { sharing: advanced(full ? { ...sharing, full } : sharing, batchId) },
 			remove: { shareQueue: done.map(({ id }) => id) },
 		};
 	});
@@ -66,7 +70,7 @@ export function emptyQueue({ shareQueue }: Notebook): Change['remove'] {
 
 /** The server now holds nothing, so everything is queued, unless the teen has chosen again since. */
 export function noteReset({ after, batchId }: Link, scope: Scope): Action {
-	return onChain(after, (sharing, notebook, { today, stamp }) => {
+	return onChain(after, ({ full: _full, ...sharing }, notebook, { today, stamp }) => {
 		const next = advanced(sharing, batchId);
 		if (
 			sharing.phase !== 'resetting' ||

@@ -21,7 +21,7 @@ import { pledgeTitle } from '../pledges/pledge-title';
 import { useOpenPledges } from '../pledges/use-open-pledges';
 import { LeavingNotice } from './leaving-notice';
 import { Prompt } from './prompt';
-import { OfflineStatus, ReviewPrompt } from './sharing-status';
+import { NoRoomNotice, OfflineStatus, ReviewPrompt } from './sharing-status';
 
 /** What goes first on Home, because sharing isn't as the teen may think it is. */
 export function FamilyAlerts(): ReactNode {
@@ -30,6 +30,7 @@ export function FamilyAlerts(): ReactNode {
 			<LostSeat />
 			<LeavingNotice className="mx-5" />
 			<ReviewPrompt />
+			<NoRoomNotice />
 		</>
 	);
 }

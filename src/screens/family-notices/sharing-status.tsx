@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import PackageX from 'lucide-react-native/icons/package-x';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,7 @@ import { Button } from '@/src/components/ui/button';
 import { Icon } from '@/src/components/ui/icon';
 import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
+import { Touchable } from '@/src/components/ui/touchable';
 import { changesWaiting } from '@/src/domain/family/queue';
 import { useFamily } from '@/src/hooks/use-family';
 import { useNotebook } from '@/src/hooks/use-runtime';
@@ -27,6 +30,18 @@ export function ReviewPrompt(): ReactNode {
 				onPress={() => router.navigate('/sharing/review')}
 			/>
 		</Prompt>
+	);
+}
+
+export function NoRoomNotice(): ReactNode {
+	const { t } = useTranslation();
+	if (!useNotebook(({ sharing }) => sharing?.full)) return null;
+	return (
+		<Touchable className="mx-5" onPress={() => router.navigate('/sharing')}>
+			<Notice tone="caution" icon={PackageX} text={t('teen.notices.full')}>
+				<Icon glyph={ChevronRight} tone="soft" size={18} directional />
+			</Notice>
+		</Touchable>
 	);
 }
 

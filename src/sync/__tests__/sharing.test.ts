@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { addDays } from '@/src/domain/calendar';
 import { presetCategory, saveCategory } from '@/src/domain/categories';
@@ -11,6 +11,7 @@ import { changesWaiting } from '@/src/domain/family/queue';
 import { saveContribution, updateGoal } from '@/src/domain/goals/actions';
 import { undo } from '@/src/domain/notebook/run-action';
 import { updateProfile } from '@/src/domain/profile';
+import { API_LIMITS } from '@/src/protocol/limits';
 import { settle, setUpWorld } from '@/test/family/world';
 
 const world = setUpWorld();
@@ -246,4 +247,24 @@ describe('staying in step', () => {
 		expect(parent.notesOf(teen)).toEqual(['lunch']);
 		expect(parent.view.children).toMatchObject([{ currency: 'JPY' }]);
 	});
+});
+
+it('remembers that the server had no room for an entry, until less history is shared', async () => {
+	const limit = vi.spyOn(API_LIMITS, 'recordsPerChild', 'get').mockReturnValue(2);
+	onTestFinished(() => limit.mockRestore());
+	const { parent, teen } = await world.family();
+	const old = await teen.spend('old', { date: addDays(teen.today, -1) });
+	await settle(teen);
+	expect(teen.notebook.sharing?.full).toBeUndefined();
+
+	await teen.spend('new');
+	await settle(teen);
+	await teen.edit(old, { note: 'edited' });
+	await teen.restart();
+	await settle(teen, parent);
+	expect([teen.notebook.sharing?.full, parent.notesOf(teen)]).toEqual([true, ['edited']]);
+
+	await teen.commit(chooseHistory('fromJoin'));
+	await settle(teen, parent);
+	expect([teen.notebook.sharing?.full, parent.notesOf(teen)]).toEqual([undefined, ['new']]);
 });
