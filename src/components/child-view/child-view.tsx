@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import type { Day } from '@/src/domain/calendar';
 import type { EntryFilter } from '@/src/domain/entries/search';
 
 import { ChartsPanel } from '../charts/charts-panel';
@@ -10,20 +11,21 @@ import { Notice } from '../ui/states';
 import { PartTabs } from './part-tabs';
 import { SharedGoals, type SharedGoalsProps } from './shared-goals';
 import { NoSharedEntries, SharedOverview } from './shared-overview';
-
-const PARTS = ['overview', 'transactions', 'goals', 'charts'] as const;
+import { PARTS, usePart } from './use-part';
 
 type Props = SharedGoalsProps & {
+	/** The first day of the shared history, unless all of it is shared. */
+	from: Day | undefined;
 	/** A parent's own controls: under the overview's totals, and under the goals. */
 	inOverview?: ReactNode;
 	underGoals?: ReactNode;
 };
 
 /** All that a child shares, read-only. It fills its parent and scrolls by itself. */
-export function ChildView({ inOverview, underGoals, ...goals }: Props): ReactNode {
+export function ChildView({ from, inOverview, underGoals, ...goals }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { shared } = goals;
-	const [part, setPart] = useState<(typeof PARTS)[number]>('overview');
+	const [part, setPart] = usePart();
 	const [filter, setFilter] = useState<EntryFilter>({});
 	const showEntries = (wanted: EntryFilter): void => {
 		setFilter(wanted);
@@ -49,7 +51,11 @@ export function ChildView({ inOverview, underGoals, ...goals }: Props): ReactNod
 			) : (
 				<ScrollView key={part} contentContainerClassName="grow py-4">
 					{part === 'overview' && (
-						<SharedOverview shared={shared} onSeeAll={() => showEntries({})}>
+						<SharedOverview
+							shared={shared}
+							from={from}
+							onSeeAll={() => showEntries({})}
+						>
 							{inOverview}
 						</SharedOverview>
 					)}

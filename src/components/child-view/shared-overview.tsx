@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { monthOf } from '@/src/domain/calendar';
+import { monthOf, type Day } from '@/src/domain/calendar';
 import { groupByDay } from '@/src/domain/entries/search';
 import type { SharedNotebook } from '@/src/domain/family/shared-notebook';
 import { useFormats } from '@/src/i18n/formats-context';
@@ -18,10 +18,15 @@ import { Text } from '../ui/text';
 
 const LATEST = 6;
 
-type Props = { shared: SharedNotebook; onSeeAll: () => void; children?: ReactNode };
+type Props = {
+	shared: SharedNotebook;
+	from: Day | undefined;
+	onSeeAll: () => void;
+	children?: ReactNode;
+};
 
 /** This month's totals, then the children, then the latest entries. */
-export function SharedOverview({ shared, onSeeAll, children }: Props): ReactNode {
+export function SharedOverview({ shared, from, onSeeAll, children }: Props): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const { entries } = shared;
@@ -42,9 +47,16 @@ export function SharedOverview({ shared, onSeeAll, children }: Props): ReactNode
 						value={formats.money(-spendMinor)}
 					/>
 				</View>
-				<Text variant="caption" tone="soft">
-					{t('parent.child.sharedOnly')}
-				</Text>
+				<View>
+					<Text variant="caption" tone="soft">
+						{t('parent.child.sharedOnly')}
+					</Text>
+					{from && (
+						<Text variant="caption" tone="soft">
+							{t('parent.child.sharedFrom', { date: formats.day(from) })}
+						</Text>
+					)}
+				</View>
 			</View>
 			{children}
 			{rows.map((row) =>

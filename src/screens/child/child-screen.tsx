@@ -64,6 +64,7 @@ function ChildNotebook({ child, view }: ChildProps): ReactNode {
 			{shared ? (
 				<ChildView
 					shared={shared}
+					from={child.scope.from}
 					pictures={pictures}
 					inOverview={allowance}
 					goalActions={pledgesTo}

@@ -16,12 +16,14 @@ import { OfflineStatus, ReviewPrompt } from '../family-notices/sharing-status';
 /** The parent's own Child View, on the copies that this phone would send. */
 export function PreviewScreen(): ReactNode {
 	const { t } = useTranslation();
-	const shared = whatParentsSee(useNotebook(), useToday());
+	const notebook = useNotebook();
+	const shared = whatParentsSee(notebook, useToday());
 	const pictures = usePhotoUris(shared.goals.all().flatMap(({ photoId }) => photoId ?? []));
 	return (
 		<Screen scroll={false} header={<BackHeader title={t('teen.preview.title')} />}>
 			<ChildView
 				shared={shared}
+				from={notebook.sharing?.scope.from}
 				pictures={pictures}
 				inOverview={
 					<View className="gap-3 pb-4">

@@ -41,6 +41,21 @@ async function open(
 	return runtime;
 }
 
+test('Home says when the family’s copy is full, and leads to the choice that makes room', async () => {
+	const teen = mia();
+	teen.run(({ sharing }) => ({ set: { sharing: { ...sharing, full: true } } }));
+	await open(teen, '/');
+	await tap(/new entries aren’t shared/);
+
+	expect(await screen.findByRole('radio', { name: /From today/ })).toBeOnTheScreen();
+});
+
+test('the parents’ screen says where the shared history starts', async () => {
+	await open(mia(), '/sharing/preview');
+
+	expect(await screen.findByText(/^Nothing before 1 January/)).toBeOnTheScreen();
+});
+
 describe('the privacy chip', () => {
 	test('is not offered to someone who uses the app alone', async () => {
 		await openApp({ notebook: new TestNotebook().notebook, url: '/entry' });
