@@ -20,6 +20,7 @@ export { PurchaseScreen } from './goals/purchase-screen';
 export { HelpScreen } from './help/help-screen';
 export { PrivacyScreen } from './help/privacy-screen';
 export { ImportScreen } from './import/import-screen';
+export { JoinChoicesScreen } from './join/join-choices';
 export { JoinScreen } from './join/join-screen';
 export { PocketMoneyScreen } from './pocket-money/pocket-money-screen';
 export { RecoveryScreen } from './recovery/recovery-screen';

@@ -1,87 +1,79 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { failureText } from '@/src/components/family/failure-text';
 import { GoalSwitches } from '@/src/components/family/goal-switches';
-import { goBack } from '@/src/components/ui/go-back';
 import { showToast } from '@/src/components/ui/toast';
-import type { History } from '@/src/domain/family/records';
 import { openGoals } from '@/src/domain/goals/savings';
-import type { Id } from '@/src/domain/ids';
-import type { Notebook } from '@/src/domain/notebook/notebook';
 import { useRuntime } from '@/src/hooks/use-runtime';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
 import type { FamilyFailure } from '@/src/sync/failure';
 
 import type { FoundFamily } from './code-step';
 import { HistoryStep } from './history-step';
+import { useJoining, type JoinDraft } from './join-layout';
 import { JoinStep, type StepControls } from './join-step';
 import { NameStep, OldSeatStep } from './name-step';
 
-type Props = { found: FoundFamily; notebook: Notebook | undefined; onBack: () => void };
-type Step = 'oldSeat' | 'name' | 'goals' | 'history';
+type Step = 'seat' | 'name' | 'goals' | 'history';
 
 function stepsFor({ seatOf }: FoundFamily, hasGoals: boolean): Step[] {
-	if (seatOf !== null) return ['oldSeat'];
+	if (seatOf !== null) return ['seat'];
 	return hasGoals ? ['name', 'goals', 'history'] : ['name', 'history'];
 }
 
-/** The steps after a good code. Nothing is saved or sent before the last one is confirmed. */
-export function JoinChoices({ found, notebook, onBack }: Props): ReactNode {
+/** A step after a good code. Nothing is saved or sent before the last one is confirmed. */
+export function JoinChoicesScreen(): ReactNode {
+	const { draft } = useJoining();
+	return draft ? <Choosing draft={draft} /> : <Redirect href="/join" />;
+}
+
+function Choosing({ draft }: { draft: JoinDraft }): ReactNode {
 	const { t } = useTranslation();
-	const runtime = useRuntime();
-	const navigation = useNavigation();
-	const goals = notebook ? openGoals(notebook.goals) : [];
-	const [displayName, setDisplayName] = useState(
-		found.seatOf ?? notebook?.profile.displayName ?? ''
+	const { store, family, services } = useRuntime();
+	const { step } = useLocalSearchParams<{ step: Step }>();
+	const { setDraft, finish } = useJoining();
+	const notebook = useStore(store.state, (state) =>
+		state.status === 'ready' ? state.notebook : undefined
 	);
-	const [history, setHistory] = useState<History>('none');
-	const [visibleGoalIds, setVisibleGoalIds] = useState<Id[]>(
-		goals.filter((goal) => goal.visibleToFamily).map(({ id }) => id)
+	const [{ busy, failure }, setAttempt] = useState<{ busy?: boolean; failure?: FamilyFailure }>(
+		{}
 	);
-	const [{ index, busy, failure }, setProgress] = useState<{
-		index: number;
-		busy?: boolean;
-		failure?: FamilyFailure;
-	}>({ index: 0 });
+	const { found, ...choices } = draft;
+	const { displayName, history, visibleGoalIds } = choices;
+	const choose = (chosen: Partial<JoinDraft>): void => setDraft({ ...draft, ...chosen });
 
 	const join = useSingleFlight(async () => {
-		setProgress({ index, busy: true });
-		const result = await runtime.family.run('join', found.code, {
-			displayName,
-			history,
-			visibleGoalIds,
-		});
-		runtime.services.device.feel(result.ok ? 'success' : 'error');
-		if (!result.ok) return setProgress({ index, failure: result.failure });
+		setAttempt({ busy: true });
+		const result = await family.run('join', found.code, choices);
+		services.device.feel(result.ok ? 'success' : 'error');
+		if (!result.ok) return setAttempt({ failure: result.failure });
 		showToast({ text: t('teen.join.joined') });
-		if (navigation.isFocused()) goBack();
+		finish();
 	});
 
-	const stepBack = (): void => (index === 0 ? onBack() : setProgress({ index: index - 1 }));
-	usePreventRemove(!busy, stepBack);
-
+	const goals = notebook ? openGoals(notebook.goals) : [];
 	const steps = stepsFor(found, goals.length > 0);
-	const last = index === steps.length - 1;
+	if (!steps.includes(step)) return <Redirect href="/join" />;
+	const next = steps[steps.indexOf(step) + 1];
 	const controls: StepControls = {
-		last,
+		last: !next,
 		busy,
 		problem: failure && failureText(t, failure),
-		onBack: busy ? goBack : stepBack,
-		onNext: last ? join : () => setProgress({ index: index + 1 }),
+		onNext: next ? () => router.navigate(`/join/${next}`) : join,
 	};
 
-	switch (steps[index]) {
-		case 'oldSeat':
+	switch (step) {
+		case 'seat':
 			return <OldSeatStep parents={found.parents} name={displayName} {...controls} />;
 		case 'name':
 			return (
 				<NameStep
 					parents={found.parents}
 					name={displayName}
-					onChange={setDisplayName}
+					onChange={(typed) => choose({ displayName: typed })}
 					{...controls}
 				/>
 			);
@@ -92,9 +84,11 @@ export function JoinChoices({ found, notebook, onBack }: Props): ReactNode {
 						goals={goals}
 						isShown={({ id }) => visibleGoalIds.includes(id)}
 						onChange={({ id }, shown) =>
-							setVisibleGoalIds((ids) =>
-								shown ? [...ids, id] : ids.filter((other) => other !== id)
-							)
+							choose({
+								visibleGoalIds: shown
+									? [...visibleGoalIds, id]
+									: visibleGoalIds.filter((other) => other !== id),
+							})
 						}
 					/>
 				</JoinStep>
@@ -104,7 +98,7 @@ export function JoinChoices({ found, notebook, onBack }: Props): ReactNode {
 				<HistoryStep
 					notebook={notebook}
 					value={history}
-					onChange={setHistory}
+					onChange={(chosen) => choose({ history: chosen })}
 					{...controls}
 				/>
 			);

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +8,12 @@ import { Button } from '@/src/components/ui/button';
 import { goBack } from '@/src/components/ui/go-back';
 import { Screen } from '@/src/components/ui/screen';
 import { EmptyState } from '@/src/components/ui/states';
+import { openGoals } from '@/src/domain/goals/savings';
 import { useRuntime } from '@/src/hooks/use-runtime';
 import type { JoinCode } from '@/src/protocol/links';
 
 import { CodeStep, type FoundFamily } from './code-step';
-import { JoinChoices } from './join-choices';
+import { useJoining } from './join-layout';
 
 /** Works with or without a notebook. The phone's own camera app opens it with `?family=&code=`. */
 export function JoinScreen(): ReactNode {
@@ -24,11 +25,28 @@ function Joining({ linked }: { linked?: JoinCode }): ReactNode {
 	const { t } = useTranslation();
 	const state = useStore(useRuntime().store.state);
 	const notebook = state.status === 'ready' ? state.notebook : undefined;
-	const [stage, setStage] = useState<{ linked?: JoinCode; found?: FoundFamily }>({ linked });
+	const { setDraft } = useJoining();
+	const navigation = useNavigation();
+	const focused = useIsFocused();
+	const [unusedLink, setUnusedLink] = useState(linked);
+
+	const begin = (found: FoundFamily): void => {
+		if (!navigation.isFocused()) return;
+		const goals = notebook ? openGoals(notebook.goals) : [];
+		setDraft({
+			found,
+			displayName: found.seatOf ?? notebook?.profile.displayName ?? '',
+			history: 'none',
+			visibleGoalIds: goals.filter((goal) => goal.visibleToFamily).map(({ id }) => id),
+		});
+		router.navigate(found.seatOf === null ? '/join/name' : '/join/seat');
+	};
+	// Back from the next step must not follow the link again.
+	if (!focused && unusedLink) setUnusedLink(undefined);
 
 	if (!notebook && state.status !== 'empty') return <Redirect href="/" />;
-	if (stage.found)
-		return <JoinChoices found={stage.found} notebook={notebook} onBack={() => setStage({})} />;
+	// The camera is off behind the later steps.
+	if (!focused) return null;
 	if (notebook?.membership) {
 		return (
 			<Screen>
@@ -42,5 +60,5 @@ function Joining({ linked }: { linked?: JoinCode }): ReactNode {
 			</Screen>
 		);
 	}
-	return <CodeStep linked={stage.linked} onFound={(found) => setStage({ found })} />;
+	return <CodeStep linked={unusedLink} onFound={begin} />;
 }

@@ -12,7 +12,6 @@ import { DOUBLE_TAP_MS, useTimePassed } from '@/src/hooks/use-time-passed';
 
 export type StepControls = {
 	onNext: () => void;
-	onBack?: () => void;
 	/** Whether going on is what joins the family. */
 	last?: boolean;
 	busy?: boolean;
@@ -27,7 +26,6 @@ export function JoinStep({
 	title,
 	intro,
 	onNext,
-	onBack,
 	last,
 	busy,
 	problem,
@@ -37,7 +35,7 @@ export function JoinStep({
 	useAnnouncement(title);
 	return (
 		<Screen
-			header={<BackHeader onBack={onBack} />}
+			header={<BackHeader />}
 			footer={
 				<>
 					{problem && <Notice tone="danger" text={problem} />}

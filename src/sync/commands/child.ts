@@ -13,7 +13,7 @@ import { ChildConnection } from '../child-connection';
 import { readSecret, writeSecret } from '../keyring';
 import type { Parts } from './parts';
 
-type JoinChoices = { displayName: string; history: History; visibleGoalIds: readonly Id[] };
+export type JoinChoices = { displayName: string; history: History; visibleGoalIds: readonly Id[] };
 
 export type ChildCommands = {
 	/** Whose family a code opens, and whose old seat if it is a new phone's code. */

@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/src/screens/shell/lazy-screen';
+
+export default lazyScreen('JoinChoicesScreen');

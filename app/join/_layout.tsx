@@ -1,0 +1,1 @@
+export { JoinLayout as default } from '@/src/screens/join/join-layout';
