@@ -2,7 +2,7 @@ import { addDays, daysBetween, monthOf, type Day } from './calendar';
 import { savedInGoals } from './goals/savings';
 import type { Id } from './ids';
 import { sumOf } from './money/amount';
-import { signedAmount, type MonthPage } from './notebook/ledger';
+import { signedAmount, type Ledger, type MonthPage } from './notebook/ledger';
 import type { Notebook } from './notebook/notebook';
 import { nextPocketMoney } from './schedules/pocket-money';
 import { unpaidCount } from './schedules/schedule';
@@ -19,6 +19,12 @@ export type Overview = {
 	/** What is left for each day until pocket money, once repeating spends are covered. */
 	dailyMinor?: number;
 };
+
+/** The balance without what is dated after the day. */
+export function balanceOn(entries: Ledger, day: Day): number {
+	const later = entries.within({ from: addDays(day, 1), to: '9999-12-31' });
+	return entries.balanceMinor - sumOf(later, signedAmount);
+}
 
 export function freeToSpend(notebook: Notebook): number {
 	return notebook.entries.balanceMinor - savedInGoals(notebook);
@@ -41,10 +47,7 @@ export function overviewOf(notebook: Notebook, today: Day): Overview {
 	const payday = nextPocketMoney(notebook.pocketMoneyRules, today);
 	return {
 		balanceMinor: entries.balanceMinor,
-		futureMinor: sumOf(
-			entries.within({ from: addDays(today, 1), to: '9999-12-31' }),
-			signedAmount
-		),
+		futureMinor: entries.balanceMinor - balanceOn(entries, today),
 		inGoalsMinor: savedInGoals(notebook),
 		freeMinor: freeToSpend(notebook),
 		monthIncomeMinor: month?.incomeMinor ?? 0,

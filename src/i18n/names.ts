@@ -34,3 +34,15 @@ export function estimateName(formats: Formats, estimate: Day): string {
 		? formats.day(estimate)
 		: formats.month(monthOf(estimate));
 }
+
+/** "€60 of €100". */
+export function savedOfTarget(
+	t: TFunction,
+	formats: Formats,
+	{ savedMinor, targetMinor }: { savedMinor: number; targetMinor: number }
+): string {
+	return t('common.goalProgress.savedOf', {
+		saved: formats.money(savedMinor, { short: true }),
+		target: formats.money(targetMinor, { short: true }),
+	});
+}

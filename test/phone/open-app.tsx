@@ -52,3 +52,7 @@ export async function tap(name: string | RegExp, role = 'button') {
 	fireEvent.press(await screen.findByRole(role, { name }));
 	await settle();
 }
+
+export function type(label: string, text: string) {
+	fireEvent.changeText(screen.getByLabelText(label), text);
+}

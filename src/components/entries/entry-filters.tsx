@@ -9,7 +9,7 @@ import { categoryName } from '@/src/i18n/names';
 
 import { CategorySheet } from '../categories/category-sheet';
 import { SearchField } from '../fields/search-field';
-import { Chip, ChipStrip } from '../ui/chip';
+import { Chip, ChipStrip, RadioChip } from '../ui/chip';
 import { OptionSheet } from '../ui/option-sheet';
 import { Sheet } from '../ui/sheet';
 import { useSheets } from '../ui/use-sheets';
@@ -104,12 +104,5 @@ export function EntryFilters({ book, filter, onFilter }: FilterProps): ReactNode
 }
 
 function AllChip(chip: { label: string; active: boolean; onPress: () => void }): ReactNode {
-	return (
-		<Chip
-			{...chip}
-			role="radio"
-			aria-checked={chip.active}
-			className="mx-5 mb-2 justify-center"
-		/>
-	);
+	return <RadioChip {...chip} className="mx-5 mb-2 justify-center" />;
 }

@@ -5,7 +5,7 @@ import { shiftMonth, type Month } from '@/src/domain/calendar';
 import type { Ledger } from '@/src/domain/notebook/ledger';
 import { useFormats } from '@/src/i18n/formats-context';
 
-import { Chip } from '../ui/chip';
+import { RadioChip } from '../ui/chip';
 import { SectionLabel } from '../ui/section';
 
 const FIRST_YEARS = 2;
@@ -31,11 +31,9 @@ function Year({ year, entries, value, onChoose }: Props & { year: string }): Rea
 			<View role="radiogroup" aria-label={year} className="flex-row flex-wrap">
 				{months.map((month) => (
 					<View key={month} className="min-w-[25%] p-1">
-						<Chip
-							role="radio"
+						<RadioChip
 							label={formats.month(month, 'short', { year: 'never' })}
 							aria-label={formats.month(month, 'long', { year: 'always' })}
-							aria-checked={month === value}
 							active={month === value}
 							disabled={!entries.page(month)}
 							onPress={() => onChoose(month)}

@@ -5,6 +5,7 @@ import { openGoals, savedIn } from '@/src/domain/goals/savings';
 import type { Id } from '@/src/domain/ids';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { useFormats } from '@/src/i18n/formats-context';
+import { savedOfTarget } from '@/src/i18n/names';
 
 import { OptionSheet } from '../ui/option-sheet';
 import type { SheetProps } from '../ui/sheet';
@@ -25,10 +26,7 @@ export function GoalSheet({ goals, contributions, required, ...sheet }: Props): 
 	const options = openGoals(goals).map(({ id, name, icon, targetMinor }) => ({
 		value: id,
 		label: name,
-		detail: t('common.goalProgress.savedOf', {
-			saved: formats.money(savedIn(contributions, id), { short: true }),
-			target: formats.money(targetMinor, { short: true }),
-		}),
+		detail: savedOfTarget(t, formats, { savedMinor: savedIn(contributions, id), targetMinor }),
 		leading: <GoalPicture icon={icon} size={40} />,
 	}));
 	const none = { value: undefined, label: t('entry.noGoal') };

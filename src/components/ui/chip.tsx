@@ -45,6 +45,11 @@ export function Chip({
 	);
 }
 
+/** One of several, in a view with the `radiogroup` role. */
+export function RadioChip(props: Props & { active: boolean }): ReactNode {
+	return <Chip role="radio" aria-checked={props.active} {...props} />;
+}
+
 /** One line of chips that scrolls from edge to edge of the screen. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
 	return (

@@ -1,11 +1,11 @@
-import { addDays, monthOf } from '@/src/domain/calendar';
+import { monthOf } from '@/src/domain/calendar';
 import { barCeiling } from '@/src/domain/charts/axis';
 import { donutPaths } from '@/src/domain/charts/donut';
 import { hasFlow } from '@/src/domain/charts/months';
 import { foldSlices, pagesWithin, spendingSlices, totalsOf } from '@/src/domain/charts/spending';
-import { LIMITS } from '@/src/domain/limits';
 import { sumOf } from '@/src/domain/money/amount';
 import { signedAmount, type MonthPage } from '@/src/domain/notebook/ledger';
+import { balanceOn } from '@/src/domain/overview';
 import { rangeName, shareName, sliceName } from '@/src/i18n/chart-words';
 import { categoryName } from '@/src/i18n/names';
 import type { Paper } from '@/src/services/printer';
@@ -25,12 +25,8 @@ function escaped(text: string): string {
 }
 
 function totals({ notebook, range, t, formats }: ExportJob, pages: readonly MonthPage[]): string {
-	const earlier = pagesWithin(notebook.entries, {
-		from: LIMITS.earliestDay,
-		to: addDays(range.from, -1),
-	});
-	const openingMinor = sumOf(earlier, (page) => page.netMinor);
-	const closingMinor = openingMinor + sumOf(pages, (page) => page.netMinor);
+	const closingMinor = balanceOn(notebook.entries, range.to);
+	const openingMinor = closingMinor - sumOf(pages, (page) => page.netMinor);
 	const { incomeMinor, spendMinor, adjustedMinor } = totalsOf(pages);
 	const figure = (name: string, minor: number, signed = true): string =>
 		`<div><dt>${escaped(name)}</dt><dd>${formats.money(minor, { signed })}</dd></div>`;

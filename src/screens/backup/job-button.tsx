@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Button } from '@/src/components/ui/button';
 import { ProgressBar } from '@/src/components/ui/progress';
 
-import type { LongJob } from './use-long-job';
+import type { BackupJob } from './use-backup-job';
 
-type Props = Pick<LongJob, 'share'> & { label: string; onPress: () => unknown };
+type Props = Pick<BackupJob, 'share'> & { label: string; onPress: () => unknown };
 
 /** A screen's main action, under a bar once its work has taken a moment. */
 export function JobButton({ share, ...button }: Props): ReactNode {

@@ -16,14 +16,14 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { JobButton } from './job-button';
 import { LeadIn } from './lead-in';
 import { PasswordField } from './password-field';
-import { useLongJob } from './use-long-job';
+import { useBackupJob } from './use-backup-job';
 
 export function ProtectScreen(): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const runtime = useRuntime();
 	const notebook = useNotebook();
-	const { share, start } = useLongJob();
+	const { share, start } = useBackupJob();
 	const [password, setPassword] = useState('');
 	const [again, setAgain] = useState('');
 	const [tried, setTried] = useState(false);

@@ -24,7 +24,7 @@ import { runChores } from '@/src/store/chores';
 import { JobButton } from './job-button';
 import { LeadIn } from './lead-in';
 import { RestoreFrame } from './restore-frame';
-import { useLongJob } from './use-long-job';
+import { useBackupJob } from './use-backup-job';
 
 /** What is in the backup, beside what it would replace. */
 export function ReviewStep({ backup }: { backup: Restorable }): ReactNode {
@@ -32,7 +32,7 @@ export function ReviewStep({ backup }: { backup: Restorable }): ReactNode {
 	const formats = useFormats();
 	const runtime = useRuntime();
 	const navigation = useNavigation();
-	const { share, start } = useLongJob();
+	const { share, start } = useBackupJob();
 	const [current] = useState(runtime.store.notebook);
 	const replaces = current !== undefined && !isUnused(current);
 

@@ -10,7 +10,7 @@ import { JobButton } from './job-button';
 import { LeadIn } from './lead-in';
 import { PasswordField } from './password-field';
 import { RestoreFrame } from './restore-frame';
-import { useLongJob } from './use-long-job';
+import { useBackupJob } from './use-backup-job';
 
 type Props = {
 	file: LockedFile;
@@ -21,7 +21,7 @@ type Props = {
 export function UnlockStep({ file, onUnlocked, onRefused }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { device } = useServices();
-	const { share, start } = useLongJob();
+	const { share, start } = useBackupJob();
 	const [password, setPassword] = useState('');
 	const [wrong, setWrong] = useState<string>();
 

@@ -42,8 +42,8 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 	const sheets = useSheets<'icon'>();
 	const nameBox = useRef<TextInput>(null);
 	const form = useCategoryFields(stored, entryKind ?? 'spend', nameBox);
-	const { fields, change, errors } = form;
-	const leave = useLeaveGuard(form.changed);
+	const { fields, onChange, errors } = form;
+	const leave = useLeaveGuard(form.edited);
 	const permanent = stored !== undefined && isPermanent(stored);
 
 	const submit = useSingleFlight(async (done: string, ...further: Action[]) => {
@@ -82,9 +82,9 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 				error={errors.name}
 				autoComplete="off"
 				enterKeyHint="done"
-				onChange={(name) => change({ name })}
+				onChange={(name) => onChange({ name })}
 			/>
-			<ColourPicker value={fields.colour} onChange={(colour) => change({ colour })} />
+			<ColourPicker value={fields.colour} onChange={(colour) => onChange({ colour })} />
 			{!permanent && (
 				<Field label={t('categories.usedFor')}>
 					<Segmented
@@ -94,7 +94,7 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 							label: t(`categories.kinds.${value}`),
 						}))}
 						value={fields.kind}
-						onChange={(kind) => change({ kind })}
+						onChange={(kind) => onChange({ kind })}
 					/>
 				</Field>
 			)}
@@ -105,7 +105,7 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 					hint={t('categories.limitHint')}
 					value={fields.limit}
 					error={errors.limit}
-					onChange={(limit) => change({ limit })}
+					onChange={(limit) => onChange({ limit })}
 				/>
 			)}
 			{permanent && <Notice text={t('categories.permanent')} />}
@@ -135,7 +135,7 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 				{...sheets.props('icon')}
 				value={fields.icon}
 				colour={categoryColour(fields.colour, scheme)}
-				onChoose={(icon) => change({ icon })}
+				onChoose={(icon) => onChange({ icon })}
 			/>
 		</Screen>
 	);

@@ -1,9 +1,9 @@
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { useChecks } from '@/src/components/fields/use-checks';
+import { useEdits } from '@/src/components/fields/use-edits';
 import type { CategoryDraft } from '@/src/domain/categories';
 import { leastUsedColour, nameToStore, twinOf } from '@/src/domain/category-edits';
 import { LIMITS } from '@/src/domain/limits';
@@ -18,8 +18,8 @@ type Fields = Pick<Category, 'icon' | 'colour' | 'kind'> & { name: string; limit
 
 type CategoryFields = {
 	fields: Fields;
-	change: (part: Partial<Fields>) => void;
-	changed: boolean;
+	onChange: (fields: Partial<Fields>) => void;
+	edited: boolean;
 	errors: { name?: string; limit?: string };
 	/** What to save. Without it, `errors` now say why. */
 	require: () => CategoryDraft | undefined;
@@ -44,8 +44,7 @@ export function useCategoryFields(
 		kind: stored?.kind ?? newKind,
 		limit: stored?.limitMinor ? typedText(stored.limitMinor, decimalMark) : '',
 	}));
-	const [fields, setFields] = useState(initial);
-	const [tried, setTried] = useState(false);
+	const { fields, onChange, edited, submitted, submit } = useEdits(() => initial);
 	const { name, icon, colour, kind, limit } = fields;
 
 	const twin = twinOf(categories, { id, name, kind }, nameOf);
@@ -57,21 +56,20 @@ export function useCategoryFields(
 
 	return {
 		fields,
-		change: (part) => setFields((current) => ({ ...current, ...part })),
-		changed: !shallow(fields, initial),
-		errors: tried ? { name: nameError, limit: amount?.error } : {},
+		onChange,
+		edited,
+		errors: submitted ? { name: nameError, limit: amount?.error } : {},
 		require: () => {
-			setTried(true);
 			if (nameError) nameBox.current?.focus();
-			if (nameError ?? amount?.error) return undefined;
-			return {
+			if (nameError ?? amount?.error) return submit(undefined);
+			return submit({
 				id,
 				icon,
 				colour,
 				kind,
 				name: nameToStore(name, stored, nameOf),
 				limitMinor: amount?.minor,
-			};
+			});
 		},
 	};
 }

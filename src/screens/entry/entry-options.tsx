@@ -17,7 +17,7 @@ import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 
-import { PrivacyChip, PrivacyHint } from './entry-privacy';
+import { PrivacyChip, PrivacyHint } from '../sharing/entry-privacy';
 import type { EntryFieldsProps } from './use-entry-fields';
 
 /** The chips for what most entries leave alone. */

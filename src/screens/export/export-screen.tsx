@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DateField } from '@/src/components/fields/date-field';
 import { useChecks } from '@/src/components/fields/use-checks';
 import { Button } from '@/src/components/ui/button';
-import { Chip } from '@/src/components/ui/chip';
+import { RadioChip } from '@/src/components/ui/chip';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
@@ -58,10 +58,8 @@ export function ExportScreen(): ReactNode {
 		else start(format, { notebook, range, t, formats });
 	};
 	const chip = (name: Period | 'custom', active: boolean, onPress: () => void): ReactNode => (
-		<Chip
+		<RadioChip
 			key={name}
-			role="radio"
-			aria-checked={active}
 			active={active}
 			label={t(`export.periods.${name}`)}
 			onPress={onPress}

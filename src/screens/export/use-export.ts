@@ -1,36 +1,30 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { ExportJob } from '@/src/formats/exports/export-job';
+import { useLongJob, type LongJob } from '@/src/hooks/use-long-job';
 import { useServices } from '@/src/hooks/use-runtime';
-import { useSingleFlight } from '@/src/hooks/use-single-flight';
 
 import { shareExport, type FileFormat, type Progress } from './share-export';
 
-type Exporter = {
-	/** Undefined while nothing runs. */
-	progress: Progress | undefined;
+type Exporter = Omit<LongJob<Progress>, 'start'> & {
 	failed: boolean;
 	start: (format: FileFormat, job: ExportJob) => void;
-	cancel: () => void;
 };
 
-/** One export at a time. Leaving the screen cancels it. */
 export function useExport(): Exporter {
 	const services = useServices();
-	const running = useRef<AbortController>(undefined);
-	const [progress, setProgress] = useState<Progress>();
+	const { start, ...running } = useLongJob<Progress>();
 	const [failed, setFailed] = useState(false);
-	useEffect(() => () => running.current?.abort(), []);
-
-	const start = useSingleFlight(async (format: FileFormat, job: ExportJob) => {
-		running.current = new AbortController();
-		const { signal } = running.current;
-		setFailed(false);
-		setProgress(0);
-		await shareExport(services, format, job, signal, setProgress).catch(() =>
-			setFailed(!signal.aborted)
-		);
-		setProgress(undefined);
-	});
-	return { progress, failed, start, cancel: () => running.current?.abort() };
+	return {
+		...running,
+		failed,
+		start: (format, job) =>
+			start(
+				(signal, report) => {
+					setFailed(false);
+					return shareExport(services, format, job, signal, report);
+				},
+				() => setFailed(true)
+			),
+	};
 }

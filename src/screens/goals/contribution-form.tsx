@@ -31,7 +31,7 @@ import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 import { useFormats } from '@/src/i18n/formats-context';
-import { dayName } from '@/src/i18n/names';
+import { dayName, savedOfTarget } from '@/src/i18n/names';
 
 import { KeypadScreen } from '../keypad/keypad-screen';
 import { KeypadRing } from './keypad-ring';
@@ -112,9 +112,9 @@ export function ContributionForm({ goal, kind, stored }: Props): ReactNode {
 						tone={afterMinor < goal.targetMinor ? 'ink' : 'income'}
 						align="center"
 					>
-						{t('common.goalProgress.savedOf', {
-							saved: formats.money(afterMinor, { short: true }),
-							target: formats.money(goal.targetMinor, { short: true }),
+						{savedOfTarget(t, formats, {
+							savedMinor: afterMinor,
+							targetMinor: goal.targetMinor,
 						})}
 					</Text>
 					{!goal.archived && (

@@ -27,8 +27,8 @@ import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 import { categoryName } from '@/src/i18n/names';
 
-import { PrivacyChip, PrivacyHint } from '../entry/entry-privacy';
 import { KeypadScreen } from '../keypad/keypad-screen';
+import { PrivacyChip, PrivacyHint } from '../sharing/entry-privacy';
 import { NotFoundScreen } from '../shell/lost-screens';
 import { KeypadRing } from './keypad-ring';
 

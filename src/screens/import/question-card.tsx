@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip } from '@/src/components/ui/chip';
+import { RadioChip } from '@/src/components/ui/chip';
 import { Icon } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
 import type { Answers } from '@/src/domain/imports/records';
@@ -41,10 +41,8 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
 			</View>
 			<View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
 				{options.map((option, index) => (
-					<Chip
+					<RadioChip
 						key={option}
-						role="radio"
-						aria-checked={option === chosen}
 						active={option === chosen}
 						label={label(outcomes[index] ?? option)}
 						className="grow justify-center"

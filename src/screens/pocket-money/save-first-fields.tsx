@@ -7,7 +7,7 @@ import { AmountField } from '@/src/components/fields/amount-field';
 import { PickerField } from '@/src/components/fields/picker-field';
 import { GoalPicture } from '@/src/components/goals/goal-picture';
 import { GoalSheet } from '@/src/components/goals/goal-sheet';
-import { Chip } from '@/src/components/ui/chip';
+import { RadioChip } from '@/src/components/ui/chip';
 import { Row } from '@/src/components/ui/row';
 import { Card } from '@/src/components/ui/section';
 import { Segmented } from '@/src/components/ui/segmented';
@@ -84,10 +84,8 @@ export function SaveFirstFields({ form, paymentMinor }: Props): ReactNode {
 							className="flex-row flex-wrap gap-2"
 						>
 							{PERCENTS.map((percent) => (
-								<Chip
+								<RadioChip
 									key={percent}
-									role="radio"
-									aria-checked={percent === fields.percent}
 									active={percent === fields.percent}
 									label={formats.percent(percent)}
 									className="min-w-[30%] grow justify-center"

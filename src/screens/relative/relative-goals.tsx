@@ -14,7 +14,7 @@ import { EmptyState } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { progressFrom } from '@/src/domain/goals/progress';
 import { CurrencyScope, useFormats } from '@/src/i18n/formats-context';
-import { estimateName } from '@/src/i18n/names';
+import { estimateName, savedOfTarget } from '@/src/i18n/names';
 import type { FamilyView, OpenGoal } from '@/src/protocol/family-view';
 
 import { SeatNotices, useSeat } from '../family/seat-status';
@@ -90,10 +90,7 @@ function WishCard({ goal, token }: { goal: OpenGoal; token: string }): ReactNode
 							{goal.name}
 						</Text>
 						<Text variant="subheading" weight="regular" tone="soft">
-							{t('common.goalProgress.savedOf', {
-								saved: formats.money(goal.savedMinor, { short: true }),
-								target: formats.money(goal.targetMinor, { short: true }),
-							})}
+							{savedOfTarget(t, formats, goal)}
 						</Text>
 						{state === 'reached' && (
 							<Text weight="semibold" tone="income">

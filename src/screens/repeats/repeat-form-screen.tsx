@@ -28,7 +28,7 @@ import { useSave } from '@/src/hooks/use-save';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
 import { categoryName } from '@/src/i18n/names';
 
-import { PrivacyChip } from '../entry/entry-privacy';
+import { PrivacyChip } from '../sharing/entry-privacy';
 import { NotFoundScreen } from '../shell/lost-screens';
 import { useRepeatFields } from './use-repeat-fields';
 

@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Shapes from 'lucide-react-native/icons/shapes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +7,8 @@ import { TabHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
 
-import { BackupRow, EraseRow } from '../backup/settings-rows';
 import { AboutRows } from './about-rows';
+import { DataRows } from './data-rows';
 import { FamilyRows } from './family-rows';
 import { PlanningRows } from './planning-rows';
 import { ProfileRows } from './profile-rows';
@@ -35,20 +33,7 @@ export function SettingsScreen(): ReactNode {
 			<Band title={t('settings.sections.family')} />
 			<FamilyRows />
 			<Band title={t('settings.sections.data')} />
-			<BackupRow />
-			<SettingsRow
-				icon={FileDown}
-				tone="income"
-				title={t('import.title')}
-				onPress={() => router.navigate('/import')}
-			/>
-			<SettingsRow
-				icon={FileUp}
-				tone="brand"
-				title={t('export.title')}
-				onPress={() => router.navigate('/export')}
-			/>
-			<EraseRow />
+			<DataRows />
 			<Band title={t('settings.sections.about')} />
 			<AboutRows />
 		</Screen>

@@ -13,6 +13,7 @@ import { foldSlices } from '@/src/domain/charts/spending';
 import { sumOf } from '@/src/domain/money/amount';
 import { rangeName } from '@/src/i18n/chart-words';
 import { useFormats } from '@/src/i18n/formats-context';
+import { savedOfTarget } from '@/src/i18n/names';
 
 import { CONTENT_WIDTH, FlowTotal, PictureFrame, PictureLegend } from './picture-parts';
 
@@ -81,10 +82,7 @@ export function Picture({ subject, masked }: { subject: Subject; masked: boolean
 							{reached ? t('common.goalProgress.reached') : formats.percent(percent)}
 						</ChartText>
 						<ChartText size={24} tone="soft" align="center">
-							{t('common.goalProgress.savedOf', {
-								saved: formats.money(savedMinor, { short: true }),
-								target: formats.money(targetMinor, { short: true }),
-							})}
+							{savedOfTarget(t, formats, { savedMinor, targetMinor })}
 						</ChartText>
 					</View>
 				</PictureFrame>

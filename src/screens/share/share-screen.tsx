@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useChartWidth } from '@/src/components/charts/chart-section';
 import { Button } from '@/src/components/ui/button';
-import { Chip, ChipStrip } from '@/src/components/ui/chip';
+import { ChipStrip, RadioChip } from '@/src/components/ui/chip';
 import { goBack } from '@/src/components/ui/go-back';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
@@ -101,10 +101,8 @@ export function ShareScreen(): ReactNode {
 					<ChipStrip>
 						{CHARTS.filter((chart) => subjects.some(({ kind }) => kind === chart)).map(
 							(kind) => (
-								<Chip
+								<RadioChip
 									key={kind}
-									role="radio"
-									aria-checked={kind === subject.kind}
 									active={kind === subject.kind}
 									label={t(
 										kind === 'flow' ? 'charts.share.inAndOut' : `charts.${kind}`

@@ -3,13 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { backUpIfDue } from '@/src/store/backups/daily';
 import { createRuntime } from '@/src/store/runtime';
 import { memoryFiles } from '@/test/memory-files';
-import { openApp, settle, tap } from '@/test/phone/open-app';
+import { openApp, settle, tap, type } from '@/test/phone/open-app';
 import { TestNotebook } from '@/test/test-notebook';
 import { testServices } from '@/test/test-services';
 
 const shown = (text: string | RegExp) => screen.findByText(text, {}, { timeout: 60_000 });
-const type = (label: string, text: string) =>
-	fireEvent.changeText(screen.getByLabelText(label), text);
 
 function afterLunch() {
 	const teen = new TestNotebook();

@@ -6,11 +6,9 @@ import { PHOTO_FOLDER, photoPath } from '@/src/db/photos';
 import { takeSeat } from '@/src/domain/family/membership';
 import { saveGoal } from '@/src/domain/goals/actions';
 import { memoryFiles } from '@/test/memory-files';
-import { openApp, settle, tap } from '@/test/phone/open-app';
+import { openApp, settle, tap, type } from '@/test/phone/open-app';
 import { TestNotebook } from '@/test/test-notebook';
 
-const type = (label: string, text: string) =>
-	fireEvent.changeText(screen.getByLabelText(label), text);
 const photo = { uri: 'file:///cache/small.jpg', bytes: new Uint8Array([255, 216, 255]) };
 
 async function openNewGoal(services = {}, teen = new TestNotebook()) {

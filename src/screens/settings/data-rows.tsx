@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,21 +12,36 @@ import { useRuntime } from '@/src/hooks/use-runtime';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
 import { eraseEverything } from '@/src/store/erase';
 
-import { SettingsRow } from '../settings/settings-row';
+import { SettingsRow } from './settings-row';
 
-export function BackupRow(): ReactNode {
+export function DataRows(): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<SettingsRow
-			icon={Archive}
-			tone="saving"
-			title={t('backup.title')}
-			onPress={() => router.navigate('/backup')}
-		/>
+		<>
+			<SettingsRow
+				icon={Archive}
+				tone="saving"
+				title={t('backup.title')}
+				onPress={() => router.navigate('/backup')}
+			/>
+			<SettingsRow
+				icon={FileDown}
+				tone="income"
+				title={t('import.title')}
+				onPress={() => router.navigate('/import')}
+			/>
+			<SettingsRow
+				icon={FileUp}
+				tone="brand"
+				title={t('export.title')}
+				onPress={() => router.navigate('/export')}
+			/>
+			<EraseRow />
+		</>
 	);
 }
 
-export function EraseRow(): ReactNode {
+function EraseRow(): ReactNode {
 	const { t } = useTranslation();
 	const runtime = useRuntime();
 	const erase = useSingleFlight(async () => {
