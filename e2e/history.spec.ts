@@ -102,3 +102,14 @@ test('Back does not leave a question open over another screen', async ({ page })
 	await expect(page.getByRole('dialog')).toBeHidden();
 	await expect(balance(page)).toBeVisible();
 });
+
+test('the address of a deleted count or contribution does not start a new one', async ({
+	page,
+}) => {
+	const teen = new TestNotebook(today());
+	const goalId = teen.goal(20_00);
+	await openNotebook(page, teen.notebook, '/count?id=gone');
+	await expect(text(page, 'Nothing here')).toBeVisible();
+	await page.goto(`/goals/contribution?goal=${goalId}&id=gone`);
+	await expect(text(page, 'Nothing here')).toBeVisible();
+});

@@ -85,9 +85,11 @@ function DayBand({ day, netMinor }: DayHeading): ReactNode {
 	const formats = useFormats();
 	return (
 		<Band title={dayName(t, formats, day, 'weekdayLong')}>
-			<Text variant="micro" tone="soft">
-				{formats.money(netMinor, { signed: true })}
-			</Text>
+			{netMinor !== 0 && (
+				<Text variant="micro" tone="soft">
+					{formats.money(netMinor, { signed: true })}
+				</Text>
+			)}
 		</Band>
 	);
 }

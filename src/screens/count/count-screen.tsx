@@ -9,6 +9,7 @@ import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { countMoney } from '@/src/domain/entries/counts';
 import { LIMITS } from '@/src/domain/limits';
+import { overviewOf } from '@/src/domain/overview';
 import { useDeleteEntry } from '@/src/hooks/use-delete-entry';
 import { useDraftId } from '@/src/hooks/use-draft-id';
 import { useKeypad } from '@/src/hooks/use-keypad';
@@ -18,6 +19,7 @@ import { useSave } from '@/src/hooks/use-save';
 import { useFormats } from '@/src/i18n/formats-context';
 
 import { KeypadScreen } from '../keypad/keypad-screen';
+import { NotFoundScreen } from '../shell/lost-screens';
 
 /** "Count my money", or with `?id=` the correction of an earlier count. */
 export function CountScreen(): ReactNode {
@@ -26,7 +28,8 @@ export function CountScreen(): ReactNode {
 	const save = useSave();
 	const askToDelete = useDeleteEntry();
 	const params = useLocalSearchParams<{ id?: string }>();
-	const [entries] = useState(useNotebook((notebook) => notebook.entries));
+	const [notebook] = useState(useNotebook());
+	const { entries } = notebook;
 	const stored = entries.counts.find((count) => count.id === params.id);
 	const id = useDraftId(stored?.id);
 	const amount = useKeypad(stored?.countedMinor, {
@@ -38,13 +41,15 @@ export function CountScreen(): ReactNode {
 	const hint = (): string => {
 		if (stored) return t('entry.count.countedOn', { date: formats.day(stored.date) });
 		if (amount.minor === undefined || entries.size === 0) return t('entry.count.question');
-		const difference = amount.minor - entries.balanceMinor;
+		const inHandMinor = entries.balanceMinor - overviewOf(notebook, formats.today).futureMinor;
+		const difference = amount.minor - inHandMinor;
 		if (difference === 0) return t('entry.count.matches');
 		return t(difference > 0 ? 'entry.count.more' : 'entry.count.less', {
 			amount: formats.money(Math.abs(difference)),
 		});
 	};
 
+	if (params.id !== undefined && !stored) return <NotFoundScreen />;
 	return (
 		<KeypadScreen
 			header={

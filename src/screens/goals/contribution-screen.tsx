@@ -15,7 +15,7 @@ export function ContributionScreen(): ReactNode {
 	);
 	const goal = useNotebook(({ goals }) => goals.get(stored?.goalId ?? params.goal ?? ''));
 
-	if (!goal) return <NotFoundScreen />;
+	if (!goal || (params.id !== undefined && !stored)) return <NotFoundScreen />;
 	if (stored?.entryId)
 		return <Redirect href={{ pathname: '/entry', params: { id: stored.entryId } }} />;
 	const kind = stored?.kind ?? (params.kind === 'withdraw' ? 'withdraw' : 'deposit');
