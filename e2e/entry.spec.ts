@@ -11,6 +11,7 @@ test('check 1: a first spend of 4.50 in Food shows on Home and in Transactions',
 	await startAlone(page);
 	await expect(text(page, 'No entries yet')).toBeVisible();
 	await addSpend(page, 'Food', '4.50');
+	await expect(text(page, 'Added Food €4.50')).toBeVisible();
 	await expect(balance(page)).toContainText('−€4.50');
 
 	await page.reload();
@@ -142,4 +143,13 @@ test('a count sets the balance, and stays true when yesterday is filled in', asy
 	await button(page, 'Save').click();
 	await expect(page.getByRole('status')).toContainText('before your last count');
 	await expect(balance(page)).toContainText('€75.50');
+});
+
+test('a count is compared with today’s money, not with what is dated later', async ({ page }) => {
+	const teen = new TestNotebook(today());
+	teen.earn(50_00);
+	teen.spend(20_00, { date: addDays(today(), 5) });
+	await openNotebook(page, teen.notebook, '/count');
+	await tapKeys(page, '49');
+	await expect(text(page, '€1.00 less than your notebook says')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { openNotebook, today } from './support/notebook';
-import { balance, button, text } from './support/steps';
+import { balance, button, openTab, text } from './support/steps';
 import { expect, test } from './support/test';
 
 async function choose(page: Page, name: string, lines: string[]) {
@@ -89,4 +89,33 @@ test('a QIF file asks about its dates and lists the row that it skips', async ({
 	await expect(text(page, 'Can’t read the amount')).toBeVisible();
 	await button(page, 'Confirm').click();
 	await expect(balance(page)).toHaveText('Balance−€9.00');
+});
+
+test('a category is made from the preview, and a later correction is offered to the whole shop', async ({
+	page,
+}) => {
+	await openNotebook(page, new TestNotebook(today()).notebook, '/import');
+	await choose(page, 'rent.csv', [
+		'Date,Description,Amount',
+		'2026-03-01,J MURPHY,-450',
+		'2026-04-01,J MURPHY,-460',
+		'2026-04-02,Wages,1000',
+	]);
+	await button(page, 'Category of J MURPHY: Other').first().click();
+	await button(page, 'New category').click();
+	await page.getByRole('textbox', { name: 'Name' }).fill('Rent');
+	await button(page, 'Save').click();
+	await button(page, 'Change all').click();
+	await expect(button(page, 'Category of J MURPHY: Rent')).toHaveCount(2);
+	await button(page, 'Confirm').click();
+
+	await openTab(page, 'Transactions');
+	await button(page, /^J MURPHY Rent.*450/).click();
+	await page.getByRole('radio', { name: 'Food' }).click();
+	await button(page, 'Save').click();
+	await expect(page.getByRole('dialog')).toContainText('It has 1 more entry in Rent.');
+	await button(page, 'Change all').click();
+	await expect(button(page, /^J MURPHY Food/)).toHaveCount(2);
+	await button(page, 'Undo').click();
+	await expect(button(page, /^J MURPHY Rent/)).toHaveCount(2);
 });

@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { LookScope } from './look-scope';
@@ -11,10 +12,13 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 /** react-native-web's modal traps the focus, gives it back, and closes on Escape. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
 	// The browser's Back would otherwise leave it open over another screen.
+	const [openedOver] = useState(usePathname());
+	const closeIfLeft = useEffectEvent(() => location.pathname !== openedOver && onClose());
 	useEffect(() => {
-		addEventListener('popstate', onClose);
-		return () => removeEventListener('popstate', onClose);
-	}, [onClose]);
+		const listener = (): unknown => closeIfLeft();
+		addEventListener('popstate', listener);
+		return () => removeEventListener('popstate', listener);
+	}, []);
 
 	return (
 		<Modal transparent aria-label={label} onRequestClose={onClose}>

@@ -1,3 +1,4 @@
+import type { Day } from '../calendar';
 import { presetCategory } from '../categories';
 import { derivedId, type Id } from '../ids';
 import type { Action } from '../notebook/action';
@@ -35,6 +36,11 @@ function chosenCategories(rows: readonly ReviewRow[], updatedAt: number): ShopCa
 	}));
 }
 
+/** A bank books a payment after it is made, so a row of a count's own day is recorded just before it. */
+export function stampsBeforeCounts({ counts }: Notebook['entries']): Map<Day, number> {
+	return new Map([...counts].reverse().map(({ date, createdAt }) => [date, createdAt - 1]));
+}
+
 /** Adds the ticked rows, and keeps what the preview taught, as one change. */
 export function confirmImport(plan: ImportPlan): Action {
 	return (notebook, { today, stamp, newId }) => {
@@ -50,9 +56,10 @@ export function confirmImport(plan: ImportPlan): Action {
 			[...notebook.categories.all(), ...categories].map((each) => each.id)
 		);
 		const other = presetCategory(notebook, 'other');
+		const beforeCount = stampsBeforeCounts(notebook.entries);
 		const entries = ticked.map(({ payment, categoryId, hash }): Entry => ({
 			id: newId(),
-			createdAt: stamp,
+			createdAt: beforeCount.get(payment.date) ?? stamp,
 			updatedAt: stamp,
 			type: typeOf(payment),
 			amountMinor: Math.abs(payment.amountMinor),

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { Disc } from '@/src/components/ui/icon';
 import { useSheets } from '@/src/components/ui/use-sheets';
 import { categoriesByUse } from '@/src/domain/entries/habits';
 import type { Id } from '@/src/domain/ids';
+import { useNewCategory } from '@/src/hooks/use-new-category';
 import { useNotebook } from '@/src/hooks/use-runtime';
 
 import type { EntryFieldsProps } from './use-entry-fields';
@@ -39,11 +39,7 @@ export function EntryCategories({ fields, onChange }: EntryFieldsProps): ReactNo
 		.slice(0, IN_STRIP);
 
 	const choose = (categoryId: Id): void => onChange({ categoryId });
-	const justMadeId = offered.findLast(({ createdAt }) => createdAt > opened.stamp)?.id;
-	const chooseJustMade = useEffectEvent(choose);
-	useEffect(() => {
-		if (justMadeId) chooseJustMade(justMadeId);
-	}, [justMadeId]);
+	const createCategory = useNewCategory(choose);
 
 	return (
 		<View className="flex-row justify-center pb-1 pe-3.5">
@@ -74,9 +70,7 @@ export function EntryCategories({ fields, onChange }: EntryFieldsProps): ReactNo
 				categories={offered}
 				value={fields.categoryId}
 				onChoose={choose}
-				onCreate={() =>
-					router.push({ pathname: '/categories/edit', params: { kind: fields.type } })
-				}
+				onCreate={() => createCategory(fields.type)}
 			/>
 		</View>
 	);

@@ -9,17 +9,12 @@ import { useChecks } from '@/src/components/fields/use-checks';
 import { IconButton } from '@/src/components/ui/button';
 import { goBack } from '@/src/components/ui/go-back';
 import { Segmented } from '@/src/components/ui/segmented';
-import { saveEntry } from '@/src/domain/entries/actions';
 import type { Id } from '@/src/domain/ids';
 import { LIMITS } from '@/src/domain/limits';
-import { sequence } from '@/src/domain/notebook/action';
 import type { Entry } from '@/src/domain/records';
-import { postDue } from '@/src/domain/schedules/post-due';
-import { repeatEntry } from '@/src/domain/schedules/repeats';
 import { useDeleteEntry } from '@/src/hooks/use-delete-entry';
 import { useKeypad } from '@/src/hooks/use-keypad';
 import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
-import { useSave } from '@/src/hooks/use-save';
 
 import { KeypadScreen } from '../keypad/keypad-screen';
 import { EntryCategories } from './entry-categories';
@@ -27,12 +22,13 @@ import { EntryHint } from './entry-hint';
 import { EntryNote } from './entry-note';
 import { EntryOptions } from './entry-options';
 import { useEntryFields } from './use-entry-fields';
+import { useSaveEntry } from './use-save-entry';
 
 const TYPES = ['spend', 'income'] as const;
 
 export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?: Id }): ReactNode {
 	const { t } = useTranslation();
-	const save = useSave();
+	const save = useSaveEntry(stored);
 	const askToDelete = useDeleteEntry();
 	const { fields, initial, onChange } = useEntryFields(stored, categoryId);
 	// An imported row may be above what can be typed, and must still be editable.
@@ -51,11 +47,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 
 	const submit = async (amountMinor: number): Promise<void> => {
 		if (noteError) return;
-		const entry = { ...draft, amountMinor };
-		const action = repeat
-			? sequence(saveEntry(entry), repeatEntry(entry, repeat), postDue)
-			: saveEntry(entry);
-		if (await save(action, { done: t('common.saved') })) leave();
+		if (await save({ ...draft, amountMinor }, repeat)) leave();
 	};
 
 	return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CategorySheet } from '@/src/components/categories/category-sheet';
+import { AsleepWhenCovered } from '@/src/components/ui/asleep-when-covered';
 import { Button } from '@/src/components/ui/button';
 import { Chip } from '@/src/components/ui/chip';
 import { confirm } from '@/src/components/ui/confirm';
@@ -18,6 +19,7 @@ import type { Answers } from '@/src/domain/imports/records';
 import { changeRows, sameShop, tickedTotals, type ReviewRow } from '@/src/domain/imports/review';
 import { typeOf } from '@/src/domain/imports/statement-row';
 import type { Skipped } from '@/src/formats/statements/statement';
+import { useNewCategory } from '@/src/hooks/use-new-category';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import { categoryName } from '@/src/i18n/names';
@@ -96,6 +98,7 @@ export function PreviewStep({
 		});
 		if (agreed) onEdit((all) => changeRows(all, others, change));
 	}
+	const createCategory = useNewCategory(chooseCategory);
 
 	const top = (
 		<View className="gap-3 border-b border-line px-5 pb-3">
@@ -168,24 +171,26 @@ export function PreviewStep({
 				)
 			}
 		>
-			<FlashList<ReviewRow | Skipped>
-				data={lists[shown]}
-				ListHeaderComponent={top}
-				maintainVisibleContentPosition={{ disabled: true }}
-				getItemType={(item) => ('reason' in item ? 'skipped' : 'row')}
-				renderItem={({ item }) =>
-					'reason' in item ? (
-						<SkippedRow skipped={item} />
-					) : (
-						<PreviewRow
-							row={item}
-							categories={categories}
-							onTick={tick}
-							onCategory={askCategory}
-						/>
-					)
-				}
-			/>
+			<AsleepWhenCovered>
+				<FlashList<ReviewRow | Skipped>
+					data={lists[shown]}
+					ListHeaderComponent={top}
+					maintainVisibleContentPosition={{ disabled: true }}
+					getItemType={(item) => ('reason' in item ? 'skipped' : 'row')}
+					renderItem={({ item }) =>
+						'reason' in item ? (
+							<SkippedRow skipped={item} />
+						) : (
+							<PreviewRow
+								row={item}
+								categories={categories}
+								onTick={tick}
+								onCategory={askCategory}
+							/>
+						)
+					}
+				/>
+			</AsleepWhenCovered>
 			<CategorySheet
 				{...sheets.props('category')}
 				categories={inListOrder(categories.all()).filter(
@@ -193,6 +198,7 @@ export function PreviewStep({
 				)}
 				value={sorting?.categoryId}
 				onChoose={chooseCategory}
+				onCreate={sorting && (() => createCategory(typeOf(sorting.payment)))}
 			>
 				<Text tone="soft" numberOfLines={3} className="px-5 pb-2">
 					{sorting?.payment.description}

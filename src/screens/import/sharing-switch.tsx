@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/src/components/ui/switch-row';
 import { inScope } from '@/src/domain/family/scope';
+import { stampsBeforeCounts } from '@/src/domain/imports/actions';
 import type { ReviewRow } from '@/src/domain/imports/review';
 import { useNotebook } from '@/src/hooks/use-runtime';
 
@@ -12,13 +13,17 @@ type Props = { rows: readonly ReviewRow[]; shared: boolean; onShare: (shared: bo
 export function SharingSwitch({ rows, shared, onShare }: Props): ReactNode {
 	const { t } = useTranslation();
 	const scope = useNotebook((notebook) => notebook.sharing?.scope);
+	const beforeCount = stampsBeforeCounts(useNotebook(({ entries }) => entries));
 	if (!scope) return null;
 	const count = rows.filter(
 		({ ticked, payment }) =>
 			shared &&
 			ticked &&
 			!payment.isAdjustment &&
-			inScope({ date: payment.date, createdAt: Infinity }, scope)
+			inScope(
+				{ date: payment.date, createdAt: beforeCount.get(payment.date) ?? Infinity },
+				scope
+			)
 	).length;
 	return (
 		<SwitchRow

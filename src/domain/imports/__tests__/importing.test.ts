@@ -13,6 +13,7 @@ import { confirmImport, undoImport } from '../actions';
 import { fileCategories } from '../file-categories';
 import { importHashes } from '../import-hash';
 import { changeRows, reviewRows, sameShop, tickedTotals, type ReviewRow } from '../review';
+import { importedAlike, moveAlike } from '../shop-entries';
 import type { StatementRow } from '../statement-row';
 
 let book: TestNotebook;
@@ -179,6 +180,28 @@ describe('confirming', () => {
 		book.run(countMoney(randomUUID(), 50000));
 		confirm(await review('Bus'));
 		expect(book.notebook.entries.balanceMinor).toBe(50000);
+	});
+
+	it('does not take a row of the count’s own day off the counted money again', async () => {
+		book.run(countMoney(randomUUID(), 50000));
+		book.spend(450);
+		confirm(await review({ date: book.today }));
+		expect(book.notebook.entries.balanceMinor).toBe(49550);
+	});
+
+	it('lets a later correction reach the shop’s imported entries in that category, and no others', async () => {
+		const refund = { description: 'POS KIOSK 12', amountMinor: 200 };
+		confirm(await review('POS KIOSK 12', 'KIOSK 31', 'BAKERY 12', refund));
+		book.spend(300, { note: 'Kiosk', categoryId: book.category('other') });
+		const corrected = book.notebook.entries.all().find(({ note }) => note === 'KIOSK 31')!;
+		const snacks = book.category('snacks');
+		book.run(moveAlike(corrected, snacks));
+
+		const { entries } = book.notebook;
+		expect(entries.all().filter(({ categoryId }) => categoryId === snacks)).toMatchObject([
+			{ note: 'POS KIOSK 12', type: 'spend' },
+		]);
+		expect(importedAlike(entries, corrected)).toEqual([]);
 	});
 
 	it('can be undone, which leaves other entries and lets the file in again', async () => {
