@@ -12,6 +12,7 @@ import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/components/ui/add-button'
 import { Button, IconButton } from '@/src/components/ui/button';
 import { EmptyState, Notice } from '@/src/components/ui/states';
 import { dismissSkipped } from '@/src/domain/schedules/post-due';
+import { useFamily } from '@/src/hooks/use-family';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 
@@ -28,6 +29,8 @@ export function HomeScreen(): ReactNode {
 	const { top } = useSafeAreaInsets();
 	const roomy = useRoomyScreen();
 	const empty = useNotebook(({ entries }) => entries.size === 0);
+	// Under the children's figures, "No entries yet" would seem to be about them.
+	const showsChildren = useFamily(({ children }) => Object.keys(children).length > 0);
 	const skipped = useNotebook(({ skippedPayments }) => skippedPayments);
 	const add = (): void => router.navigate('/entry');
 
@@ -59,7 +62,7 @@ export function HomeScreen(): ReactNode {
 					<AgainChips />
 					<FamilyNews />
 					<TopGoals inviting={!empty} />
-					{empty && (
+					{empty && !showsChildren && (
 						<EmptyState
 							icon={roomy ? NotebookPen : undefined}
 							title={t('home.empty.title')}

@@ -12,8 +12,10 @@ import { SignInPage } from './sign-in-page';
 import { finishSignIn, type SignInOutcome } from './sign-in-steps';
 import { WithoutSeat } from './without-seat';
 
+/** A browser's Back brings a parent here again after signing in. */
 export function CreateFamilyScreen(): ReactNode {
-	return <ParentSignIn />;
+	const [seatOnArrival] = useState(useRuntime().store.notebook?.membership);
+	return seatOnArrival?.role === 'parent' ? <Redirect href="/family" /> : <ParentSignIn />;
 }
 
 export function InvitedParentScreen(): ReactNode {

@@ -111,9 +111,15 @@ describe('signing in', () => {
 });
 
 describe('a parent', () => {
+	test('coming back to the sign-in page leads to the family, not to advice on leaving it', async () => {
+		await openAsParent('/create-family');
+
+		expect(await screen.findByText('K7QM 4XWD')).toBeOnTheScreen();
+	});
+
 	test('Home shows each child in their own currency, and offers the parent no pocket money', async () => {
 		await openAsParent('/');
-		expect(screen.queryByText('Set up')).toBeNull();
+		expect(screen.queryByText(/^(Set up|No entries yet)$/)).toBeNull();
 		await tap(/−£4\.50/);
 
 		expect(await screen.findByText('Lunch')).toBeOnTheScreen();
