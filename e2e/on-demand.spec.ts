@@ -1,7 +1,7 @@
 import { TestNotebook } from '@/test/test-notebook';
 
 import { openNotebook, today } from './support/notebook';
-import { addSpend, balance, button, openTab, tapKeys, text } from './support/steps';
+import { addSpend, balance, button, openTab, tapKeys } from './support/steps';
 import { expect, test } from './support/test';
 
 const LATER_CODE = '**/on-demand-*.js';
