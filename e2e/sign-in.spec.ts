@@ -79,7 +79,7 @@ test('a second parent joins by a link that works once, is renamed, and leaves wi
 	await expect(button(second, /^Alex/)).toBeHidden();
 
 	await openTab(second, 'Settings');
-	await button(second, /^Name Robin/).click();
+	await button(second, /^Your name Robin/).click();
 	await second.getByRole('textbox', { name: 'Name' }).fill('Dad');
 	await button(second, 'Save').click();
 	await expect(button(page, 'Dad Parent')).toBeVisible();

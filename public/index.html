@@ -28,6 +28,16 @@
 				display: flex;
 				flex: 1;
 			}
+			/* Tailwind's reset would otherwise outrank a field's own colour with a faint grey. */
+			body input::placeholder {
+				color: var(--placeholderTextColor);
+			}
+			:lang(ja) {
+				word-break: auto-phrase;
+			}
+			:lang(ko) {
+				word-break: keep-all;
+			}
 			:focus-visible {
 				outline: 2px solid rgb(var(--saving));
 				outline-offset: -2px;

@@ -1,3 +1,4 @@
+import './keyboard-access';
 import type { Services } from '@/src/services/services';
 
 import { device } from '../common/device';

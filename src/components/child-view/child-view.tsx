@@ -49,7 +49,8 @@ export function ChildView({ from, inOverview, underGoals, ...goals }: Props): Re
 					<EntryBrowser book={shared} filter={filter} onFilter={setFilter} />
 				</View>
 			) : (
-				<ScrollView key={part} contentContainerClassName="grow py-4">
+				// A part may hold no control, and a keyboard must still be able to scroll it.
+				<ScrollView key={part} tabIndex={0} contentContainerClassName="grow py-4">
 					{part === 'overview' && (
 						<SharedOverview
 							shared={shared}

@@ -16,7 +16,7 @@ export function AmountField(props: FieldProps & TextBoxProps): ReactNode {
 			autoComplete="off"
 			placeholder={number(0)}
 			trailing={
-				<Text tone="soft" weight="medium" className="pe-3">
+				<Text tone="soft" weight="medium" className="px-3">
 					{currencySymbol(locale, currency)}
 				</Text>
 			}

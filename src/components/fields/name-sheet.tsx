@@ -6,7 +6,8 @@ import { LIMITS } from '@/src/domain/limits';
 
 import { Button } from '../ui/button';
 import { Sheet, type SheetProps } from '../ui/sheet';
-import { TextField } from './text-field';
+import { FieldError } from './field';
+import { TextBox } from './text-field';
 import { useChecks } from './use-checks';
 
 type Props = Pick<SheetProps, 'open' | 'onClose'> & {
@@ -35,14 +36,15 @@ function NameForm({ value, required, onSave, onClose }: Props): ReactNode {
 	};
 	return (
 		<View className="gap-4 px-5 pt-1">
-			<TextField
-				label={t('common.name')}
+			<TextBox
+				label={t('settings.yourName')}
 				value={name}
 				onChange={setName}
-				error={error}
+				invalid={error !== undefined}
 				autoComplete="given-name"
 				onSubmitEditing={() => void submit()}
 			/>
+			{error !== undefined && <FieldError text={error} />}
 			<Button label={t('common.save')} onPress={submit} />
 		</View>
 	);

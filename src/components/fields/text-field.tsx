@@ -36,7 +36,8 @@ export function TextBox({
 	return (
 		<View
 			className={clsx(
-				'min-h-12 flex-row items-center gap-2.5 rounded-field border-2 bg-band ps-3',
+				'min-h-12 flex-row items-center rounded-field border-2 bg-band',
+				icon && 'ps-3',
 				border
 			)}
 		>
@@ -45,7 +46,7 @@ export function TextBox({
 				aria-label={label}
 				aria-invalid={invalid}
 				className={clsx(
-					'min-w-0 flex-1 self-stretch py-2.5 pe-3 text-ink',
+					'min-w-0 flex-1 self-stretch py-2.5 px-3 text-ink',
 					rightToLeft ? 'text-right' : 'text-left'
 				)}
 				// Given a line height, iOS sets a field's text below its placeholder.

@@ -8,7 +8,12 @@ import type { SheetProps } from '../ui/sheet';
 
 const OPTIONS = LANGUAGE_TAGS.map((value) => {
 	const { name, englishName } = LANGUAGES[value];
-	return { value, label: name, detail: name === englishName ? undefined : englishName };
+	return {
+		value,
+		label: name,
+		language: value,
+		detail: name === englishName ? undefined : englishName,
+	};
 });
 
 type Props = Pick<SheetProps, 'open' | 'onClose'> & {

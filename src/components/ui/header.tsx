@@ -40,19 +40,21 @@ export function BackHeader({
 	return (
 		<View className="min-h-14 flex-row items-center px-2.5">
 			<IconButton label={t('common.back')} icon={ChevronLeft} directional onPress={onBack} />
-			<View className="flex-1 px-0.5">
-				{title !== undefined && (
-					<Text
-						role="heading"
-						variant="subheading"
-						numberOfLines={titleLines}
-						maxFontSizeMultiplier={1.4}
-					>
-						{title}
-					</Text>
-				)}
+			<View className="flex-1 flex-row flex-wrap items-center justify-end">
+				<View className="grow basis-1/2 px-0.5">
+					{title !== undefined && (
+						<Text
+							role="heading"
+							variant="subheading"
+							numberOfLines={titleLines}
+							maxFontSizeMultiplier={1.4}
+						>
+							{title}
+						</Text>
+					)}
+				</View>
+				{children}
 			</View>
-			{children}
 		</View>
 	);
 }

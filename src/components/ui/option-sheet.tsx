@@ -11,7 +11,13 @@ import { Row } from './row';
 import { Sheet, type SheetProps } from './sheet';
 import { Text } from './text';
 
-export type Option<Value> = { value: Value; label: string; detail?: string; leading?: ReactNode };
+export type Option<Value> = {
+	value: Value;
+	label: string;
+	language?: string;
+	detail?: string;
+	leading?: ReactNode;
+};
 
 type ListProps<Value> = {
 	title: string;
@@ -52,6 +58,7 @@ export function OptionList<Value extends string | undefined>({
 						role="radio"
 						aria-checked={option.value === value}
 						title={option.label}
+						titleLanguage={option.language}
 						detail={option.detail}
 						leading={option.leading}
 						trailing={option.value === value && <Icon glyph={Check} tone="brand" />}

@@ -14,6 +14,8 @@ export type RowProps = AccessibilityProps & {
 	titleTone?: Tone;
 	/** Cuts a title of the user's own short. Ours always show whole. */
 	titleLines?: number;
+	/** Of a title that isn't in the app's language: for its letter shapes and a screen reader's voice. */
+	titleLanguage?: string;
 	/** Text, or something built. */
 	detail?: ReactNode;
 	leading?: ReactNode;
@@ -32,6 +34,7 @@ export function Row({
 	title,
 	titleTone,
 	titleLines,
+	titleLanguage,
 	detail,
 	leading,
 	value,
@@ -46,13 +49,20 @@ export function Row({
 		'flex-row items-center gap-3',
 		plain ? 'min-h-11' : 'min-h-16 border-b border-line bg-canvas px-5 py-2'
 	);
+	// A setting's name keeps its line, so that its value never squeezes it until a word breaks.
+	const onOneLine = typeof value === 'string' && !detail && !titleLines;
 	const content = (
 		<>
 			{leading}
 			<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
 				{/* With `shrink` as well, a phone would drop the basis and never wrap the value. */}
-				<View className="grow basis-1/2">
-					<Text weight="medium" tone={titleTone} numberOfLines={titleLines}>
+				<View className={clsx('max-w-full grow', !onOneLine && 'basis-1/2')}>
+					<Text
+						weight="medium"
+						tone={titleTone}
+						numberOfLines={titleLines}
+						lang={titleLanguage}
+					>
 						{title}
 					</Text>
 					{typeof detail === 'string' ? (

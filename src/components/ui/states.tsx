@@ -60,7 +60,8 @@ export function Loading({ label }: { label: string }): ReactNode {
 const NOTICE_SURFACES = {
 	soft: 'bg-band',
 	income: 'bg-income/10',
-	caution: 'bg-caution/10',
+	// Any darker, and a quiet button on it has too little contrast.
+	caution: 'bg-caution/[0.07]',
 	danger: 'bg-danger/10',
 } satisfies Partial<Record<Tone, string>>;
 
@@ -86,14 +87,17 @@ export function Notice({ text, tone = 'soft', icon, children, className }: Notic
 			)}
 		>
 			<Icon glyph={icon ?? (warns ? TriangleAlert : Info)} tone={tone} size={18} />
-			<Text
-				role={tone === 'danger' ? 'alert' : undefined}
-				variant="small"
-				className="flex-1 py-3"
-			>
-				{text}
-			</Text>
-			{children}
+			<View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+				{' '}
+				<Text
+					role={tone === 'danger' ? 'alert' : undefined}
+					variant="small"
+					className="grow basis-1/2 py-3"
+				>
+					{text}
+				</Text>
+				{children}
+			</View>
 		</View>
 	);
 }

@@ -71,7 +71,7 @@ function ToastCard({ text, detail, failed, action }: Toast): ReactNode {
 				aside && !failed ? 'me-22' : 'me-4'
 			)}
 		>
-			<View className="grow basis-1/2 px-4 py-2.5">
+			<View className={clsx('max-w-full grow px-4 py-2.5', detail && 'basis-2/3')}>
 				<Text variant="small" weight="medium" tone="canvas">
 					{text}
 				</Text>

@@ -27,7 +27,8 @@ export function PrivacyScreen(): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<Screen header={<BackHeader title={t('help.privacy.title')} />} className="gap-6 px-5 pt-2">
-			<View className="gap-2">
+			{/* With no control on the page, a keyboard needs somewhere to scroll it from. */}
+			<View tabIndex={0} className="gap-2">
 				<Text variant="title">{t('help.privacy.headline')}</Text>
 				<Text tone="soft">{t('help.privacy.promise')}</Text>
 			</View>

@@ -53,7 +53,7 @@ export function PreviewNotices({ preview, onTick, onShowSkipped }: Props): React
 				<Notice tone="caution" text={t('import.preview.unread', { count: unread })}>
 					<Button
 						kind="quiet"
-						className="-me-3 max-w-[45%]"
+						className="-me-3 max-w-full"
 						label={t('import.preview.show')}
 						onPress={onShowSkipped}
 					/>
@@ -66,7 +66,7 @@ export function PreviewNotices({ preview, onTick, onShowSkipped }: Props): React
 				>
 					<Button
 						kind="quiet"
-						className="-me-3 max-w-[45%]"
+						className="-me-3 max-w-full"
 						label={t(allTicked ? 'import.preview.untickAll' : 'import.preview.tickAll')}
 						onPress={() => onTick(possible, !allTicked)}
 					/>
@@ -75,7 +75,9 @@ export function PreviewNotices({ preview, onTick, onShowSkipped }: Props): React
 			{rows.every((row) => row.duplicate?.kind === 'imported') && (
 				<Notice text={t('import.preview.nothingNew')} />
 			)}
-			{names !== '' && <Notice text={t('import.preview.newCategories', { names })} />}
+			{newCategories.length > 0 && (
+				<Notice text={t('import.preview.newCategories', { names })} />
+			)}
 		</>
 	);
 }

@@ -144,7 +144,7 @@ export function PreviewStep({
 						<Chip
 							icon={Columns3}
 							label={t('import.columns.title')}
-							className="me-2.5 max-w-[45%]"
+							className="me-2.5"
 							onPress={onColumns}
 						/>
 					)}

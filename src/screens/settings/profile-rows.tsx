@@ -54,7 +54,7 @@ export function ProfileRows(): ReactNode {
 			<SettingsRow
 				icon={User}
 				tone="brand"
-				title={t('common.name')}
+				title={t('settings.yourName')}
 				value={name || t('settings.noName')}
 				onPress={() => sheets.show('name')}
 			/>
