@@ -28,9 +28,10 @@ export function dayName(
 
 const DAYS_WORTH_NAMING = 92;
 
-/** An estimate is a day while it is near, and only a month when a day would be false precision. */
-export function estimateName(formats: Formats, estimate: Day): string {
-	return daysBetween(formats.today, estimate) <= DAYS_WORTH_NAMING
+/** An estimate is a day while it is near or in its deadline's month. Otherwise a day would be false precision. */
+export function estimateName(formats: Formats, estimate: Day, deadline?: Day): string {
+	const close = deadline !== undefined && monthOf(deadline) === monthOf(estimate);
+	return close || daysBetween(formats.today, estimate) <= DAYS_WORTH_NAMING
 		? formats.day(estimate)
 		: formats.month(monthOf(estimate));
 }

@@ -88,7 +88,7 @@ function Outlook({ goal }: { goal: CardGoal }): ReactNode {
 		return <Remark icon={CircleCheck} tone="income" text={t('common.goalProgress.reached')} />;
 	}
 	const when = estimate
-		? t('common.goalProgress.around', { date: estimateName(formats, estimate) })
+		? t('common.goalProgress.around', { date: estimateName(formats, estimate, deadline) })
 		: t('common.goalProgress.notEnough');
 	return (
 		<View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">

@@ -74,7 +74,7 @@ export function GoalSummary({ goal }: Props): ReactNode {
 	);
 }
 
-function Verdict({ goal: { archived, state, estimate } }: Props): ReactNode {
+function Verdict({ goal: { archived, state, estimate, deadline } }: Props): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	if (archived) {
@@ -97,7 +97,7 @@ function Verdict({ goal: { archived, state, estimate } }: Props): ReactNode {
 		<Text align="center">
 			<Trans
 				i18nKey="goals.pace"
-				values={{ date: estimateName(formats, estimate) }}
+				values={{ date: estimateName(formats, estimate, deadline) }}
 				components={{ b: <Strong /> }}
 			/>
 		</Text>

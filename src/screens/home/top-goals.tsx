@@ -64,7 +64,7 @@ function GoalRow({ goal }: { goal: GoalWithProgress }): ReactNode {
 		? t('common.goalProgress.savedAround', {
 				saved: formats.money(goal.savedMinor, { short: true }),
 				target: formats.money(goal.targetMinor, { short: true }),
-				date: estimateName(formats, goal.estimate),
+				date: estimateName(formats, goal.estimate, goal.deadline),
 			})
 		: t(
 				goal.state === 'reached'

@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest';
+
+import { createFormats } from '../formats';
+import { estimateName } from '../names';
+
+const formats = createFormats('en-IE', 'EUR', '2027-01-08');
+
+test('a far estimate is a month, unless only its day shows why it misses the deadline', () => {
+	expect(estimateName(formats, '2027-04-23', '2027-03-08')).toBe('April');
+	expect(estimateName(formats, '2027-04-23', '2027-04-08')).toBe('23 April');
+});
