@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
 
-export { DOUBLE_TAP_MS } from '@/src/components/ui/double-tap';
-
 /** False until the component has been mounted for this long. */
 export function useTimePassed(ms: number): boolean {
 	const [passed, setPassed] = useState(false);

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/src/components/ui/button';
+import { DOUBLE_TAP_MS } from '@/src/components/ui/double-tap';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
 import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { useAnnouncement } from '@/src/components/ui/use-announcement';
-import { DOUBLE_TAP_MS, useTimePassed } from '@/src/hooks/use-time-passed';
+import { useTimePassed } from '@/src/hooks/use-time-passed';
 
 export type StepControls = {
 	onNext: () => void;

@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirm } from '@/src/components/ui/confirm';
+import { DOUBLE_TAP_MS } from '@/src/components/ui/double-tap';
 import { answerPledge } from '@/src/domain/family/pledges';
 import { useSave } from '@/src/hooks/use-save';
-import { DOUBLE_TAP_MS } from '@/src/hooks/use-time-passed';
 import { useFormats } from '@/src/i18n/formats-context';
 import type { Pledge } from '@/src/protocol/family-view';
 
