@@ -113,3 +113,15 @@ test('the address of a deleted count or contribution does not start a new one', 
 	await page.goto(`/goals/contribution?goal=${goalId}&id=gone`);
 	await expect(text(page, 'Nothing here')).toBeVisible();
 });
+
+test('Back from a slice’s entries is the chart, not Home', async ({ page }) => {
+	const teen = new TestNotebook(today());
+	teen.spend(4_50);
+	await openNotebook(page, teen.notebook);
+	await openTab(page, 'Transactions');
+	await openTab(page, 'Charts');
+	await button(page, /^Food:/).click();
+	await expect(text(page, '1 entry')).toBeVisible();
+	await page.goBack();
+	await expect(text(page, 'Income and spending')).toBeVisible();
+});

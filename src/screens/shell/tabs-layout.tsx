@@ -10,6 +10,8 @@ import { TabBar } from './tab-bar';
 export function TabsLayout(): ReactNode {
 	return (
 		<Tabs
+			// So that Back from a slice's entries is the chart. A browser also remembers repeat visits.
+			backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
 			screenOptions={{ headerShown: false, freezeOnBlur: true }}
 			screenLayout={({ route, children }) => <Tab routeKey={route.key}>{children}</Tab>}
 			tabBar={(props) => <TabBar {...props} />}
