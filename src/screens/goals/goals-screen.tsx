@@ -68,7 +68,10 @@ export function GoalsScreen(): ReactNode {
 					<Button {...newGoal} />
 				</EmptyState>
 			)}
-			<ArchivedGoals goals={archivedGoals({ goals, contributions }, today)} />
+			<ArchivedGoals
+				goals={archivedGoals({ goals, contributions }, today)}
+				alone={open.length === 0}
+			/>
 		</Screen>
 	);
 }
@@ -83,10 +86,12 @@ function OwnGoalCard({ goal }: { goal: GoalWithProgress }): ReactNode {
 	);
 }
 
-function ArchivedGoals({ goals }: { goals: GoalWithProgress[] }): ReactNode {
+function ArchivedGoals({ goals, alone }: { goals: GoalWithProgress[]; alone: boolean }): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
-	const [unfolded, setUnfolded] = useState(false);
+	const [wanted, setUnfolded] = useState<boolean>();
+	// Buying the last goal shouldn't leave the tab looking as if nothing had ever been saved.
+	const unfolded = wanted ?? (alone && goals[0]?.archived?.achieved === true);
 	if (goals.length === 0) return null;
 	return (
 		<>
