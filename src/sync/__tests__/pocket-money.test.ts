@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { addDays } from '@/src/domain/calendar';
+import { addDays, DAY_MS } from '@/src/domain/calendar';
 import { deleteEntry } from '@/src/domain/entries/actions';
 import {
 	currentRule,
@@ -12,7 +12,6 @@ import {
 } from '@/src/domain/schedules/pocket-money';
 import { postDue } from '@/src/domain/schedules/post-due';
 import { dueDates } from '@/src/domain/schedules/schedule';
-import { DAY_MS } from '@/src/protocol/limits';
 import { postWhatIsDue } from '@/src/store/post-what-is-due';
 import { tokenOf } from '@/test/family/callers';
 import type { Phone } from '@/test/family/phone';
