@@ -1,6 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Gift from 'lucide-react-native/icons/gift';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -18,6 +19,7 @@ const PARTS = [
 	['parents', Eye],
 	['relatives', Gift],
 	['server', Server],
+	['camera', ScanLine],
 	['backups', KeyRound],
 	['leaving', Undo],
 ] as const;
