@@ -88,7 +88,6 @@ export function Notice({ text, tone = 'soft', icon, children, className }: Notic
 		>
 			<Icon glyph={icon ?? (warns ? TriangleAlert : Info)} tone={tone} size={18} />
 			<View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-				{' '}
 				<Text
 					role={tone === 'danger' ? 'alert' : undefined}
 					variant="small"
