@@ -14,7 +14,8 @@ function tapOf(event: GestureResponderEvent | undefined): Tap | undefined {
 	const touch = event?.nativeEvent;
 	if (!event || !touch?.pageX) return undefined;
 	if ('pointerType' in touch && touch.pointerType === 'mouse') return undefined;
-	return { x: touch.pageX, y: touch.pageY, at: event.timeStamp };
+	// On a phone the event's own time is when JavaScript got to it, which a save can delay.
+	return { x: touch.pageX, y: touch.pageY, at: touch.timestamp || event.timeStamp };
 }
 
 /**

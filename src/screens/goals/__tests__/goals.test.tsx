@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PHOTO_FOLDER, photoPath } from '@/src/db/photos';
 import { takeSeat } from '@/src/domain/family/membership';
-import { saveGoal } from '@/src/domain/goals/actions';
+import { buyGoal, saveGoal } from '@/src/domain/goals/actions';
 import { memoryFiles } from '@/test/memory-files';
 import { openApp, settle, tap, type } from '@/test/phone/open-app';
 import { TestNotebook } from '@/test/test-notebook';
@@ -148,4 +148,18 @@ test('“What if I save more?” steps in amounts that mean something in the cur
 
 	expect(screen.getByText('₫20,000 a week')).toBeOnTheScreen();
 	expect(screen.getByRole('button', { name: 'Save less' })).toBeDisabled();
+});
+
+test('buying the last goal does not fold it out of sight', async () => {
+	const teen = new TestNotebook();
+	const purchase = {
+		id: randomUUID(),
+		amountMinor: 20_00,
+		categoryId: teen.category('other'),
+		shared: true,
+	};
+	teen.run(buyGoal(teen.goal(20_00), purchase));
+	await openApp({ notebook: teen.notebook, url: '/goals' });
+
+	expect(screen.getByText('Headphones')).toBeOnTheScreen();
 });

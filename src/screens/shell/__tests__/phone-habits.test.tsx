@@ -3,7 +3,7 @@ import { Appearance, AppState, DeviceEventEmitter, Platform, TextInput } from 'r
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 
 import { showToast } from '@/src/components/ui/toast';
-import { openApp, tap } from '@/test/phone/open-app';
+import { openApp, settle, tap } from '@/test/phone/open-app';
 import { TestNotebook } from '@/test/test-notebook';
 
 const openEntry = () => openApp({ notebook: new TestNotebook().notebook, url: '/entry' });
@@ -76,3 +76,17 @@ if (Platform.OS === 'android') {
 		expect(fieldsTold('blur')).toContain('hardware-keys');
 	});
 }
+
+test('a double tap on an Again chip logs it once, and a later tap logs it again', async () => {
+	const teen = new TestNotebook();
+	teen.spend(1_00, { note: 'Gum' });
+	teen.spend(1_00, { note: 'Gum' });
+	const { store } = await openApp({ notebook: teen.notebook });
+	for (const timestamp of [1000, 1150, 2000]) {
+		const nativeEvent = { pageX: 60, pageY: 300, timestamp };
+		fireEvent.press(screen.getByRole('button', { name: /Gum/ }), { nativeEvent });
+		await settle();
+	}
+
+	expect(store.notebook!.entries.size).toBe(4);
+});
