@@ -6,7 +6,7 @@ import { TestNotebook } from '@/test/test-notebook';
 
 import { choosePassword, downloadFile, pickFile, unlock } from './support/backup';
 import { openNotebook, storedPaths, today } from './support/notebook';
-import { addSpend, balance, button, openTab, text } from './support/steps';
+import { addSpend, backHome, balance, button, openSetting, text, upload } from './support/steps';
 import { familyOfTwo } from './support/teen';
 import { expect, test } from './support/test';
 
@@ -16,31 +16,24 @@ function afterLunch(): TestNotebook {
 	return teen;
 }
 
-async function openBackup(page: Page): Promise<void> {
-	await openTab(page, 'Settings');
-	await button(page, 'Backup').click();
-}
-
 async function protectedFile(page: Page): Promise<Buffer> {
-	await openBackup(page);
+	await openSetting(page, 'Backup');
 	await choosePassword(page);
 	const file = await downloadFile(page);
 	await expect(text(page, /^Last protected file/)).toBeVisible();
-	await button(page, 'Back').click();
-	await openTab(page, 'Home');
+	await backHome(page);
 	return file;
 }
 
 async function replaceWith(page: Page, copy: RegExp): Promise<void> {
-	await openBackup(page);
+	await openSetting(page, 'Backup');
 	await button(page, copy).click();
 	await button(page, 'Restore').click();
 	await button(page, 'Replace').click();
 }
 
 async function erase(page: Page): Promise<void> {
-	await openTab(page, 'Settings');
-	await button(page, 'Erase everything').click();
+	await openSetting(page, 'Erase everything');
 	await button(page.getByRole('dialog'), 'Erase everything').click();
 	await expect(button(page, /^Use alone/)).toBeVisible();
 }
@@ -55,7 +48,7 @@ test('check 10: a wrong password shows "Wrong password" and leaves the data unch
 	const file = await protectedFile(page);
 	await addSpend(page, 'Games', '3');
 
-	await openBackup(page);
+	await openSetting(page, 'Backup');
 	await pickFile(page, file);
 	await unlock(page, 'creme brulee');
 	await expect(text(page, 'Wrong password')).toBeVisible();
@@ -70,11 +63,11 @@ test('a fresh phone refuses bad files by name, then restores the good one with i
 	const teen = afterLunch();
 	const goalId = teen.goal(100_00);
 	await openNotebook(page, teen.notebook, `/goals/edit?id=${goalId}`);
-	const chooser = page.waitForEvent('filechooser');
-	await button(page, /photo/i).click();
-	await (
-		await chooser
-	).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await photograph() });
+	await upload(page, 'Photo', {
+		name: 'a.jpg',
+		mimeType: 'image/jpeg',
+		buffer: await photograph(),
+	});
 	await expect(page.locator('img[src^="blob:"]')).toBeAttached();
 	await button(page, 'Save').click();
 	const file = await protectedFile(page);

@@ -4,10 +4,9 @@ import { TestNotebook } from '@/test/test-notebook';
 
 import { dayList } from './support/day-list';
 import { openNotebook, today } from './support/notebook';
-import { balance, button, openTab, tapKeys, text } from './support/steps';
+import { balance, button, field, openTab, tapKeys, text } from './support/steps';
 import { expect, test } from './support/test';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 async function editFood(page: Page) {

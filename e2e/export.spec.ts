@@ -10,11 +10,10 @@ import { TestNotebook } from '@/test/test-notebook';
 
 import { download } from './support/download';
 import { openNotebook, today } from './support/notebook';
-import { balance, button, openTab, text } from './support/steps';
+import { balance, button, choose, openTab, text } from './support/steps';
 import { expect, test } from './support/test';
 
 const euros = new Intl.NumberFormat('en-IE', { style: 'currency', currency: 'EUR' });
-const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 /** A year of entries, ready to export whole. Resolves to the balance that Home showed. */
 async function openExport(page: Page, format: string): Promise<string> {

@@ -1,17 +1,25 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { localTime } from '@/src/domain/calendar';
 import { TestNotebook } from '@/test/test-notebook';
 
-import { openNotebook } from './support/notebook';
-import { balance, button, openTab, startAlone, tapKeys, text } from './support/steps';
+import { fixToday, openNotebook } from './support/notebook';
+import {
+	backHome,
+	balance,
+	button,
+	field,
+	openTab,
+	startAlone,
+	tapKeys,
+	text,
+	upload,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const saved = (page: Page) => page.getByTestId('goal-saved').filter({ visible: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-test.beforeEach(({ page }) => page.clock.install({ time: localTime('2027-01-08') }));
+test.beforeEach(fixToday);
 
 /** €60 of €100, saved €20 a month, out of a balance of €120. */
 function saver(fields = {}) {
@@ -47,11 +55,6 @@ async function move(
 async function fromMenu(page: Page, item: string | RegExp) {
 	await button(page, 'More').click();
 	await button(page.getByRole('dialog'), item).click();
-}
-
-async function backHome(page: Page) {
-	await button(page, 'Back').click();
-	await openTab(page, 'Home');
 }
 
 test('check 2: a goal with no deposits shows 0% and no date', async ({ page }) => {
@@ -193,11 +196,8 @@ test('thousands of contributions are not all drawn, even after the keypad has co
 test('a photo is kept small, upright and without its location, and a false one is refused', async ({
 	page,
 }) => {
-	const choose = async (buffer: Buffer) => {
-		const chooser = page.waitForEvent('filechooser');
-		await button(page, 'Photo').click();
-		await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-	};
+	const choose = (buffer: Buffer) =>
+		upload(page, 'Photo', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 	// Noise compresses worst. The camera was on its side, so the white left edge is really the top.
 	const noise = { type: 'gaussian', mean: 128, sigma: 90 } as const;
 	const photo = await sharp({

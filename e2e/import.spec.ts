@@ -2,23 +2,27 @@ import type { Page } from '@playwright/test';
 
 import { TestNotebook } from '@/test/test-notebook';
 
-import { openNotebook, today } from './support/notebook';
-import { balance, button, openTab, text } from './support/steps';
+import { fixToday, openNotebook } from './support/notebook';
+import { balance, button, openTab, text, upload } from './support/steps';
 import { expect, test } from './support/test';
 
 async function choose(page: Page, name: string, lines: string[]) {
-	const choosing = page.waitForEvent('filechooser');
-	await button(page, /^Choose a(nother)? file/).click();
 	const buffer = Buffer.from(lines.join('\r\n'));
-	await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+	await upload(page, /^Choose a(nother)? file/, {
+		name,
+		mimeType: 'application/octet-stream',
+		buffer,
+	});
 }
 
 const row = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
+test.beforeEach(fixToday);
+
 test('check 6: a row like an existing entry is flagged and unticked, and only the others are imported', async ({
 	page,
 }) => {
-	const teen = new TestNotebook(today());
+	const teen = new TestNotebook();
 	teen.spend(450, { date: '2026-03-04', note: 'Lunch' });
 	await openNotebook(page, teen.notebook, '/import');
 	const statement = [
@@ -44,7 +48,7 @@ test('check 6: a row like an existing entry is flagged and unticked, and only th
 test('an OFX file under any name is imported with a category for the whole shop, and can be undone', async ({
 	page,
 }) => {
-	await openNotebook(page, new TestNotebook(today()).notebook, '/import');
+	await openNotebook(page, new TestNotebook().notebook, '/import');
 	await choose(page, 'download.txt', [
 		'OFXHEADER:100',
 		'<OFX><STMTRS><CURDEF>EUR',
@@ -69,7 +73,7 @@ test('an OFX file under any name is imported with a category for the whole shop,
 });
 
 test('a QIF file asks about its dates and lists the row that it skips', async ({ page }) => {
-	await openNotebook(page, new TestNotebook(today()).notebook, '/import');
+	await openNotebook(page, new TestNotebook().notebook, '/import');
 	await choose(page, 'card.qif', [
 		'!Type:Bank',
 		'D04/03/2026',
@@ -94,7 +98,7 @@ test('a QIF file asks about its dates and lists the row that it skips', async ({
 test('a category is made from the preview, and a later correction is offered to the whole shop', async ({
 	page,
 }) => {
-	await openNotebook(page, new TestNotebook(today()).notebook, '/import');
+	await openNotebook(page, new TestNotebook().notebook, '/import');
 	await choose(page, 'rent.csv', [
 		'Date,Description,Amount',
 		'2026-03-01,J MURPHY,-450',

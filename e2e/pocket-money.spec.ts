@@ -1,18 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { localTime } from '@/src/domain/calendar';
 import { setOwnPocketMoney } from '@/src/domain/schedules/pocket-money';
 import { postDue } from '@/src/domain/schedules/post-due';
 import { TestNotebook } from '@/test/test-notebook';
 
-import { openNotebook } from './support/notebook';
-import { balance, button, openTab, startAlone, text } from './support/steps';
+import { fixToday, openNotebook } from './support/notebook';
+import { balance, button, choose, openTab, startAlone, text } from './support/steps';
 import { expect, test } from './support/test';
 
-const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const setup = (page: Page) => button(page, /^Pocket money/);
 
-test.beforeEach(({ page }) => page.clock.install({ time: localTime('2027-01-08') }));
+test.beforeEach(fixToday);
 
 /** €10 a week, last opened on the day that it began. */
 function paidWeeklyFrom(startDate: string) {

@@ -7,7 +7,7 @@ import { TestNotebook } from '@/test/test-notebook';
 
 import { createFamily, giveOwnAddress, invite, joinAsRelative } from './support/family';
 import { today } from './support/notebook';
-import { balance, button, openTab, tapKeys, text } from './support/steps';
+import { balance, button, openTab, tapKeys, text, upload } from './support/steps';
 import { familyOfTwo } from './support/teen';
 import { expect, test } from './support/test';
 
@@ -61,10 +61,8 @@ test('check 12: a relative’s link shows only the visible goals, and they can c
 test('a goal’s picture reaches the parent and the relative', async ({ page: parent, newPhone }) => {
 	const [teen, relative] = [await newPhone(), await newPhone()];
 	await teen.goto(`/goals/edit?id=${await familyOfThree(parent, teen, relative)}`);
-	const choosing = teen.waitForEvent('filechooser');
-	await button(teen, 'Photo').click();
 	const photo = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await photograph(400) };
-	await (await choosing).setFiles(photo);
+	await upload(teen, 'Photo', photo);
 	await button(teen, 'Remove photo').waitFor();
 	await button(teen, 'Save').click();
 

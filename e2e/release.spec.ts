@@ -8,14 +8,14 @@ import type { Page } from '@playwright/test';
 import { dropDatabase, ensureDatabase } from '@/dev/server/local-database';
 import { freePort, ServerProcess } from '@/test/faults/processes';
 
-import { addSpend, balance, button, openTab, startAlone } from './support/steps';
+import { addSpend, balance, button, openTab, startAlone, upload } from './support/steps';
 import { expect, test as journey } from './support/test';
 
 const test = journey.extend<{ release: { server: ServerProcess; folder: string } }>({
 	async release({ browserName }, provide) {
 		// Inside the project, where the server finds its packages.
 		const folder = mkdtempSync(`dist/${browserName}-`);
-		for (const part of ['dist/web', 'dist/server'])
+		for (const part of ['dist/web', 'dist/server', 'drizzle'])
 			cpSync(part, path.join(folder, part), { recursive: true });
 		const port = await freePort();
 		const database = `kelumo_release_${port}`;
@@ -51,12 +51,10 @@ test('once opened, the app works with the server gone, Import included', async (
 	await openTab(page, 'Charts');
 	await expect(button(page, /^Food/).first()).toBeVisible();
 	await page.goto('/import');
-	const choosing = page.waitForEvent('filechooser');
-	await button(page, 'Choose a file').click();
 	const buffer = Buffer.from(
 		'Date,Description,Amount\n2026-03-05,Bus,-2.00\n2026-03-06,Wages,20.00'
 	);
-	await (await choosing).setFiles({ name: 'march.csv', mimeType: 'text/csv', buffer });
+	await upload(page, 'Choose a file', { name: 'march.csv', mimeType: 'text/csv', buffer });
 	await button(page, 'Confirm').click();
 	await expect(balance(page)).toContainText('€13.50');
 });

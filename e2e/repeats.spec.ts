@@ -1,17 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { localTime } from '@/src/domain/calendar';
 import { setOwnPocketMoney } from '@/src/domain/schedules/pocket-money';
 import { repeatEntry } from '@/src/domain/schedules/repeats';
 import { TestNotebook } from '@/test/test-notebook';
 
-import { openNotebook } from './support/notebook';
-import { balance, button, openTab, startAlone, tapKeys, text } from './support/steps';
+import { fixToday, openNotebook } from './support/notebook';
+import { backHome, balance, button, openSetting, startAlone, tapKeys, text } from './support/steps';
 import { expect, test } from './support/test';
 
 const WEEK_MS = 7 * 86_400_000;
 
-test.beforeEach(({ page }) => page.clock.install({ time: localTime('2027-01-08') }));
+test.beforeEach(fixToday);
 
 /** €26 in hand, and €6 for the gym every Sunday. */
 function gymGoer() {
@@ -22,19 +21,9 @@ function gymGoer() {
 	return teen;
 }
 
-async function openList(page: Page) {
-	await openTab(page, 'Settings');
-	await button(page, /^Repeating entries/).click();
-}
-
 async function actOnGym(page: Page, item: RegExp) {
 	await button(page, /^Gym/).click();
 	await button(page.getByRole('dialog'), item).click();
-}
-
-async function backHome(page: Page) {
-	await button(page, 'Back').click();
-	await openTab(page, 'Home');
 }
 
 test('an entry set to repeat is listed with its next date and yearly cost', async ({ page }) => {
@@ -44,7 +33,7 @@ test('an entry set to repeat is listed with its next date and yearly cost', asyn
 	await button(page, 'Repeat').click();
 	await page.getByRole('radio', { name: 'Every month' }).click();
 	await button(page, 'Save').click();
-	await openList(page);
+	await openSetting(page, /^Repeating entries/);
 
 	await expect(button(page, /^Games/)).toContainText(/Next: Mon,? 8 Feb/);
 	await expect(page.getByTestId('yearly-spend')).toContainText('€119.88');
@@ -52,7 +41,7 @@ test('an entry set to repeat is listed with its next date and yearly cost', asyn
 
 test('an edit changes later entries only, and stopping keeps them all', async ({ page }) => {
 	await openNotebook(page, gymGoer().notebook);
-	await openList(page);
+	await openSetting(page, /^Repeating entries/);
 	await actOnGym(page, /^Edit/);
 	await page.getByRole('textbox', { name: 'Amount' }).fill('7');
 	await button(page, 'Save').click();
@@ -69,7 +58,7 @@ test('an edit changes later entries only, and stopping keeps them all', async ({
 
 test('the weeks of a pause are not made up afterwards', async ({ page }) => {
 	await openNotebook(page, gymGoer().notebook);
-	await openList(page);
+	await openSetting(page, /^Repeating entries/);
 	await actOnGym(page, /^Pause/);
 	await expect(page.getByRole('heading', { name: 'Paused' })).toBeVisible();
 
@@ -95,7 +84,7 @@ test('the daily amount until pocket money leaves room for a repeat that comes fi
 	await openNotebook(page, teen.notebook);
 	await expect(text(page, 'About €4 a day until pocket money')).toBeVisible();
 
-	await openList(page);
+	await openSetting(page, /^Repeating entries/);
 	await actOnGym(page, /^Pause/);
 	await backHome(page);
 	await expect(text(page, 'About €5.20 a day until pocket money')).toBeVisible();

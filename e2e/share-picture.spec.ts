@@ -7,7 +7,7 @@ import { TestNotebook } from '@/test/test-notebook';
 
 import { download } from './support/download';
 import { openNotebook, today } from './support/notebook';
-import { button, openTab, text } from './support/steps';
+import { button, choose, openTab, text } from './support/steps';
 import { expect, test } from './support/test';
 
 /** The same proportions whatever `times` is, under that person's own name, goal name and notes. */
@@ -27,7 +27,6 @@ function notebookOf(name: string, times: number) {
 
 const showAmounts = (page: Page) => page.getByRole('switch', { name: 'Show amounts' });
 const preview = (page: Page) => page.getByRole('img', { name: /^Your picture/ });
-const choose = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 async function everyPicture(page: Page) {
 	const both = async () => {

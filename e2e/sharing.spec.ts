@@ -3,9 +3,10 @@ import type { Page } from '@playwright/test';
 import { addDays } from '@/src/domain/calendar';
 import { TestNotebook } from '@/test/test-notebook';
 
-import { giveOwnAddress, invite } from './support/family';
+import { choosePassword, downloadFile, pickFile, unlock } from './support/backup';
+import { giveOwnAddress, invite, joinAsRelative } from './support/family';
 import { today } from './support/notebook';
-import { addSpend, balance, button, openTab, tapKeys, text } from './support/steps';
+import { addSpend, balance, button, openSetting, openTab, tapKeys, text } from './support/steps';
 import { familyOfTwo, historyCard, typeCode } from './support/teen';
 import { expect, test } from './support/test';
 
@@ -32,11 +33,6 @@ async function makePrivate(teen: Page, note: string): Promise<void> {
 	await button(teen, 'Shared').click();
 	await button(teen, 'Save').click();
 	await openTab(teen, 'Home');
-}
-
-async function openSetting(teen: Page, name: string | RegExp): Promise<void> {
-	await openTab(teen, 'Settings');
-	await button(teen, name).click();
 }
 
 test('a private entry and a hidden goal never leave the phone, and the preview agrees with the parent', async ({
@@ -129,10 +125,7 @@ test('a relative’s pledge counts only once it is received, and a declined one 
 	const [teen, grandma] = [await newPhone(), await newPhone()];
 	await familyOfTwo(parent, teen, mia.notebook, { goals: ['Bike'] });
 	await button(parent, 'Back').click();
-	await giveOwnAddress(grandma);
-	await grandma.goto(await invite(parent, 'relative'));
-	await grandma.getByRole('textbox', { name: 'Your name' }).fill('Grandma');
-	await button(grandma, 'See their goals').click();
+	await joinAsRelative(grandma, await invite(parent, 'relative'));
 	await expect(text(teen, /^Grandma joined as a relative/)).toBeVisible();
 	const promise = async (amount: string): Promise<void> => {
 		await button(grandma, 'Promise a gift').click();
@@ -182,19 +175,13 @@ test('leaving offline keeps the notebook, says what still shows, and deletes it 
 test('a new phone restores, takes the old seat, gets newer entries back and keeps hidden ones hidden', async ({
 	page: parent,
 	newPhone,
-}, testInfo) => {
+}) => {
 	test.slow();
 	const [old, fresh] = [await newPhone(), await newPhone()];
-	const password = 'correct horse';
-	const backup = testInfo.outputPath('kelumo-backup.zip');
 	await familyOfTwo(parent, old, withHistory().notebook, { history: 'All history' });
 	await openSetting(old, /^Backup/);
-	await button(old, 'Create protected file').click();
-	await old.getByLabel('Password', { exact: true }).fill(password);
-	await old.getByLabel('Password again').fill(password);
-	const downloading = old.waitForEvent('download');
-	await button(old, 'Create protected file').click();
-	await (await downloading).saveAs(backup);
+	await choosePassword(old);
+	const backup = await downloadFile(old);
 	await old.waitForURL('/backup');
 	await button(old, 'Back').click();
 	await makePrivate(old, 'Breakfast');
@@ -203,11 +190,8 @@ test('a new phone restores, takes the old seat, gets newer entries back and keep
 
 	await giveOwnAddress(fresh);
 	await fresh.goto('/restore');
-	const choosing = fresh.waitForEvent('filechooser');
-	await button(fresh, 'Choose a file').click();
-	await (await choosing).setFiles(backup);
-	await fresh.getByLabel('Password', { exact: true }).fill(password);
-	await button(fresh, 'Continue').click();
+	await pickFile(fresh, backup, 'Choose a file');
+	await unlock(fresh);
 	await button(fresh, 'Restore').click();
 	await button(fresh, 'Scan a code').click();
 

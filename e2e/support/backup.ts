@@ -1,8 +1,7 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { Locator, Page } from '@playwright/test';
 
-import { button } from './steps';
+import { download } from './download';
+import { button, upload } from './steps';
 
 const PASSWORD = 'crème brûlée';
 
@@ -16,9 +15,7 @@ export async function choosePassword(page: Page): Promise<void> {
 }
 
 export async function downloadFile(page: Page): Promise<Buffer> {
-	const download = page.waitForEvent('download');
-	await button(page, 'Create protected file').click();
-	return buffer(await (await download).createReadStream());
+	return (await download(page, 'Create protected file')).bytes;
 }
 
 export async function pickFile(
@@ -26,11 +23,7 @@ export async function pickFile(
 	file: Buffer,
 	label = 'Restore from file'
 ): Promise<void> {
-	const chooser = page.waitForEvent('filechooser');
-	await button(page, label).click();
-	await (
-		await chooser
-	).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer: file });
+	await upload(page, label, { name: 'backup.zip', mimeType: 'application/zip', buffer: file });
 }
 
 export async function unlock(page: Page, password = PASSWORD): Promise<void> {

@@ -1,10 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { encode, pathOf } from '@/src/db/stored-file';
-import { localDay } from '@/src/domain/calendar';
+import { localDay, localTime } from '@/src/domain/calendar';
 import { notebookToData, type Notebook } from '@/src/domain/notebook/notebook';
 
 export const today = (): string => localDay(new Date());
+
+/** For journeys that name dates: the browser starts at noon on the day that `TestNotebook` does. */
+export async function fixToday({ page }: { page: Page }): Promise<void> {
+	await page.clock.install({ time: localTime('2027-01-08') });
+}
 
 /** Puts files in the browser's storage, from a page of the app's origin that isn't the app. */
 export async function putFiles(page: Page, files: Record<string, string>): Promise<void> {
