@@ -9,7 +9,7 @@ import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { countMoney } from '@/src/domain/entries/counts';
 import { LIMITS } from '@/src/domain/limits';
-import { overviewOf } from '@/src/domain/overview';
+import { balanceOn } from '@/src/domain/overview';
 import { useDeleteEntry } from '@/src/hooks/use-delete-entry';
 import { useDraftId } from '@/src/hooks/use-draft-id';
 import { useKeypad } from '@/src/hooks/use-keypad';
@@ -41,8 +41,7 @@ export function CountScreen(): ReactNode {
 	const hint = (): string => {
 		if (stored) return t('entry.count.countedOn', { date: formats.day(stored.date) });
 		if (amount.minor === undefined || entries.size === 0) return t('entry.count.question');
-		const inHandMinor = entries.balanceMinor - overviewOf(notebook, formats.today).futureMinor;
-		const difference = amount.minor - inHandMinor;
+		const difference = amount.minor - balanceOn(entries, formats.today);
 		if (difference === 0) return t('entry.count.matches');
 		return t(difference > 0 ? 'entry.count.more' : 'entry.count.less', {
 			amount: formats.money(Math.abs(difference)),

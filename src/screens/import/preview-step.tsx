@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { CategorySheet } from '@/src/components/categories/category-sheet';
 import { AsleepWhenCovered } from '@/src/components/ui/asleep-when-covered';
 import { Button } from '@/src/components/ui/button';
-import { Chip } from '@/src/components/ui/chip';
+import { Chip, RadioChip } from '@/src/components/ui/chip';
 import { confirm } from '@/src/components/ui/confirm';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
@@ -119,10 +119,8 @@ export function PreviewStep({
 					className="flex-row flex-wrap gap-2"
 				>
 					{filled.map((name) => (
-						<Chip
+						<RadioChip
 							key={name}
-							role="radio"
-							aria-checked={name === shown}
 							active={name === shown}
 							label={t(`import.preview.${name}`, {
 								number: number(lists[name].length),

@@ -75,3 +75,13 @@ test('a bad paste gets a message and leaves the amount as it was', async () => {
 	expect(await screen.findByText('That doesn’t look like an amount')).toBeOnTheScreen();
 	expect(screen.getByText('€8')).toBeOnTheScreen();
 });
+
+test('a count is compared with today’s balance, not with entries dated ahead', async () => {
+	const teen = new TestNotebook();
+	teen.earn(9_00);
+	teen.spend(3_00, { date: '2027-02-01' });
+	await openApp({ notebook: teen.notebook, url: '/count' });
+	await tapKeys('9');
+
+	expect(screen.getByText(/your notebook/)).toHaveTextContent('That matches your notebook');
+});
