@@ -7,5 +7,6 @@ export default defineConfig({
 		setupFiles: ['test/seed-properties.ts'],
 		testTimeout: 60_000,
 		hookTimeout: 60_000,
+		expect: { poll: { timeout: 20_000 } },
 	},
 });

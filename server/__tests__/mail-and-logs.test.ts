@@ -29,7 +29,7 @@ describe('with a mail server', () => {
 				.map(({ text }) => text)
 				.join();
 		for (const sent of [parent.code, code]) {
-			await expect.poll(texts, { timeout: 10_000 }).toContain(formatCode(sent));
+			await expect.poll(texts).toContain(formatCode(sent));
 		}
 	});
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { localDay } from '@/src/domain/calendar';
+import { localDay, localTime } from '@/src/domain/calendar';
 import { presetCategory } from '@/src/domain/categories';
 import { saveEntry, type EntryDraft } from '@/src/domain/entries/actions';
 import { saveGoal, type GoalDraft } from '@/src/domain/goals/actions';
@@ -15,11 +15,15 @@ import { memoryKeyValue } from '../memory-key-value';
 
 const LOCALE = { currency: 'EUR', language: 'en' };
 
+/** Phones start at noon, so that no test sees the day change unless it moves a clock itself. */
+const TO_NOON_MS = localTime(localDay(new Date())).getTime() - Date.now();
+
 /** The app without its screens: the real stores and sync client, on files and secrets in memory. */
 export class Phone {
 	readonly files = memoryFiles();
 	readonly secrets = new Map<string, string>();
 	clockAheadMs = 0;
+	readonly now = () => new Date(Date.now() + TO_NOON_MS + this.clockAheadMs);
 	notebooks!: NotebookStore;
 	family!: FamilyStore;
 	private readonly onlineListeners = new Set<() => void>();
@@ -27,8 +31,7 @@ export class Phone {
 	constructor(private readonly serverUrl: string) {}
 
 	async start({ onboard = true } = {}) {
-		const now = () => new Date(Date.now() + this.clockAheadMs);
-		const device = { files: this.files, newId: randomUUID, now };
+		const device = { files: this.files, newId: randomUUID, now: this.now };
 		this.notebooks = new NotebookStore(device);
 		this.family = new FamilyStore(this.notebooks, {
 			...device,
@@ -78,7 +81,7 @@ export class Phone {
 	}
 
 	get today() {
-		return localDay(new Date(Date.now() + this.clockAheadMs));
+		return localDay(this.now());
 	}
 
 	/** Runs a command, and throws its failure. */

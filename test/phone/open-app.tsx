@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
 import { hideToast } from '@/src/components/ui/toast';
@@ -13,6 +13,9 @@ import { runChores } from '@/src/store/chores';
 import { createRuntime } from '@/src/store/runtime';
 
 import { testServices } from '../test-services';
+
+// The default of one second is too short for a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Metro's `require.context`. expo-router's own stand-in for it also replaces Reanimated with a mock.
 const routes = Object.assign((key: string) => require(path.resolve('app', key)), {

@@ -8,7 +8,6 @@ import type { Phone } from '@/test/family/phone';
 import { settle, setUpWorld } from '@/test/family/world';
 
 const world = setUpWorld();
-const SOON = { timeout: 10_000 };
 
 const everythingOn = (phone: Phone) => [...phone.files.disk.values()].join();
 
@@ -38,7 +37,7 @@ describe('joining', () => {
 			oldPhone.notebook.lostSeat,
 			oldPhone.secrets.size,
 		]).toEqual([null, null, 0]);
-		await expect.poll(() => everythingOn(oldPhone), SOON).not.toContain('CACHED');
+		await expect.poll(() => everythingOn(oldPhone)).not.toContain('CACHED');
 		expect((await world.parent(account)).notesOf(teen)).toEqual(['CACHED']);
 	});
 
@@ -48,7 +47,7 @@ describe('joining', () => {
 		expect(news()).toEqual([]);
 
 		await world.relative(parent);
-		await expect.poll(news, SOON).toMatchObject([{ displayName: 'Grandma', role: 'relative' }]);
+		await expect.poll(news).toMatchObject([{ displayName: 'Grandma', role: 'relative' }]);
 		await teen.commit(acknowledgeAdults(news().map(({ id }) => id)));
 		expect(news()).toEqual([]);
 	});
@@ -111,7 +110,7 @@ describe('leaving', () => {
 		expect(await world.server.dump()).toContain('ERASED');
 
 		teen.reconnect();
-		await expect.poll(() => teen.state.leaving, SOON).toBe(false);
+		await expect.poll(() => teen.state.leaving).toBe(false);
 		expect(await world.server.dump()).not.toContain('ERASED');
 	});
 
@@ -123,7 +122,7 @@ describe('leaving', () => {
 			await settle(teen);
 
 			await (command === 'removeMember' ? parent.run(command, teen.id) : parent.run(command));
-			await expect.poll(() => teen.notebook.lostSeat?.role, SOON).toBe('child');
+			await expect.poll(() => teen.notebook.lostSeat?.role).toBe('child');
 			expect([teen.notebook.membership, teen.notebook.entries.size]).toEqual([null, 1]);
 			expect(await world.server.dump()).not.toContain('REMOVED');
 		}
@@ -136,7 +135,7 @@ describe('leaving', () => {
 		await settle(leaver);
 		await parent.run('removeMember', removed.view.me.id);
 
-		await expect.poll(() => removed.state.relativeLinks, SOON).toEqual([]);
+		await expect.poll(() => removed.state.relativeLinks).toEqual([]);
 		expect([parent.view.members.length, parent.view.invitations]).toEqual([1, []]);
 	});
 });
@@ -155,5 +154,5 @@ it('polls every 30 seconds where sockets don’t get through', async () => {
 
 	vi.advanceTimersByTime(30_000);
 	vi.useRealTimers();
-	await expect.poll(() => parent.notesOf(teen), SOON).toEqual(['lunch']);
+	await expect.poll(() => parent.notesOf(teen)).toEqual(['lunch']);
 });

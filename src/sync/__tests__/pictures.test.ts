@@ -11,7 +11,6 @@ import { photograph } from '@/test/family/photograph';
 import { settle, setUpWorld } from '@/test/family/world';
 
 const world = setUpWorld();
-const SOON = { timeout: 10_000 };
 
 async function goalWithPicture(teen: Phone, visibleToFamily = true) {
 	const photoId = randomUUID();
@@ -29,7 +28,7 @@ it('retries a failed upload, and shows a relative the picture small and without 
 		request === 'POST /media' && ++uploads === 1 ? 'lost' : 'delivered';
 	const { photoId } = await goalWithPicture(teen);
 
-	await expect.poll(() => relative.state.relativeSeat.pictures[photoId], SOON).toBeDefined();
+	await expect.poll(() => relative.state.relativeSeat.pictures[photoId]).toBeDefined();
 	const [, base64] = relative.state.relativeSeat.pictures[photoId]!.split(',');
 	const { width, exif } = await sharp(Buffer.from(base64!, 'base64')).metadata();
 	expect([width, exif]).toEqual([1_024, undefined]);
@@ -39,22 +38,22 @@ it('retries a failed upload, and shows a relative the picture small and without 
 it('never uploads a hidden goal’s picture', async () => {
 	const { teen } = await world.family();
 	const hidden = await goalWithPicture(teen, false);
-	await expect.poll((await goalWithPicture(teen)).held, SOON).toBe(1);
+	await expect.poll((await goalWithPicture(teen)).held).toBe(1);
 	expect(teen.network.requests.join()).not.toContain(hidden.photoId);
 });
 
 it('deletes a picture everywhere when its goal is hidden, and sends it again when it is shown', async () => {
 	const { parent, teen } = await world.family();
 	const { goalId, photoId, held } = await goalWithPicture(teen);
-	await expect.poll(() => Object.keys(parent.state.seat.pictures), SOON).toEqual([photoId]);
+	await expect.poll(() => Object.keys(parent.state.seat.pictures)).toEqual([photoId]);
 
 	await teen.commit(updateGoal(goalId, { visibleToFamily: false }));
-	await expect.poll(() => [...parent.files.disk.keys()].join(), SOON).not.toContain(photoId);
+	await expect.poll(() => [...parent.files.disk.keys()].join()).not.toContain(photoId);
 	expect([await held(), parent.state.seat.pictures]).toEqual([0, {}]);
 
 	await teen.commit(updateGoal(goalId, { visibleToFamily: true }));
-	await expect.poll(held, SOON).toBe(1);
+	await expect.poll(held).toBe(1);
 	await teen.commit(chooseHistory('none'));
 	await settle(teen);
-	await expect.poll(held, SOON).toBe(1);
+	await expect.poll(held).toBe(1);
 });

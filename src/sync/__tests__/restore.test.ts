@@ -135,7 +135,7 @@ it('gives a new phone the old seat, signs the old phone out and pays nothing twi
 	expect(parent.view.children).toMatchObject([{ id, scope: { history: 'fromJoin' } }]);
 	expect(parent.state.children[id]!.entries.all()).toMatchObject([{ source: 'pocketMoney' }]);
 	expect(newPhone.notebook.entries.balanceMinor).toBe(5_50);
-	await expect.poll(() => oldPhone.notebook.membership, { timeout: 10_000 }).toBeNull();
+	await expect.poll(() => oldPhone.notebook.membership).toBeNull();
 	expect([
 		oldPhone.notebook.entries.size,
 		currentRule(oldPhone.notebook.pocketMoneyRules),

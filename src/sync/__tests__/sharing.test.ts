@@ -15,7 +15,6 @@ import { API_LIMITS } from '@/src/protocol/limits';
 import { settle, setUpWorld } from '@/test/family/world';
 
 const world = setUpWorld();
-const SOON = { timeout: 10_000 };
 
 describe('the history that a teen chooses', () => {
 	it.each([
@@ -188,11 +187,11 @@ describe('staying in step', () => {
 		await teen.spend('lunch');
 		await teen.restart();
 		expect(changesWaiting(teen.notebook)).toBe(2);
-		await expect.poll(() => teen.state.seat.connection, SOON).toBe('offline');
+		await expect.poll(() => teen.state.seat.connection).toBe('offline');
 
 		teen.network.online = true;
-		await expect.poll(() => parent.notesOf(teen), SOON).toEqual(['bus', 'lunch']);
-		await expect.poll(() => changesWaiting(teen.notebook), SOON).toBe(0);
+		await expect.poll(() => parent.notesOf(teen)).toEqual(['bus', 'lunch']);
+		await expect.poll(() => changesWaiting(teen.notebook)).toBe(0);
 	});
 
 	it('lets two tabs send at once without taking each other for a restore', async () => {
