@@ -7,7 +7,8 @@ import path from 'node:path';
 const OUTPUT = 'dist/bundles';
 const NEVER_SHIPPED = ['dev', 'test', 'e2e', 'bench', 'server'];
 const OWN_SERVICES = { ios: 'phone', android: 'phone', web: 'browser' };
-const NEVER_FIRST = /\/(zod|react-native-(reanimated|gesture-handler)|@shopify\/flash-list)\//;
+const NEVER_FIRST =
+	/\/(zod|chardet|react-native-(reanimated|gesture-handler)|@shopify\/flash-list)\//;
 
 function sourcesOf(platform: string, counts: (script: string) => boolean = () => true): string[] {
 	const folder = path.join(OUTPUT, '_expo/static/js', platform);

@@ -12,7 +12,7 @@ import { useFamily } from '@/src/hooks/use-family';
 import { useFormats } from '@/src/i18n/formats-context';
 
 import { AwaitingCopy, SeatNotices, useSeat } from '../family/seat-status';
-import { GoalPledges, OtherPledges } from '../pledge/own-pledges';
+import { GoalPledges, OtherPledges } from '../make-pledge/own-pledges';
 import { AllowanceCard } from './allowance-card';
 import { ChildMenu } from './child-menu';
 import { WithChild, type ChildProps } from './with-child';

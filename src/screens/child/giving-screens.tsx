@@ -13,8 +13,8 @@ import { useReport } from '@/src/hooks/use-report';
 import { useRuntime, useToday } from '@/src/hooks/use-runtime';
 import { useSingleFlight } from '@/src/hooks/use-single-flight';
 
-import { GiftForm } from '../pledge/gift-form';
-import { PledgeForm } from '../pledge/pledge-form';
+import { GiftForm } from '../make-pledge/gift-form';
+import { PledgeForm } from '../make-pledge/pledge-form';
 import { WithChild, type ChildProps } from './with-child';
 
 export function ChildPocketMoneyScreen(): ReactNode {

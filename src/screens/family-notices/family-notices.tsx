@@ -17,8 +17,8 @@ import { useNotebook } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 import { useFormats } from '@/src/i18n/formats-context';
 
-import { pledgeTitle } from '../pledges/pledge-title';
-import { useOpenPledges } from '../pledges/use-open-pledges';
+import { pledgeTitle } from '../answer-pledge/pledge-title';
+import { useOpenPledges } from '../answer-pledge/use-open-pledges';
 import { LeavingNotice } from './leaving-notice';
 import { Prompt } from './prompt';
 import { NoRoomNotice, OfflineStatus, ReviewPrompt } from './sharing-status';

@@ -21,7 +21,7 @@ import { usePhotoUri } from '@/src/hooks/use-photo-uri';
 import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 
-import { Pledges } from '../pledges/pledges';
+import { Pledges } from '../answer-pledge/pledges';
 
 export function GoalsScreen(): ReactNode {
 	const { t } = useTranslation();

@@ -9,11 +9,7 @@ import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Category } from '@/src/domain/records';
 import type { CsvFile } from '@/src/formats/statements/csv/scan-csv';
 import { isTooBig } from '@/src/formats/statements/limits';
-import {
-	openStatement,
-	readStatement,
-	type OpenedFile,
-} from '@/src/formats/statements/open-statement';
+import type { OpenedFile } from '@/src/formats/statements/open-statement';
 import type { DateOrder, Refusal, Statement } from '@/src/formats/statements/statement';
 import type { PickedDocument } from '@/src/services/documents';
 import { paced, partOf, type Pause } from '@/src/work/pace';
@@ -40,6 +36,10 @@ export type Preview = Source & {
 	newCategories: Category[];
 };
 
+/** The readers carry every text encoding's tables, so a browser fetches them only for a file. */
+const loadReaders = (): Promise<typeof import('@/src/formats/statements/open-statement')> =>
+	import('@/src/formats/statements/open-statement');
+
 /** A file with no header is known by its shape. */
 function layoutIdOf({ header, width, columns }: CsvFile): Id {
 	return layoutId(header.length > 0 ? header : [String(width), JSON.stringify(columns)]);
@@ -50,6 +50,7 @@ export async function previewOf(source: Source, around: Surroundings): Promise<P
 	const { notebook, today, dateOrder, pause } = around;
 	const { file, reading } = source;
 	const options = { ...reading, today, dateOrder, currency: notebook.profile.currency };
+	const { readStatement } = await loadReaders();
 	const statement = await paced(stretch(0.3, 0.5, readStatement(file, options)), pause);
 	const hashes = await importHashes(statement.rows, around.digest, partOf(pause, 0.5, 0.8));
 	const { isOwnExport = false } = statement;
@@ -67,6 +68,7 @@ export async function previewDocument(
 	around: Surroundings
 ): Promise<Preview | Refusal> {
 	if (isTooBig(document.size)) return 'tooBig';
+	const { openStatement } = await loadReaders();
 	const file = await paced(stretch(0, 0.3, openStatement(await document.read())), around.pause);
 	if (typeof file === 'string') return file;
 	const layout =

@@ -18,7 +18,7 @@ import { estimateName, savedOfTarget } from '@/src/i18n/names';
 import type { FamilyView, OpenGoal } from '@/src/protocol/family-view';
 
 import { SeatNotices, useSeat } from '../family/seat-status';
-import { GoalPledges, OtherPledges } from '../pledge/own-pledges';
+import { GoalPledges, OtherPledges } from '../make-pledge/own-pledges';
 import { RelativeHeader } from './relative-header';
 import { RelativeMenu } from './relative-menu';
 

@@ -10,7 +10,7 @@ import { CurrencyScope, useFormats } from '@/src/i18n/formats-context';
 import type { FamilyResult } from '@/src/store/family-store';
 
 import { AwaitingCopy, Unreachable, useSeat } from '../family/seat-status';
-import { PledgeForm, type PledgeParams } from '../pledge/pledge-form';
+import { PledgeForm, type PledgeParams } from '../make-pledge/pledge-form';
 import { InvitationGate } from '../sign-in/invitation-gate';
 import { RelativeGoals, type RelativeProps } from './relative-goals';
 import { RelativeHeader } from './relative-header';
