@@ -38,8 +38,8 @@ export function RepeatsScreen(): ReactNode {
 				<YearlyTotal repeats={repeats} type="spend" />
 				<YearlyTotal repeats={repeats} type="income" />
 			</View>
-			{groups.map(({ title, rows }) => (
-				<Fragment key={title}>
+			{groups.map(({ title, rows }, place) => (
+				<Fragment key={place}>
 					<Band title={title} />
 					{rows.map((repeat) => (
 						<RepeatRow key={repeat.id} repeat={repeat} />
