@@ -78,6 +78,15 @@ test('a new release takes over at the next start, with the notebook whole', asyn
 	await expect.poll(isDownloaded, { timeout: 60_000 }).toBe(true);
 
 	await page.reload({ waitUntil: 'commit' });
-	await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+	// The old worker hands over once it has stopped, and under a debugger it never does so by itself.
+	const session = await page.context().newCDPSession(page);
+	await session.send('ServiceWorker.enable');
+	await expect(async () => {
+		await balance(page).waitFor();
+		await session.send('ServiceWorker.stopAllWorkers');
+		await expect(page.locator('body')).toHaveAttribute('data-release', 'next', {
+			timeout: 5000,
+		});
+	}).toPass();
 	await expect(balance(page)).toContainText('−€4.50');
 });
