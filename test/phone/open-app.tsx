@@ -4,6 +4,7 @@ import path from 'node:path';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
+import { SLIDE } from '@/src/components/ui/sliding-sheet';
 import { hideToast } from '@/src/components/ui/toast';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { RuntimeContext } from '@/src/hooks/use-runtime';
@@ -47,13 +48,17 @@ export async function openApp({ notebook, url = '/', services }: Options = {}) {
 }
 
 /** Lets pending saves and loads finish. */
-export function settle() {
-	return act(() => new Promise((resolve) => setTimeout(resolve)));
+export function settle(milliseconds = 0) {
+	return act(() => new Promise((resolve) => setTimeout(resolve, milliseconds)));
 }
 
 export async function tap(name: string | RegExp, role = 'button') {
-	fireEvent.press(await screen.findByRole(role, { name }));
+	const control = await screen.findByRole(role, { name });
+	const inOverlay = screen.UNSAFE_queryAllByProps({ accessibilityViewIsModal: true }).length > 0;
+	fireEvent.press(control);
 	await settle();
+	// A sheet that is sliding away still hides the screen behind it from queries.
+	if (inOverlay) await settle(SLIDE.duration);
 }
 
 export function type(label: string, text: string) {

@@ -15,7 +15,7 @@ import { Overlay } from './overlay';
 import type { ShownSheetProps } from './sheet';
 import { Text } from './text';
 
-const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
+export const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 const FULL_HEIGHT = ['100%'];
 const TOP_GAP = 48;
 
