@@ -18,6 +18,7 @@ import { dayName } from '@/src/i18n/names';
 
 import { ADD_BUTTON_CLEARANCE } from '../ui/add-button';
 import { AsleepWhenCovered } from '../ui/asleep-when-covered';
+import { ListCell } from '../ui/list-cell';
 import { Band } from '../ui/section';
 import { Text } from '../ui/text';
 
@@ -61,6 +62,7 @@ export function DayList({ rows, renderEntry, subject, revealId }: Props): ReactN
 	return (
 		<AsleepWhenCovered>
 			<FlashList
+				CellRendererComponent={ListCell}
 				ref={list}
 				testID="day-list"
 				data={rows.slice(0, length)}

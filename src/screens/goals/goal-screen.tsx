@@ -9,6 +9,7 @@ import { ContributionRow } from '@/src/components/goals/contribution-row';
 import { AsleepWhenCovered } from '@/src/components/ui/asleep-when-covered';
 import { IconButton } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
+import { ListCell } from '@/src/components/ui/list-cell';
 import { Screen } from '@/src/components/ui/screen';
 import { Band } from '@/src/components/ui/section';
 import { Text } from '@/src/components/ui/text';
@@ -57,6 +58,7 @@ export function GoalScreen(): ReactNode {
 		>
 			<AsleepWhenCovered>
 				<FlashList
+					CellRendererComponent={ListCell}
 					data={[...contributionsTo(contributions, id)].sort(newestFirst)}
 					keyExtractor={(contribution) => contribution.id}
 					renderItem={({ item }) => <OwnContribution contribution={item} />}
