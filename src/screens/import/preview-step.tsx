@@ -10,6 +10,7 @@ import { Button } from '@/src/components/ui/button';
 import { Chip, RadioChip } from '@/src/components/ui/chip';
 import { confirm } from '@/src/components/ui/confirm';
 import { BackHeader } from '@/src/components/ui/header';
+import { ListCell } from '@/src/components/ui/list-cell';
 import { Screen } from '@/src/components/ui/screen';
 import { Text } from '@/src/components/ui/text';
 import { useSheets } from '@/src/components/ui/use-sheets';
@@ -171,6 +172,7 @@ export function PreviewStep({
 		>
 			<AsleepWhenCovered>
 				<FlashList<ReviewRow | Skipped>
+					CellRendererComponent={ListCell}
 					data={lists[shown]}
 					ListHeaderComponent={top}
 					maintainVisibleContentPosition={{ disabled: true }}
