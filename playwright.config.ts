@@ -13,8 +13,6 @@ export default defineConfig({
 	testDir: 'e2e',
 	fullyParallel: true,
 	forbidOnly: true,
-	// Journeys use the real date, so one that runs across midnight can fail once.
-	retries: process.env.CI ? 1 : 0,
 	timeout: 90_000,
 	expect: { timeout: 15_000 },
 	reporter: 'list',
