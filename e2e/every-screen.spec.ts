@@ -10,7 +10,7 @@ import { expect, test } from './support/test';
 import { misfits } from './support/text-fit';
 import { TOURS_ALONE } from './support/tours/alone';
 import { TOURS_IN_A_FAMILY } from './support/tours/family';
-import { walk } from './support/tours/tour';
+import { stillness, walk } from './support/tours/tour';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALLEST_PHONE = { width: 320, height: 640 };
@@ -37,16 +37,23 @@ async function* violations(page: Page) {
 	}
 }
 
+/** The tab bar drops its labels only after measuring them, a few frames later. */
+async function settledMisfits(page: Page) {
+	if ((await page.evaluate(misfits)).length === 0) return [];
+	await page.evaluate(stillness);
+	return page.evaluate(misfits);
+}
+
 async function* misfitsInEachLanguage(page: Page) {
 	for (const language of LANGUAGE_TAGS) {
 		await showIn(page, language);
-		for (const misfit of await page.evaluate(misfits)) yield `${language}, ${misfit}`;
+		for (const misfit of await settledMisfits(page)) yield `${language}, ${misfit}`;
 	}
 	await page.setViewportSize(USUAL_PHONE);
 	await setTextSize(page, '200%');
 	await showIn(page, 'de');
 	// A field's one line can't wrap, and its icon and name still say what it is for.
-	for (const misfit of await page.evaluate(misfits))
+	for (const misfit of await settledMisfits(page))
 		if (!misfit.startsWith('placeholder')) yield `de at 200%, ${misfit}`;
 	await setTextSize(page, '100%');
 	await page.setViewportSize(SMALLEST_PHONE);

@@ -33,7 +33,7 @@ export async function close(page: Page): Promise<void> {
 }
 
 /** Runs in the page: resolves once nothing has changed for longer than a sheet takes to leave. */
-async function stillness(): Promise<void> {
+export async function stillness(): Promise<void> {
 	let changedAt = performance.now();
 	const changes = new MutationObserver(() => (changedAt = performance.now()));
 	changes.observe(document.body, { subtree: true, childList: true, attributes: true });
