@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { monthOf, wholeMonth, type DayRange } from '@/src/domain/calendar';
+import { wholePercents } from '@/src/domain/charts/percents';
 import { THE_REST, type Slice } from '@/src/domain/charts/spending';
 
 import type { Formats } from './formats';
@@ -10,10 +11,17 @@ export function sliceName(t: TFunction, { categoryId, category }: Slice): string
 	return categoryId === THE_REST ? t('charts.rest') : categoryName(t, category);
 }
 
-/** Rounding never makes a slice that is there read as none of the spending, or as all of it. */
-export function shareName(formats: Formats, { share }: Slice): string {
-	if (share < 0.005) return `<${formats.percent(1)}`;
-	return share >= 0.995 && share < 1 ? `>${formats.percent(99)}` : formats.percent(share * 100);
+/** A legend's percentages. No slice that is there reads as none of the spending, or as all of it. */
+export function shareNames(
+	formats: Formats,
+	slices: readonly Pick<Slice, 'amountMinor'>[]
+): string[] {
+	return wholePercents(slices.map(({ amountMinor }) => amountMinor)).map((percent) => {
+		if (percent === 0) return `<${formats.percent(1)}`;
+		return percent === 100 && slices.length > 1
+			? `>${formats.percent(99)}`
+			: formats.percent(percent);
+	});
 }
 
 export function rangeName(t: TFunction, formats: Formats, { from, to }: DayRange): string {

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { foldSlices, THE_REST, totalOf, type Slice } from '@/src/domain/charts/spending';
 import type { Id } from '@/src/domain/ids';
-import { shareName, sliceName } from '@/src/i18n/chart-words';
+import { shareNames, sliceName } from '@/src/i18n/chart-words';
 import { useFormats } from '@/src/i18n/formats-context';
 import { sliceColour } from '@/src/theme/chart-colours';
 import { useLook } from '@/src/theme/look';
@@ -29,6 +29,7 @@ export function SpendingSection({ slices, onOpen }: Props): ReactNode {
 	const formats = useFormats();
 	const [unfolded, setUnfolded] = useState(false);
 	const shown = unfolded ? slices : foldSlices(slices, FOLDED_ROWS);
+	const percents = shareNames(formats, shown);
 	const press = ({ categoryId }: Slice): void =>
 		categoryId === THE_REST ? setUnfolded(true) : onOpen?.(categoryId);
 
@@ -54,10 +55,11 @@ export function SpendingSection({ slices, onOpen }: Props): ReactNode {
 				className="max-w-full grow basis-[9rem]"
 				style={{ minWidth: Math.min(legendWidth, fullWidth) }}
 			>
-				{shown.map((slice) => (
+				{shown.map((slice, place) => (
 					<LegendRow
 						key={slice.categoryId}
 						slice={slice}
+						percent={percents[place]}
 						withShare={unfolded}
 						onPress={onOpen || slice.categoryId === THE_REST ? press : undefined}
 					/>
@@ -79,9 +81,14 @@ export function SpendingSection({ slices, onOpen }: Props): ReactNode {
 	);
 }
 
-type RowProps = { slice: Slice; withShare: boolean; onPress?: (slice: Slice) => void };
+type RowProps = {
+	slice: Slice;
+	percent?: string;
+	withShare: boolean;
+	onPress?: (slice: Slice) => void;
+};
 
-function LegendRow({ slice, withShare, onPress }: RowProps): ReactNode {
+function LegendRow({ slice, percent, withShare, onPress }: RowProps): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const { scheme } = useLook();
@@ -89,7 +96,7 @@ function LegendRow({ slice, withShare, onPress }: RowProps): ReactNode {
 	const words = {
 		category: sliceName(t, slice),
 		amount: formats.money(slice.amountMinor),
-		percent: shareName(formats, slice),
+		percent,
 	};
 	const row = {
 		'aria-label': t('charts.slice', words),

@@ -6,7 +6,7 @@ import { foldSlices, pagesWithin, spendingSlices, totalsOf } from '@/src/domain/
 import { sumOf } from '@/src/domain/money/amount';
 import { signedAmount, type MonthPage } from '@/src/domain/notebook/ledger';
 import { balanceOn } from '@/src/domain/overview';
-import { rangeName, shareName, sliceName } from '@/src/i18n/chart-words';
+import { rangeName, shareNames, sliceName } from '@/src/i18n/chart-words';
 import { categoryName } from '@/src/i18n/names';
 import type { Paper } from '@/src/services/printer';
 import { sliceColour } from '@/src/theme/chart-colours';
@@ -45,10 +45,11 @@ function spendingChart({ notebook, range, t, formats }: ExportJob): string {
 	const paths = donutPaths(slices, 100).map(
 		({ slice, path }) => `<path d="${path}" fill="${sliceColour(slice, 'light')}"/>`
 	);
+	const percents = shareNames(formats, slices).map(escaped);
 	const rows = slices.map(
-		(slice) => `<tr>
+		(slice, place) => `<tr>
 <td><i class="dot" style="background:${sliceColour(slice, 'light')}"></i><bdi>${escaped(sliceName(t, slice))}</bdi></td>
-<td class="sum soft">${escaped(shareName(formats, slice))}</td>
+<td class="sum soft">${percents[place]}</td>
 <td class="sum">${formats.money(slice.amountMinor)}</td></tr>`
 	);
 	return `<h2>${escaped(t('charts.spending'))}</h2>

@@ -6,7 +6,7 @@ import { ChartText } from '@/src/components/charts/chart-text';
 import { FlowKey } from '@/src/components/charts/flow-key';
 import type { Slice } from '@/src/domain/charts/spending';
 import type { EntryType } from '@/src/domain/records';
-import { shareName, sliceName } from '@/src/i18n/chart-words';
+import { shareNames, sliceName } from '@/src/i18n/chart-words';
 import { useFormats } from '@/src/i18n/formats-context';
 import { sliceColour } from '@/src/theme/chart-colours';
 import { useLook } from '@/src/theme/look';
@@ -41,10 +41,11 @@ export function PictureLegend({ slices }: { slices: readonly Slice[] }): ReactNo
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const { scheme } = useLook();
-	const column = (cell: (slice: Slice) => ReactNode): ReactNode =>
-		slices.map((slice) => (
+	const percents = shareNames(formats, slices);
+	const column = (cell: (slice: Slice, place: number) => ReactNode): ReactNode =>
+		slices.map((slice, place) => (
 			<View key={slice.categoryId} className="h-9.5 flex-row items-center gap-3">
-				{cell(slice)}
+				{cell(slice, place)}
 			</View>
 		));
 
@@ -64,9 +65,9 @@ export function PictureLegend({ slices }: { slices: readonly Slice[] }): ReactNo
 				))}
 			</View>
 			<View className="items-end">
-				{column((slice) => (
+				{column((_slice, place) => (
 					<ChartText size={19} tone="soft">
-						{shareName(formats, slice)}
+						{percents[place] ?? ''}
 					</ChartText>
 				))}
 			</View>
