@@ -1,19 +1,10 @@
-import writeExcelFile, {
-	type Cell,
-	type CellObject,
-	type FileContent,
-	type Row,
-	type Sheet,
-} from 'write-excel-file/universal-single-thread';
-
-import { firstDayOf, type Day } from '@/src/domain/calendar';
+import { firstDayOf } from '@/src/domain/calendar';
 import { pagesWithin, totalsOf, type Totals } from '@/src/domain/charts/spending';
 import { withProgress } from '@/src/domain/goals/progress';
 import { signedAmount } from '@/src/domain/notebook/ledger';
 import { categoryName } from '@/src/i18n/names';
-import { PALETTES } from '@/src/theme/colours';
 import { remembering } from '@/src/work/remembering';
-import { inSteps, type Work } from '@/src/work/steps';
+import { inSteps, stretch, type Work } from '@/src/work/steps';
 
 import {
 	entryHeader,
@@ -22,45 +13,58 @@ import {
 	typeNames,
 	type ExportJob,
 } from './export-job';
+import { writeWorkbook } from './xlsx/workbook';
+import { dateSerial, type Column, type Row, type Sheet } from './xlsx/worksheet';
 
-type Workbook = Sheet<FileContent>[];
-type Table = { name: string; header: string[]; widths: number[]; rows: Row[] };
+/** The share of the work that is done once the rows are gathered. */
+const GATHERED = 0.02;
+const DAY: Column = { width: 12, style: 'day' };
+const MONEY: Column = { width: 18, style: 'money' };
 
 // A spreadsheet has only floats. The nearest one to an amount is written as its exact hundredths.
-const money = (minor: number): CellObject => ({ value: minor / 100, format: '#,##0.00' });
-/** The library counts from midnight UTC, which is how a bare day is parsed. */
-const date = (day: Day | undefined, format = 'yyyy-mm-dd'): Cell =>
-	day === undefined ? null : { value: new Date(day), format };
+const money = (minor: number): number => minor / 100;
 
-function* entriesTable({ notebook, range, t }: ExportJob): Work<Table> {
+function* entriesSheet({ notebook, range, t }: ExportJob): Work<Sheet> {
 	const types = typeNames(t);
 	const category = remembering((id) => categoryName(t, notebook.categories.get(id)));
-	const day = remembering((text) => date(text));
+	const day = remembering(dateSerial);
 	const rows: Row[] = [];
 	yield* inSteps(exportedEntries(notebook.entries, range), (entry) => {
-		const { note, goalId } = entry;
 		const adjusts = entry.source === 'adjustment';
 		rows.push([
 			day(entry.date),
 			types[adjusts ? 'adjustment' : entry.type],
 			money(signedAmount(entry)),
 			notebook.profile.currency,
-			adjusts ? null : category(entry.categoryId),
-			note?.includes('\n') ? { value: note, wrap: true } : note,
-			goalId && notebook.goals.get(goalId)?.name,
+			adjusts ? undefined : category(entry.categoryId),
+			entry.note,
+			entry.goalId && notebook.goals.get(entry.goalId)?.name,
 		]);
 	});
-	const widths = [12, 14, 16, 10, 20, 44, 20];
-	return { name: t('common.tabs.transactions'), header: entryHeader(t), widths, rows };
+	return {
+		name: t('common.tabs.transactions'),
+		header: entryHeader(t),
+		columns: [
+			DAY,
+			{ width: 14 },
+			MONEY,
+			{ width: 10 },
+			{ width: 20 },
+			{ width: 44 },
+			{ width: 20 },
+		],
+		rows,
+		filtered: true,
+	};
 }
 
 /** As they stand today, whatever the range. */
-function goalsTable({ notebook, t, formats }: ExportJob): Table {
-	const columns = ['target', 'saved', 'progress', 'deadline', 'estimate', 'archived'] as const;
+function goalsSheet({ notebook, t, formats }: ExportJob): Sheet {
+	const titles = ['target', 'saved', 'progress', 'deadline', 'estimate', 'archived'] as const;
 	return {
 		name: t('common.tabs.goals'),
-		header: [t('common.goal'), ...columns.map((column) => t(`export.goal.${column}`))],
-		widths: [30, 16, 16, 10, 12, 12, 12],
+		header: [t('common.goal'), ...titles.map((title) => t(`export.goal.${title}`))],
+		columns: [{ width: 30 }, MONEY, MONEY, { width: 10, style: 'percent' }, DAY, DAY, DAY],
 		rows: notebook.goals
 			.all()
 			.map((goal) => withProgress(notebook.contributions, goal, formats.today))
@@ -69,19 +73,18 @@ function goalsTable({ notebook, t, formats }: ExportJob): Table {
 				goal.name,
 				money(goal.targetMinor),
 				money(goal.savedMinor),
-				{ value: goal.percent / 100, format: '0%' },
-				date(goal.deadline),
-				date(goal.estimate),
-				date(goal.archived?.on),
+				goal.percent / 100,
+				...[goal.deadline, goal.estimate, goal.archived?.on].map(
+					(day) => day && dateSerial(day)
+				),
 			]),
 	};
 }
 
-function monthsTable({ notebook, range, t }: ExportJob): Table {
+function monthsSheet({ notebook, range, t }: ExportJob): Sheet {
 	const pages = pagesWithin(notebook.entries, range);
-	const figures = ({ incomeMinor, spendMinor, adjustedMinor }: Totals): CellObject[] =>
+	const figures = ({ incomeMinor, spendMinor, adjustedMinor }: Totals): number[] =>
 		[incomeMinor, spendMinor, incomeMinor - spendMinor, adjustedMinor].map(money);
-	const total = [{ value: t('export.total') }, ...figures(totalsOf(pages))];
 	return {
 		name: t('export.months'),
 		header: [
@@ -91,42 +94,17 @@ function monthsTable({ notebook, range, t }: ExportJob): Table {
 			t('export.difference'),
 			t('export.adjustments'),
 		],
-		widths: [16, 18, 18, 18, 18],
-		rows: [
-			...pages.map((page) => [
-				date(firstDayOf(page.month), 'mmm yyyy'),
-				...figures(totalsOf([page])),
-			]),
-			total.map((cell) => ({ ...cell, fontWeight: 'bold', topBorderStyle: 'thin' })),
-		],
+		columns: [{ width: 16, style: 'month' }, MONEY, MONEY, MONEY, MONEY],
+		rows: pages.map((page) => [
+			dateSerial(firstDayOf(page.month)),
+			...figures(totalsOf([page])),
+		]),
+		total: [t('export.total'), ...figures(totalsOf(pages))],
 	};
 }
 
-export function* buildWorkbook(job: ExportJob): Work<Workbook> {
-	const tables = [yield* entriesTable(job), goalsTable(job), monthsTable(job)];
-	return tables.map(({ name, header, widths, rows }, place) => ({
-		sheet: name,
-		stickyRowsCount: 1,
-		autoFilter: place === 0 && {
-			from: { row: 1, column: 1 },
-			to: { row: rows.length + 1, column: header.length },
-		},
-		rightToLeft: isRightToLeft(job),
-		columns: header.map(({ length }, index) => ({
-			width: Math.max(widths[index] ?? 0, length + 4),
-		})),
-		data: [
-			header.map((value): Cell => ({
-				value,
-				fontWeight: 'bold',
-				backgroundColor: PALETTES.light.band,
-			})),
-			...rows,
-		],
-	}));
-}
-
-/** The `.xlsx` file. The library writes it in one go, with no steps. */
-export async function packWorkbook(workbook: Workbook): Promise<Uint8Array> {
-	return new Uint8Array(await writeExcelFile(workbook).toArrayBuffer());
+export function* writeSpreadsheet(job: ExportJob): Work<Uint8Array> {
+	const entries = yield* stretch(0, GATHERED, entriesSheet(job));
+	const sheets = [entries, goalsSheet(job), monthsSheet(job)];
+	return yield* stretch(GATHERED, 1, writeWorkbook(sheets, isRightToLeft(job)));
 }

@@ -1,16 +1,15 @@
 import { writeCsv } from '@/src/formats/exports/csv';
 import type { ExportJob } from '@/src/formats/exports/export-job';
-import { buildWorkbook, packWorkbook } from '@/src/formats/exports/spreadsheet';
+import { writeSpreadsheet } from '@/src/formats/exports/spreadsheet';
 import { writeStatement } from '@/src/formats/exports/statement';
+import { XLSX_TYPE } from '@/src/formats/exports/xlsx/workbook';
 import type { Services } from '@/src/services/services';
 import { paced, pacer } from '@/src/work/pace';
 
 export type FileFormat = 'spreadsheet' | 'csv' | 'pdf';
 
-/** The share of the entries that is written, and then a last stage that can't be measured or stopped. */
-export type Progress = number | 'finishing';
-
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+/** The share that is written. A PDF then goes to the print engine, which can't be measured or stopped. */
+export type Progress = number | 'printing';
 
 function nextFrame(): Promise<unknown> {
 	return new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
@@ -26,22 +25,17 @@ export async function shareExport(
 ): Promise<void> {
 	const name = `kelumo-${job.range.from}-${job.range.to}`;
 	const pause = pacer(signal, onProgress);
-	const finishing = async (): Promise<void> => {
-		onProgress('finishing');
-		await nextFrame();
-	};
 
 	if (format === 'csv') {
 		const content = await paced(writeCsv(job), pause);
 		await shareSheet.shareFile({ name: `${name}.csv`, mimeType: 'text/csv', content });
-	} else if (format === 'pdf') {
-		const statement = await paced(writeStatement(job), pause);
-		await finishing();
-		await printer.sharePdf(name, statement);
+	} else if (format === 'spreadsheet') {
+		const content = await paced(writeSpreadsheet(job), pause);
+		await shareSheet.shareFile({ name: `${name}.xlsx`, mimeType: XLSX_TYPE, content });
 	} else {
-		const workbook = await paced(buildWorkbook(job), pause);
-		await finishing();
-		const content = await packWorkbook(workbook);
-		await shareSheet.shareFile({ name: `${name}.xlsx`, mimeType: XLSX, content });
+		const statement = await paced(writeStatement(job), pause);
+		onProgress('printing');
+		await nextFrame();
+		await printer.sharePdf(name, statement);
 	}
 }
