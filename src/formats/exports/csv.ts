@@ -7,6 +7,7 @@ import { entryHeader, exportedEntries, typeNames, type ExportJob } from './expor
 
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
 /** Locales that write a decimal point and still separate lists with semicolons. */
 const SEMICOLON_LOCALE = /^ar-|-(CH|LI)$/;
 /** Apostrophes count too, so that an import can tell the one that we add from the user's own. */
@@ -34,8 +35,8 @@ export function* writeCsv({ notebook, range, t, formats }: ExportJob): Work<stri
 	const note = remembering((text) => cell(text) + gap);
 	const goal = remembering((id) => cell(notebook.goals.get(id)?.name ?? ''));
 
-	const lines = [BYTE_ORDER_MARK + entryHeader(t).map(cell).join(gap)];
-	yield* inSteps(exportedEntries(notebook.entries, range), (entry) => {
+	const lines: string[] = [];
+	const steps = inSteps(exportedEntries(notebook.entries, range), (entry) => {
 		const { type, amountMinor, goalId } = entry;
 		const amount = decimalText(type === 'spend' ? -amountMinor : amountMinor, mark);
 		const middle =
@@ -45,6 +46,12 @@ export function* writeCsv({ notebook, range, t, formats }: ExportJob): Work<stri
 		const line = entry.date + middle + (entry.note ? note(entry.note) : gap);
 		lines.push(goalId ? line + goal(goalId) : line);
 	});
-	lines.push('');
-	return lines.join('\r\n');
+
+	const blocks = [BYTE_ORDER_MARK + entryHeader(t).map(cell).join(gap)];
+	for (const share of steps) {
+		// Joined at once, a step's pieces are dropped before the collector has to move them.
+		blocks.push(lines.splice(0).join(LINE_END));
+		yield share;
+	}
+	return [...blocks, ''].join(LINE_END);
 }
