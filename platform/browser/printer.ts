@@ -1,18 +1,19 @@
 import type { Printer } from '@/src/services/printer';
 
 const DIALOG_START_MS = 1000;
+/** Or the dialog waits while every row is laid out for a screen on which nobody sees it. */
+const FOR_PAPER_ONLY = '<style media="screen">body { display: none; }</style>';
 
 let frame: HTMLIFrameElement | undefined;
 
 export const printer: Printer = {
-	async sharePdf(name, { html, paper }) {
+	async sharePdf(name, { html }) {
 		// A phone's browser is still reading the frame after `print` returns, so it stays until the next one.
 		frame?.remove();
 		const page = (frame = document.createElement('iframe'));
 		page.sandbox.add('allow-same-origin', 'allow-modals');
-		// As wide as the paper: in a frame of no width, every letter would be laid out on its own line.
-		page.style.cssText = `position:fixed;top:0;right:100%;width:${paper.width}pt;visibility:hidden`;
-		page.srcdoc = html;
+		page.style.cssText = 'position:fixed;top:0;right:100%;visibility:hidden';
+		page.srcdoc = html.replace('</head>', `${FOR_PAPER_ONLY}</head>`);
 		await new Promise((loaded) => {
 			page.addEventListener('load', loaded);
 			document.body.append(page);
