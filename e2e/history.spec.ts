@@ -4,7 +4,7 @@ import { repeatEntry } from '@/src/domain/schedules/repeats';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { openNotebook, today } from './support/notebook';
-import { balance, button, openTab, startAlone, text } from './support/steps';
+import { addSpend, balance, button, openTab, startAlone, tapKeys, text } from './support/steps';
 import { expect, test } from './support/test';
 
 /** What to press, words that only the screen it opens has, and the screens that open from there. */
@@ -92,6 +92,31 @@ test('Back and reload ask before losing what was typed, each time', async ({ pag
 	await expect(page).toHaveURL('/goals');
 	await page.goBack();
 	await expect(balance(page)).toBeVisible();
+});
+
+test('a browser that is slow to go back after Save does not close the next form', async ({
+	page,
+}) => {
+	await page.addInitScript(() => {
+		const go = History.prototype.go.bind(history);
+		history.go = (delta) =>
+			(globalThis.land = () =>
+				new Promise((landed) => {
+					navigation.addEventListener('navigatesuccess', landed);
+					go(delta);
+				}));
+	});
+	await startAlone(page);
+	await addSpend(page, 'Food', '1');
+	await button(page, 'Games').click();
+	// Longer than the router waits.
+	await page.waitForTimeout(300);
+	await page.evaluate(() => land());
+
+	await tapKeys(page, '2');
+	await expect(page).toHaveURL(/^[^?]+\/entry/);
+	await button(page, 'Save').click();
+	await expect(balance(page)).toContainText('−€3.00');
 });
 
 test('Back does not leave a question open over another screen', async ({ page }) => {

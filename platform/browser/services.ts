@@ -1,4 +1,5 @@
 import './keyboard-access';
+import './orderly-history';
 import type { Services } from '@/src/services/services';
 
 import { device } from '../common/device';
