@@ -14,5 +14,6 @@ export function chromiumPath(): string {
 export const PHONE = {
 	viewport: { width: 390, height: 844 },
 	locale: 'en-IE',
-	timezoneId: 'Europe/Dublin',
+	// Wherever midnight is hours away, so that today doesn't change in the middle of a journey.
+	timezoneId: new Date().getUTCHours() < 20 ? 'Europe/Dublin' : 'America/Vancouver',
 };
