@@ -28,15 +28,16 @@ async function film(picture: Buffer, path: string): Promise<string> {
 
 const test = base.extend<{ openScanner: (camera: Camera) => Promise<Page> }>({
 	// Chromium's fake camera is set when it starts, so this phone gets a browser of its own.
-	async openScanner({ playwright, watchConsole }, provide, testInfo) {
+	async openScanner({ playwright, watchPhone }, provide, testInfo) {
 		let browser;
 		await provide(async ({ allowed, pointedAt }) => {
 			const args = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
 			const path = pointedAt && (await film(pointedAt, testInfo.outputPath('camera.mjpeg')));
 			if (path) args.push(`--use-file-for-fake-video-capture=${path}`);
 			browser = await playwright.chromium.launch({ executablePath: chromiumPath(), args });
-			const page = await browser.newPage({ permissions: allowed ? ['camera'] : [] });
-			watchConsole(page.context());
+			const context = await browser.newContext({ permissions: allowed ? ['camera'] : [] });
+			await watchPhone(context);
+			const page = await context.newPage();
 			await giveOwnAddress(page);
 			await page.goto('/');
 			await button(page, /^Join a family/).click();

@@ -6,9 +6,11 @@ import {
 	type Page,
 } from '@playwright/test';
 
+import { waitForAddresses } from './address';
+
 type Fixtures = {
-	/** Fails the journey if a page in the context logs an error or a warning. */
-	watchConsole: (context: BrowserContext) => void;
+	/** For a context with no pages yet. The journey fails if one logs an error or a warning. */
+	watchPhone: (context: BrowserContext) => Promise<void>;
 	/** Another device, with storage of its own. */
 	newPhone: (options?: BrowserContextOptions) => Promise<Page>;
 };
@@ -17,7 +19,7 @@ type Fixtures = {
 const NETWORK_LINE = /^(Failed to load resource|WebSocket connection to)/;
 
 export const test = base.extend<Fixtures>({
-	watchConsole: [
+	watchPhone: [
 		async ({ context }, provide) => {
 			const complaints: string[] = [];
 			const watch = (watched: BrowserContext) => {
@@ -26,19 +28,20 @@ export const test = base.extend<Fixtures>({
 					const serious = line.type() === 'error' || line.type() === 'warning';
 					if (serious && !NETWORK_LINE.test(line.text())) complaints.push(line.text());
 				});
+				return waitForAddresses(watched);
 			};
-			watch(context);
+			await watch(context);
 			await provide(watch);
 			expect(complaints).toEqual([]);
 		},
 		{ auto: true },
 	],
-	async newPhone({ browser, watchConsole }, provide) {
+	async newPhone({ browser, watchPhone }, provide) {
 		const contexts: BrowserContext[] = [];
 		await provide(async (options) => {
 			const context = await browser.newContext(options);
 			contexts.push(context);
-			watchConsole(context);
+			await watchPhone(context);
 			return context.newPage();
 		});
 		await Promise.all(contexts.map((context) => context.close()));
