@@ -154,6 +154,8 @@ export const EVERY_FIELD: NotebookData = {
 				sign: 'flipped',
 				fees: 'extra',
 				currency: 'EUR',
+				direction: { Load: 'in' },
+				keep: { Held: 'skip' },
 			},
 		},
 	],

@@ -23,25 +23,22 @@ function provenUse(
 	if (proven.size > 1) return;
 	if (proven.size === 1) return [...proven][0] === mark ? 'decimal' : 'whole';
 	const named = currency ?? amounts.find((amount) => amount.currency)?.currency;
-	if (named) return hasThreeDecimals(named) ? 'decimal' : 'whole';
+	if (hasThreeDecimals(named)) return 'decimal';
+	if (named === '¥' || (named && smallAmountMinor(named) > 100)) return 'whole';
 	// A bank that wrote three decimals would write them on 500 too.
 	return amounts.some(({ size, doubt }) => size > 0 && !doubt) ? 'whole' : undefined;
 }
 
-/** A few banks count in cents. It shows as nothing but large bare numbers, where prices are small. */
+/** A few banks count in cents. It shows as bare numbers, nearly all large, where prices are small. */
 function areMaybeCents(amounts: WrittenAmount[], currency: string | undefined): boolean {
-	if (!currency || smallAmountMinor(currency) > 100 || amounts.length < 2) return false;
-	return amounts.every(
-		(amount) =>
-			!(amount.decimalMark ?? amount.doubt ?? amount.currency) &&
-			(amount.size === 0 || amount.size >= 50_00)
-	);
+	if (!currency || smallAmountMinor(currency) > 100) return false;
+	return amounts.filter(({ size }) => size > 0 && size < 50_00).length * 10 < amounts.length;
 }
 
 /** Reads a file's columns of amounts with the one decimal mark that all of them support. */
 export function* readAmountColumns(
 	texts: readonly (readonly string[])[],
-	{ currency, allowsCents }: { currency: string | undefined; allowsCents: boolean },
+	{ currency, cents }: { currency: string | undefined; cents?: 'named' | 'possible' },
 	options: ReadOptions
 ): Work<{ columns: AmountColumn[]; question?: Question }> {
 	const columns = texts.map((): AmountColumn => []);
@@ -55,7 +52,13 @@ export function* readAmountColumns(
 	});
 
 	const amounts = columns.flat().filter((amount) => amount !== undefined);
-	const mayBeCents = allowsCents && areMaybeCents(amounts, currency ?? options.currency);
+	const areBare =
+		cents && !amounts.some((each) => each.decimalMark ?? each.doubt ?? each.currency);
+	if (areBare && cents === 'named') {
+		for (const amount of amounts) amount.size /= 100;
+		return { columns };
+	}
+	const mayBeCents = areBare && areMaybeCents(amounts, currency ?? options.currency);
 	if (mayBeCents)
 		for (const amount of amounts) amount.doubt = { mark: '', size: amount.size / 100 };
 	const first = amounts.find((amount) => amount.doubt && amount.size > 0);

@@ -1,5 +1,6 @@
 import { plainFigures } from './figures';
 import { currencyNamed } from './words/currencies';
+import { statusNamed } from './words/statuses';
 
 type DecimalMark = '.' | ',';
 
@@ -23,6 +24,8 @@ export type WrittenAmount = {
 const LONGEST = 40;
 const PLAIN = /^(-?)(\d{1,12})([.,])(\d\d)$/;
 const PARTS = /^(\D*)(\d(?:[\d.,' ]*\d)?)(\D*)$/;
+/** Words in brackets after an amount, as in `44.28 (refunded)`. */
+const NOTE = /^([^(]*\d[^(]*)\(([^()]{3,})\)$/;
 const GROUPED = /^\d+$|^\d{1,3}([.,' ])(?:\d{2,3}\1)*\d{3}$/;
 
 function hundredths(whole: string, fraction: string): number {
@@ -55,8 +58,13 @@ export function readWrittenAmount(text: string): WrittenAmount | undefined {
 	}
 
 	const spelt = plainFigures(text)
+		.replace(NOTE, (all, figure: string, note: string) =>
+			currencyNamed(note) || (statusNamed(note) ?? 'booked') !== 'booked' ? all : figure
+		)
 		.replace(/\d(\.\d+)?e[-+]0?\d$/i, (scientific) => Number(scientific).toFixed(4))
 		.replace(/(^|[-+($€£ ])([.,]\d+\D*)$/, '$10$2')
+		// Careless grouping leaves a mark before the first three digits.
+		.replace(/^([-+]?),(?=\d{3}[.,]\d)/, '$1')
 		// In `12,-` the dash stands for no cents.
 		.replace(/(\d[.,])-+/, '$100');
 	const [, before = '', number = '', after = ''] = PARTS.exec(spelt) ?? [];

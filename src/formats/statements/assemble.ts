@@ -24,7 +24,7 @@ export type Draft = {
 };
 
 // A balance row is a short label. A payment's long description may mention a balance in passing.
-const LONGEST_LABEL = 45;
+export const LONGEST_LABEL = 45;
 
 /** Marks the drafts that can't become entries. */
 export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> {
@@ -42,9 +42,7 @@ export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> 
 		if (label) return label;
 		if (date === undefined) return 'badDate';
 		if (amountMinor === undefined) return 'badAmount';
-		if (date < LIMITS.earliestDay || date > latest) return 'farDate';
-		if (amountMinor === 0) return 'zero';
-		return Math.abs(amountMinor) > LIMITS.amountMinor ? 'tooLarge' : undefined;
+		return date < LIMITS.earliestDay || date > latest ? 'farDate' : undefined;
 	};
 	yield* inSteps(drafts, (draft) => {
 		draft.skip ??= fault(draft);
@@ -69,7 +67,7 @@ function fitted(text: string): string {
 }
 
 /** One line that fits a note, without padding or control characters. */
-function tidy(text: string): string {
+export function tidy(text: string): string {
 	return fitted(text.replace(/[\s\p{Cc}]{2,}|[\p{Cc}\u00a0]/gu, ' ').trim());
 }
 
@@ -82,6 +80,10 @@ export function assemble(
 	const questions = asked.flatMap((each) =>
 		each ? { ...each, example: tidy(each.example) } : []
 	);
+	for (const draft of drafts) {
+		const size = Math.abs(draft.amountMinor ?? 0);
+		draft.skip ??= size === 0 ? 'zero' : size > LIMITS.amountMinor ? 'tooLarge' : undefined;
+	}
 	const currencies = currenciesOf(drafts, options.currency);
 	const chosen = choose(currencies, options.answers?.currency);
 	if (currencies.length > 1) {

@@ -23,6 +23,8 @@ function fullYear(digits: string): number {
 	const year = Number(digits);
 	// Thai banks count from 543 BC, so that 2027 is 2570, or 70.
 	if (digits.length === 4) return year > 2400 ? year - 543 : year;
+	// Taiwan's count from 1912.
+	if (digits.length === 3) return year > 90 && year < 200 ? year + 1911 : NaN;
 	if (digits.length !== 2) return NaN;
 	return year + (year < 60 ? 2000 : year < 80 ? 1957 : 1900);
 }
@@ -37,7 +39,7 @@ function dayOf(yearDigits: string, month: number, dayDigits: string): Day | unde
 const certain = (day: Day | undefined): DateReadings => ({ dmy: day, mdy: day, ymd: day });
 
 function readNumeric([, a = '', b = '', mark, c = '']: string[]): DateReadings {
-	if (a.length === 4) return certain(dayOf(a, Number(b), c));
+	if (a.length > 2) return certain(dayOf(a, Number(b), c));
 	// Quicken writes the years from 2000 on after an apostrophe: 1/ 2' 5.
 	const year = mark === "'" && c.length < 3 ? `20${c.padStart(2, '0')}` : c;
 	return {

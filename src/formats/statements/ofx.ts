@@ -23,9 +23,10 @@ const ignore = (): void => {};
 export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 	const records: TaggedRecord[] = [];
 	const lineAt = lineCounter(text);
-	const seen = { card: false, investment: false, error: false };
+	const seen = { investment: false, error: false };
 	let record: TaggedRecord | undefined;
 	let currency: string | undefined;
+	let isCard = false;
 	let inInvestment = false;
 	let inForeignCurrency = false;
 	let [tag, value] = ['', ''];
@@ -46,11 +47,11 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 		tag = text.slice(start, end).toUpperCase();
 		if (tag === 'STMTTRN' || tag === 'STMTTRNP') {
 			const skip = inInvestment ? 'investment' : tag === 'STMTTRNP' ? 'pending' : undefined;
-			records.push((record = { line: lineAt(start), currency, skip }));
+			records.push((record = { line: lineAt(start), currency, isCard, skip }));
 		} else if (tag.endsWith('STMTRS')) {
 			inInvestment = tag === 'INVSTMTRS';
 			seen.investment ||= inInvestment;
-			seen.card ||= tag === 'CCSTMTRS';
+			isCard = tag === 'CCSTMTRS';
 		} else if (tag.endsWith('CURRENCY')) {
 			// Under ORIGCURRENCY the amount has been converted already; under CURRENCY it hasn't.
 			inForeignCurrency = tag === 'CURRENCY';
@@ -93,7 +94,7 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 
 	if (records.some(({ skip }) => skip !== 'investment')) {
 		for (const each of records) each.date = /^\d{8}/.exec(each.date ?? '')?.[0] ?? each.date;
-		return { records, isCard: seen.card };
+		return { records };
 	}
 	return seen.investment ? 'investment' : seen.error ? 'bankError' : 'noPayments';
 }

@@ -23,6 +23,7 @@ export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 	const records: TaggedRecord[] = [];
 	let block: 'payments' | 'list' | 'investment' = 'payments';
 	let record: TaggedRecord | undefined;
+	let isCard = false;
 	let codes = '';
 
 	const lines = text.split('\n', MOST_LINES + 1);
@@ -41,12 +42,13 @@ export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 		}
 		if (code === '!' && !/^!(option|clear)/i.test(line)) {
 			block = LIST.test(line) ? 'list' : /invst|port/i.test(line) ? 'investment' : 'payments';
+			isCard = /ccard/i.test(line);
 		}
 		const field = FIELDS.get(code);
 		if (!field || block === 'list') return;
 		if (!record) {
 			const skip = block === 'investment' ? block : undefined;
-			records.push((record = { line: index + 1, skip }));
+			records.push((record = { line: index + 1, isCard, skip }));
 		}
 		if (code === 'D' || code === 'T') codes += code;
 		record[field] ||= line.slice(1).trim();
@@ -55,5 +57,5 @@ export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 	if (records.length > STATEMENT_LIMITS.rows) return 'tooBig';
 	if (records.length === 0) return 'noPayments';
 	if (records.every(({ skip }) => skip)) return 'investment';
-	return { records, isCard: /!type: ?ccard/i.test(text) };
+	return { records };
 }

@@ -2,11 +2,18 @@ import type { Draft } from './assemble';
 import { choose, type Question, type ReadOptions } from './statement';
 import { CELL } from './words/cell-words';
 
-/**
- * What the file's form says about its signs, before its rows are weighed. Bank accounts show money
- * out below zero by custom; many cards show it above.
- */
-export type SignForm = 'proven' | 'customary' | 'unknown' | 'doubtful' | 'reversed';
+/** What the file's form says about its signs, before its rows are weighed. */
+export type SignForm =
+	| 'proven'
+	/** A bank account's, which shows money out below zero. Many cards show it above. */
+	| 'customary'
+	/** A seller's, where a sale is money in. */
+	| 'takings'
+	/** A balance follows the signs, but it may be a card's debt. */
+	| 'balanced'
+	| 'unknown'
+	| 'doubtful'
+	| 'reversed';
 
 type Sign = 'asWritten' | 'flipped';
 
@@ -30,12 +37,14 @@ const votesOf = (payments: Draft[]): number =>
 
 const repays = ({ description }: Draft): boolean => CELL.repayment.foundIn(description);
 
+const isThanked = ({ cells }: Draft): boolean => CELL.repaymentReceived.foundIn(cells.join(' '));
+
 /** Whether a row such as "Payment, thank you" is below zero, and no word agrees with its sign. */
 function showsCardSigns(ins: Draft[], outs: Draft[]): boolean {
 	const [someIn, someOut] = [ins.slice(0, SAMPLE), outs.slice(0, SAMPLE)];
 	return (
 		ins.length >= outs.length &&
-		someOut.some(({ cells }) => CELL.repaymentReceived.foundIn(cells.join(' '))) &&
+		someOut.some(isThanked) &&
 		[...someIn, ...someOut].every((payment) => vote(payment) <= 0)
 	);
 }
@@ -43,9 +52,16 @@ function showsCardSigns(ins: Draft[], outs: Draft[]): boolean {
 /** The ways that the signs may run, likeliest first. */
 function possibleSigns(ins: Draft[], outs: Draft[], form: SignForm): Sign[] {
 	if (form === 'reversed') return LIKELY_FLIPPED;
+	if (form === 'takings') return outs.length > 0 ? ['asWritten'] : LIKELY_AS_WRITTEN;
 	const votes = votesOf(ins) + votesOf(outs);
 	const mostlyIn = ins.length > outs.length;
-	const clearlyIncome = votes * 2 > Math.min(ins.length, SAMPLE);
+	// With no minus anywhere, any row that doesn't say that it is income may be spending.
+	const weighed = Math.min(ins.length, SAMPLE);
+	const clearlyIncome = outs.length > 0 ? votes * 2 > weighed : votes === weighed;
+	if (form === 'balanced') {
+		if (!mostlyIn || votes > 0) return ['asWritten'];
+		return votes < 0 ? LIKELY_FLIPPED : LIKELY_AS_WRITTEN;
+	}
 	if (form === 'customary') {
 		if (mostlyIn && votes < 0) return LIKELY_FLIPPED;
 		const isOrdinary = outs.length > 0 || ins.length <= QUIET_MONTH || clearlyIncome;
@@ -61,6 +77,7 @@ function possibleSigns(ins: Draft[], outs: Draft[], form: SignForm): Sign[] {
 		if (onlyRepays) return LIKELY_FLIPPED;
 		if (votes === 0 && !mostlyIn) return ['asWritten'];
 	}
+	if (form === 'doubtful' && ins.length === 0 && outs.every(isThanked)) return ['flipped'];
 	return votes < 0 || (mostlyIn && !clearlyIncome) ? LIKELY_FLIPPED : LIKELY_AS_WRITTEN;
 }
 
@@ -71,7 +88,7 @@ export function settleSign(
 	options: ReadOptions
 ): Question | undefined {
 	if (form === 'proven') return;
-	const payments = drafts.filter((draft) => !draft.skip);
+	const payments = drafts.filter((draft) => !draft.skip && draft.amountMinor);
 	const ins = payments.filter(({ amountMinor = 0 }) => amountMinor > 0);
 	const outs = payments.filter(({ amountMinor = 0 }) => amountMinor < 0);
 	const signs = possibleSigns(ins, outs, form);

@@ -21,6 +21,7 @@ export type SkipReason =
 	| 'badAmount'
 	| 'tooLarge'
 	| 'noDirection'
+	| 'leftOut'
 	| 'otherCurrency'
 	| 'otherTable'
 	| 'investment'
@@ -29,16 +30,20 @@ export type SkipReason =
 
 export type Skipped = { line: number; reason: SkipReason; text: string };
 
+type OptionOf<Answer> = Answer extends Record<string, infer Option> ? Option : NonNullable<Answer>;
+
 /** Something that the file leaves open. The rows follow `chosen`. */
 export type Question = {
 	[Kind in keyof Answers]-?: {
 		kind: Kind;
+		/** The bank's word, if the question is about the rows that have it. */
+		word?: string;
 		/** The likeliest first. */
-		options: NonNullable<Answers[Kind]>[];
-		chosen: NonNullable<Answers[Kind]>;
+		options: OptionOf<Answers[Kind]>[];
+		chosen: OptionOf<Answers[Kind]>;
 		/** A piece of the file that the answer changes. */
 		example: string;
-		/** What each option makes of the example: a day, or an amount in hundredths. */
+		/** What each option makes of the example: a day, or hundredths, which are 0 for no row. */
 		outcomes: (Day | number)[];
 	};
 }[keyof Answers];
@@ -70,4 +75,9 @@ export type Refusal =
 /** The answer given, if it is one of the options, or else the likeliest. */
 export function choose<Option>(options: readonly Option[], answer: Option | undefined): Option {
 	return answer !== undefined && options.includes(answer) ? answer : (options[0] as Option);
+}
+
+export function answered(answers: Answers, { kind, word }: Question, option: string): Answers {
+	const isByWord = kind === 'direction' || kind === 'keep';
+	return { ...answers, [kind]: isByWord ? { ...answers[kind], [word ?? '']: option } : option };
 }

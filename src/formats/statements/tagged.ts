@@ -5,7 +5,7 @@ import { readAmountColumns, signed } from './amount-column';
 import { assemble, joinDescription, markUnusable, type Draft } from './assemble';
 import { readDateColumn } from './date-column';
 import { settleSign, type SignForm } from './sign';
-import type { ReadOptions, SkipReason, Statement } from './statement';
+import type { Question, ReadOptions, SkipReason, Statement } from './statement';
 import { directionNamed } from './words/directions';
 
 /** A payment in OFX or QIF, where tags say which text is which. */
@@ -19,37 +19,34 @@ export type TaggedRecord = {
 	type?: string;
 	category?: string;
 	currency?: string;
+	isCard: boolean;
 	skip?: SkipReason;
 };
 
-export type TaggedFile = { records: TaggedRecord[]; isCard: boolean };
+export type TaggedFile = { records: TaggedRecord[] };
 
-/** A few banks write no signs and leave the direction to the type. Where there are signs, they win. */
+/** A few banks give all amounts one sign and leave the direction to the type. Else the signs win. */
 function signByType(drafts: Draft[], records: TaggedRecord[]): SignForm | undefined {
-	if (drafts.some(({ amountMinor = 0 }) => amountMinor < 0)) return;
+	const hasMinus = drafts.some(({ amountMinor = 0 }) => amountMinor < 0);
+	if (hasMinus && drafts.some(({ amountMinor = 0 }) => amountMinor > 0)) return;
 	const directions = records.map(({ type = '' }) => type).map(remembering(directionNamed));
-	if (!directions.includes(-1)) return;
+	if (!directions.includes(-1) || (hasMinus && !directions.includes(1))) return;
 	drafts.forEach((draft, index) => {
-		if (draft.amountMinor && directions[index] === -1) draft.amountMinor *= -1;
+		const direction = directions[index];
+		if (draft.amountMinor && direction)
+			draft.amountMinor = Math.abs(draft.amountMinor) * direction;
 	});
 	return 'doubtful';
 }
 
-export function* readTagged(
-	{ records, isCard }: TaggedFile,
-	options: ReadOptions
-): Work<Statement> {
+export function* readTagged({ records }: TaggedFile, options: ReadOptions): Work<Statement> {
 	const dateTexts = records.map((record) => record.date ?? '');
 	const amountTexts = records.map((record) => record.amount ?? '');
 	const dates = yield* stretch(0, 0.3, readDateColumn(dateTexts, options));
 	const amounts = yield* stretch(
 		0.3,
 		0.6,
-		readAmountColumns(
-			[amountTexts],
-			{ currency: records[0]?.currency, allowsCents: false },
-			options
-		)
+		readAmountColumns([amountTexts], { currency: records[0]?.currency }, options)
 	);
 	const drafts = records.map((record, index): Draft => {
 		const amount = amounts.columns[0]?.[index];
@@ -66,10 +63,14 @@ export function* readTagged(
 		};
 	});
 	yield* stretch(0.6, 1, markUnusable(drafts, options.today));
-	const sign = settleSign(
-		drafts,
-		signByType(drafts, records) ?? (isCard ? 'unknown' : 'customary'),
-		options
-	);
+	// A card may run its signs the other way from the accounts in the same file.
+	const signOf = (ofCards: boolean): Question | undefined => {
+		const isOurs = (record?: TaggedRecord): boolean => record?.isCard === ofCards;
+		if (!records.some(isOurs)) return;
+		const ours = drafts.filter((_, index) => isOurs(records[index]));
+		const form = signByType(ours, records.filter(isOurs));
+		return settleSign(ours, form ?? (ofCards ? 'unknown' : 'customary'), options);
+	};
+	const sign = signOf(true) ?? signOf(false);
 	return assemble(drafts, [...dates.questions, amounts.question, sign], options);
 }

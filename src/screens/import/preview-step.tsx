@@ -16,10 +16,9 @@ import { Text } from '@/src/components/ui/text';
 import { useSheets } from '@/src/components/ui/use-sheets';
 import { inListOrder, isOffered } from '@/src/domain/categories';
 import type { Id } from '@/src/domain/ids';
-import type { Answers } from '@/src/domain/imports/records';
 import { changeRows, sameShop, tickedTotals, type ReviewRow } from '@/src/domain/imports/review';
 import { typeOf } from '@/src/domain/imports/statement-row';
-import type { Skipped } from '@/src/formats/statements/statement';
+import type { Question, Skipped } from '@/src/formats/statements/statement';
 import { useNewCategory } from '@/src/hooks/use-new-category';
 import { useNotebook } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
@@ -41,7 +40,7 @@ type Props = {
 	busy: boolean;
 	onShare: (shared: boolean) => void;
 	onEdit: Importer['editRows'];
-	onAnswer: (answer: Answers) => unknown;
+	onAnswer: (question: Question, option: string) => unknown;
 	onColumns: () => void;
 	onConfirm: () => unknown;
 	onBack: () => void;
@@ -105,7 +104,11 @@ export function PreviewStep({
 		<View className="gap-3 border-b border-line px-5 pb-3">
 			<PreviewSummary fileName={preview.fileName} totals={totals} />
 			{statement.questions.map((question) => (
-				<QuestionCard key={question.kind} question={question} onAnswer={onAnswer} />
+				<QuestionCard
+					key={[question.kind, question.word].join()}
+					question={question}
+					onAnswer={onAnswer}
+				/>
 			))}
 			<PreviewNotices
 				preview={preview}

@@ -6,28 +6,30 @@ import { View } from 'react-native';
 import { RadioChip } from '@/src/components/ui/chip';
 import { Icon } from '@/src/components/ui/icon';
 import { Text } from '@/src/components/ui/text';
-import type { Answers } from '@/src/domain/imports/records';
 import type { Question } from '@/src/formats/statements/statement';
 import { useFormats } from '@/src/i18n/formats-context';
 
-type Props = { question: Question; onAnswer: (answer: Answers) => unknown };
+type Props = { question: Question; onAnswer: (question: Question, option: string) => unknown };
 
 /** Asks by example: one piece of the file, and what each answer would make of it. */
 export function QuestionCard({ question, onAnswer }: Props): ReactNode {
 	const { t } = useTranslation();
 	const { day, money } = useFormats();
 	const { kind, options, chosen, outcomes } = question;
-	const title = t(`import.questions.${kind}`, {
+	const asked = kind === 'direction' ? 'sign' : kind;
+	const title = t(`import.questions.${asked}`, {
 		example: question.example || t('import.preview.noDescription'),
 	});
 
 	function label(outcome: string | number): string {
 		if (typeof outcome === 'string') {
 			if (kind === 'currency') return outcome;
+			if (outcome === 'keep' || outcome === 'skip') return t(`import.answers.${outcome}`);
 			return outcome ? day(outcome, 'long', { year: 'always' }) : t('import.reasons.badDate');
 		}
 		const size = money(Math.abs(outcome));
-		if (kind !== 'sign') return size;
+		if (asked !== 'sign') return size;
+		if (outcome === 0) return t('import.answers.skip');
 		return `${t(outcome < 0 ? 'import.preview.out' : 'import.preview.in')} · ${size}`;
 	}
 
@@ -46,7 +48,7 @@ export function QuestionCard({ question, onAnswer }: Props): ReactNode {
 						active={option === chosen}
 						label={label(outcomes[index] ?? option)}
 						className="grow justify-center"
-						onPress={() => onAnswer({ [kind]: option })}
+						onPress={() => onAnswer(question, option)}
 					/>
 				))}
 			</View>

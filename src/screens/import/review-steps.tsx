@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '@/src/components/ui/go-back';
 import { confirmImport } from '@/src/domain/imports/actions';
 import { tickedTotals } from '@/src/domain/imports/review';
+import { answered } from '@/src/formats/statements/statement';
 import { useDraftId } from '@/src/hooks/use-draft-id';
 import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
 import { useSave } from '@/src/hooks/use-save';
@@ -58,7 +59,9 @@ export function ReviewSteps({ preview, importer }: Props): ReactNode {
 			busy={saving || (importer.busy ?? false)}
 			onShare={setShared}
 			onEdit={importer.editRows}
-			onAnswer={(answer) => importer.reread({ answers: { ...reading.answers, ...answer } })}
+			onAnswer={(question, option) =>
+				importer.reread({ answers: answered(reading.answers, question, option) })
+			}
 			onColumns={() => setMapping(true)}
 			onConfirm={confirm}
 			onBack={importer.edited ? goBack : importer.close}

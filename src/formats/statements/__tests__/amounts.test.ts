@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { read } from './read';
+import { dated, read } from './read';
 
 const withAmounts = (...amounts: string[]) =>
 	['Date;Description;Amount', ...amounts.map((amount) => `2026-03-04;Kiosk;${amount}`)].join(
@@ -29,6 +29,7 @@ describe('an amount', () => {
 		'-1234.5000',
 		'-1234.4999999',
 		'-1.2345E+03',
+		'-1234.50 (with 4.50 tip)',
 	])('keeps its size and sign in %s', (text) => {
 		expect(read(withAmounts(text))).toMatchObject({ amounts: [-123450], asks: [] });
 	});
@@ -39,7 +40,7 @@ describe('an amount', () => {
 		]);
 	});
 
-	it.each(['4.5.0', '12,34,5', 'about 4', '4k', 'NaN', '#VALUE!', '4-5'])(
+	it.each(['4.5.0', '12,34,5', 'about 4', '4k', 'NaN', '#VALUE!', '4-5', '4.50 (pending)'])(
 		'is skipped, not guessed, in %s',
 		(text) => {
 			expect(read(withAmounts('-1.00', text, '-2.00')).skips).toEqual(['3 badAmount']);
@@ -74,6 +75,10 @@ describe('the mark in 1.234', () => {
 		});
 	});
 
+	it('is not settled by a currency whose prices have cents', () => {
+		expect(read(withAmounts('-4.500 EUR')).asks).toEqual(['units']);
+	});
+
 	it('is asked about when nothing settles it', () => {
 		expect(read(withAmounts('-1.234'))).toMatchObject({ amounts: [-123400], asks: ['units'] });
 		expect(read(withAmounts('-1.234'), { answers: { units: 'decimal' } }).amounts).toEqual([
@@ -89,6 +94,10 @@ it('asks whether large bare numbers are cents, where prices are small', () => {
 		amounts: [-450, -18000],
 		asks: ['units'],
 	});
+});
+
+it('reads bare numbers as cents under a header that says so', () => {
+	expect(read(dated('amount_cents', '-450'))).toMatchObject({ amounts: [-450], asks: [] });
 });
 
 describe('the direction', () => {
@@ -119,12 +128,67 @@ describe('the direction', () => {
 		}
 	);
 
-	it('is asked about when a column chosen by hand holds two unknown codes', () => {
+	it('is asked about for each unknown word beside unsigned amounts', () => {
 		const file = 'Date,Amount,Way\n2026-03-04,4.50,O\n2026-03-04,2.00,O\n2026-03-05,20.00,I';
-		expect(read(file, { columns: { date: 0, amount: 1, direction: 2 } })).toMatchObject({
+		const columns = { date: 0, amount: 1, direction: 2 };
+		expect(read(file, { columns })).toMatchObject({
 			amounts: [-450, -200, 2000],
-			asks: ['sign'],
+			asks: ['direction', 'direction'],
 		});
+		expect(
+			read(file, { columns, answers: { direction: { O: 'in', I: 'neither' } } })
+		).toMatchObject({ amounts: [450, 200], skips: ['4 noDirection'] });
+	});
+
+	it('does not take D for a debit beside a W', () => {
+		const rows = ['Kiosk,W,4.50', 'Bus,W,2.00', 'Gran,D,20.00'];
+		expect(read(dated('Name,Type,Amount', ...rows))).toMatchObject({
+			amounts: [-450, -200, 2000],
+			asks: ['direction', 'direction'],
+		});
+	});
+
+	it('of unknown words is learnt from the balance', () => {
+		const rows = ['Kiosk,W,4.50,95.50', 'Bus,W,2.00,93.50', 'Gran,Z,20.00,113.50'];
+		expect(read(dated('Name,Type,Amount,Balance', ...rows))).toMatchObject({
+			amounts: [-450, -200, 2000],
+			asks: [],
+		});
+	});
+
+	it("does not count a wallet's top-ups as spending", () => {
+		const file = dated('Name,Spent,Type', 'Kiosk,4.50,Purchase', 'Station,20.00,Top up');
+		expect(read(file)).toMatchObject({ amounts: [-450, 2000], asks: ['direction'] });
+	});
+
+	it("does not count a seller's sales as spending", () => {
+		const file = dated('Type,Name,Gross,Fee,Net', 'Sale,Coat,25.00,2.50,22.50');
+		expect(read(file).amounts).toEqual([2250]);
+	});
+
+	it('does not come from the kind of card', () => {
+		const file = dated('Name,Amount,Card type', 'Kiosk,4.50,Debit', 'Bus,2.00,Credit');
+		expect(read(file)).toMatchObject({ amounts: [-450, -200], asks: ['sign'] });
+	});
+
+	it.each([
+		[
+			'a balance that rises with debits',
+			'Debit,Credit,Balance',
+			',4.50,95.50',
+			'20.00,,115.50',
+		],
+		['credits with and without a minus', 'Debit,Credit', ',-4.50', ',20.00'],
+		['a lone unsigned amount beside a balance', 'Amount,Balance', '4.50,95.50'],
+		[
+			'unsigned rows that only mostly say income',
+			'Name,Amount',
+			'May wages,80',
+			'Shop refund,9',
+			'Bus,2',
+		],
+	])('is asked about for %s', (_, header, ...rows) => {
+		expect(read(dated(header, ...rows)).asks).toEqual(['sign']);
 	});
 
 	it('is not made up for a row whose word is neither', () => {
@@ -235,6 +299,10 @@ describe('a fee', () => {
 		expect(read(withBalance('')).asks).toEqual(['fees']);
 	});
 
+	it("adds to a card's purchase, which is written above zero", () => {
+		expect(read(dated('Name,Amount,Fee', 'Cash,20.00,1.00')).amounts).toEqual([-2100]);
+	});
+
 	it('is not taken twice from a net amount', () => {
 		expect(read('Date,Gross,Fee,Net\n2026-03-04,-20.00,-1.00,-21.00').amounts).toEqual([-2100]);
 	});
@@ -266,6 +334,11 @@ describe('currencies', () => {
 			2026-03-04,USD,-5.00,EUR,-4.50
 			2026-03-05,USD,-9.00,USD,-9.00`;
 		expect(read(file).asks).toEqual(['currency']);
+	});
+
+	it('are kept apart though a code is unknown', () => {
+		const file = dated('Amount,Currency', '-4.50,EUR', '-2.00,EUR', '-9.00,USDT');
+		expect(read(file)).toMatchObject({ amounts: [-450, -200], asks: ['currency'] });
 	});
 
 	it('are not found in a word that spells a code', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { CLEAN, read } from './read';
+import { CLEAN, dated, read } from './read';
 
 describe('a description', () => {
 	it.each([
@@ -131,7 +131,7 @@ describe('a row', () => {
 		['an unquoted decimal comma', 'Date,Name,Amount\n2026-03-04,Kiosk,-4,50', '2 damaged'],
 		[
 			'a comma that moves a debit under credit',
-			'Date,Name,Debit,Credit\n2026-03-03,Bus,2.00,\n2026-03-03,Bus,2.00,\n2026-03-04,Kiosk, Inc,4.50,',
+			dated('Name,Note,Debit,Credit', 'Bus,,2.00,', 'Bus,,2.00,', 'Kiosk, Inc,,4.50,'),
 			'4 damaged',
 		],
 		[
@@ -141,6 +141,65 @@ describe('a row', () => {
 		],
 	])('is listed, not misread, after %s', (_, file, skip) => {
 		expect(read(file).skips).toEqual([skip]);
+	});
+
+	it('is mended when an unquoted comma spills its words into the money', () => {
+		const file = dated('Name,Debit,Credit', 'Bus,2.00,', 'Bus,2.00,', 'Kiosk, Inc,4.50,');
+		expect(read(file).rows[2]).toMatchObject({ description: 'Kiosk, Inc', amountMinor: -450 });
+	});
+
+	it('is asked about when its status is unknown, unless most rows have that one', () => {
+		const file = dated(
+			'Name,Amount,Status',
+			'Kiosk,-4.50,Fine',
+			'Bus,-2.00,Fine',
+			'Gym,-9.00,Stuck'
+		);
+		expect(read(file).questions).toMatchObject([{ kind: 'keep', example: 'Status: Stuck' }]);
+		expect(read(file, { answers: { keep: { Stuck: 'skip' } } }).skips).toEqual(['4 leftOut']);
+	});
+
+	it.each([
+		[
+			'says that it is not completed',
+			'Name,Amount,Status',
+			'A,-4.50,Completed',
+			'B,-2.00,Not completed',
+		],
+		[
+			'leaves the balance still',
+			'Name,Amount,Balance',
+			'A,-1,99',
+			'B,-2,97',
+			'C,-70,97',
+			'D,-3,94',
+		],
+		[
+			'is the sum of the others',
+			'Name,Amount',
+			'A,-4.50',
+			'B,-2.10',
+			'C,-7.00',
+			'Samtals,-13.60',
+		],
+		['may be a last balance', 'Name,Amount', 'A,-4.50', 'B,-2.10', 'Balance today,93.40'],
+	])('is asked about when it %s', (_, header, ...rows) => {
+		expect(read(dated(header, ...rows)).asks).toEqual(['keep']);
+	});
+
+	it.each([
+		['a column of yes and no', 'Name,Amount,Pending', 'false', 'false', 'true'],
+		["a second date's place", 'Name,Amount,Value date', '2026-03-04', '2026-03-04', 'Pending'],
+		['a column of types', 'Name,Amount,Type', 'Card', 'Transfer', 'Pending'],
+	])('is skipped when it is marked pending in %s', (_, header, ...marks) => {
+		const file = dated(header, ...marks.map((mark) => `Kiosk,-4.50,${mark}`));
+		expect(read(file)).toMatchObject({ skips: ['4 pending'], asks: [] });
+	});
+
+	it('is not taken for the closing balance that is labelled under it', () => {
+		expect(read(`${dated('Name,Amount', 'Kiosk,-4.50')}\n,Carried forward,`).amounts).toEqual([
+			-450,
+		]);
 	});
 
 	it('has a description that fits a note', () => {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { CLEAN, open, read } from './read';
+import { CLEAN, dated, open, read } from './read';
 
 describe('a header', () => {
 	it.each([
@@ -98,6 +98,22 @@ describe('a header', () => {
 		expect(read('2026-03-04,Lessons,20.00,22.00,-0.50').asks).toEqual(['columns']);
 	});
 
+	it.each([
+		['two amounts of equal standing', 'Amount A,Amount B', '-4.50,-5.00'],
+		['an unknown column that may be a fee', 'Amount,Toll', '-20.00,1.50'],
+		["a till's takings beside its expenses", 'Food,Drinks,Expenses', '820.00,120.00,55.00'],
+		['both sides on one row', 'Income,Expenses', '820.00,55.00'],
+		['two dates months apart', 'Other date,Amount', '2026-09-01,-4.50'],
+	])('does not settle the columns, given %s', (_, header, row) => {
+		expect(read(dated(header, row)).asks).toContain('columns');
+	});
+
+	it('that calls the balance a total does not pass it off as the amount', () => {
+		const file =
+			'Date,Name,Amount,Total\n2026-03-04,Kiosk,-4.50,95.50\n2026-03-25,Gran,20.00,115.50';
+		expect(read(file)).toMatchObject(CLEAN);
+	});
+
 	it('tells the amount and the date from their decoys', () => {
 		const file = `
 			Id,Value date,Booking date,Balance,Exchange rate,Local amount,Amount,Payee,Payee account
@@ -163,7 +179,16 @@ describe('the table', () => {
 		expect(read(file)).toMatchObject({ ...CLEAN, skips: ['2 otherTable'] });
 	});
 
+	it('does not drop the payments above its header unlisted', () => {
+		const above = '2026-03-01,Bus,-2.00\n2026-03-02,Bus,-2.00\n';
+		expect(read(above + dated('Name,Amount', 'Kiosk,-4.50')).skips).toEqual([
+			'1 otherTable',
+			'2 otherTable',
+		]);
+	});
+
 	it.each([
+		'Date,Value date,ISIN,Amount\n2026-03-04,2026-03-04,XS0000000009,0.19',
 		'Date,Name of fund,Units,Amount\n2026-03-04,World,2.5,50.00',
 		'Symbol,Day,Quantity,Price,Market\nABC,2026-03-04,2,25.00,X\nDate,Name,Amount\n2026-03-05,Tax,-0.20',
 	])('is refused when it lists trades, or follows a list of them', (file) => {

@@ -55,6 +55,17 @@ describe('OFX', () => {
 		expect(read(unsigned)).toMatchObject({ amounts: [-450, 2000], asks: ['sign'] });
 	});
 
+	it('asks before it takes credits that all have a minus for spending', () => {
+		const file = ofx(payment('-4.50', '<TRNTYPE>DEBIT') + payment('-20', '<TRNTYPE>CREDIT'));
+		expect(read(file)).toMatchObject({ amounts: [-450, 2000], asks: ['sign'] });
+	});
+
+	it("does not let an account's signs vouch for a card's", () => {
+		const card = `<CCSTMTRS>${payment('4.50')}</CCSTMTRS>`;
+		const file = ofx(payment('-2.00') + payment('-3.00')).replace('</OFX>', `${card}</OFX>`);
+		expect(read(file)).toMatchObject({ amounts: [-200, -300, -450], asks: ['sign'] });
+	});
+
 	it('tells an amount in another currency from one that was converted', () => {
 		const abroad = (tag: string) =>
 			payment('-9.00', `<${tag}><CURRATE>0.9<CURSYM>USD</${tag}>`);

@@ -11,6 +11,11 @@ export const CLEAN = {
 	asks: [],
 };
 
+/** A CSV file whose rows are all on one day. */
+export function dated(header: string, ...rows: string[]): string {
+	return [`Date,${header}`, ...rows.map((row) => `2026-03-04,${row}`)].join('\n');
+}
+
 /** Text may be indented with tabs, as in a template string. */
 export function open(file: string | Uint8Array) {
 	const bytes =

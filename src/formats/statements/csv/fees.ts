@@ -1,61 +1,48 @@
-import type { AmountColumn } from '../amount-column';
+import type { Draft } from '../assemble';
 import { choose, type Question, type ReadOptions } from '../statement';
-import { vocabulary } from '../words/vocabulary';
-import type { Amounts, MoneyColumns } from './read-money';
+import { HEADER } from '../words/header-words';
+import type { MoneyTable } from './money';
 
 type Use = 'included' | 'extra';
 
-const INCLUSIVE = vocabulary('net, neto, netto, total, líquido, incl, including, 正味');
+/** A payment that has a fee beside it. */
+export type Charge = { draft: Draft; fee: number; balance: number | undefined };
 
-function provenUse(
-	values: Amounts,
-	charged: Amounts,
-	fees: AmountColumn,
-	table: MoneyColumns
-): Use | undefined {
+const amountIf = (use: Use, { draft, fee }: Charge): number =>
+	(draft.amountMinor ?? 0) - (use === 'extra' ? fee : 0);
+
+function provenUse(charges: Charge[], drafts: Draft[], table: MoneyTable): Use | undefined {
 	// The balance before a payment may be anywhere, where rows of several currencies are mixed.
 	const known = new Set(table.balances);
-	const addingUp = (amounts: Amounts): number =>
-		table.balances.filter(
-			(after, row) =>
-				fees[row]?.size && after !== undefined && known.has(after - (amounts[row] || NaN))
+	const addingUp = (use: Use): number =>
+		charges.filter((charge) =>
+			[1, -1].some((way) => known.has((charge.balance ?? NaN) + way * amountIf(use, charge)))
 		).length;
-	const lean = addingUp(charged) - addingUp(values);
+	const lean = addingUp('extra') - addingUp('included');
 	if (lean !== 0) return lean > 0 ? 'extra' : 'included';
-	if (INCLUSIVE.foundIn(table.header[table.columns.amount ?? table.columns.debit ?? -1] ?? ''))
-		return 'included';
+	if (HEADER.inclusive.foundIn(table.moneyName)) return 'included';
 	// A fee with a row of its own is counted there.
-	const amounts = new Set(values);
-	const haveOwnRows = fees.every(
-		(fee, row) => !fee?.size || !values[row] || amounts.has(-fee.size)
-	);
-	return haveOwnRows ? 'included' : undefined;
+	const amounts = new Set(drafts.map(({ amountMinor }) => amountMinor));
+	return charges.every(({ fee }) => amounts.has(-fee)) ? 'included' : undefined;
 }
 
-/** Takes a fee column off the amounts, if the bank hasn't already. */
-export function applyFees(
-	values: Amounts,
-	fees: AmountColumn,
-	table: MoneyColumns,
+/** Takes the fees off their payments, if the bank hasn't already. */
+export function settleFees(
+	all: Charge[],
+	drafts: Draft[],
+	table: MoneyTable,
 	options: ReadOptions
-): { values: Amounts; question?: Question } {
-	if (!fees.some((fee) => fee?.size)) return { values };
-	const charged = values.map((value, row) => {
-		const fee = fees[row]?.size;
-		return fee ? (value ?? 0) - fee : value;
-	});
-	// A fee with no amount beside it can't be inside one.
-	const results = { included: values.map((value, row) => value || charged[row]), extra: charged };
-	const proven = provenUse(values, charged, fees, table);
-	if (proven) return { values: results[proven] };
-
-	const uses: Use[] = ['extra', 'included'];
+): Question | undefined {
+	const charges = all.filter(({ draft }) => !draft.skip && draft.amountMinor);
+	const [first] = charges;
+	const proven = first ? provenUse(charges, drafts, table) : 'included';
+	const uses: Use[] = proven ? [proven] : ['extra', 'included'];
 	const chosen = choose(uses, options.answers?.fees);
-	const row = fees.findIndex((fee, index) => fee?.size && values[index]);
-	const example = table.texts('description')[row] ?? '';
-	const outcomes = uses.map((use) => results[use][row] ?? 0);
-	return {
-		values: results[chosen],
-		question: { kind: 'fees', options: uses, chosen, example, outcomes },
-	};
+	const outcomes = first ? uses.map((use) => amountIf(use, first)) : [];
+	for (const charge of all) {
+		// A fee with no amount beside it can't be inside one.
+		charge.draft.amountMinor = amountIf(charge.draft.amountMinor ? chosen : 'extra', charge);
+	}
+	if (!first || proven) return;
+	return { kind: 'fees', options: uses, chosen, example: first.draft.description, outcomes };
 }

@@ -1,5 +1,6 @@
 import { inSteps, type Work } from '@/src/work/steps';
 
+import { readWrittenAmount } from '../amount-text';
 import { CELL } from '../words/cell-words';
 import { HEADER } from '../words/header-words';
 import { isHeader, isLabels, isPayment, type Row } from './row-kinds';
@@ -9,7 +10,7 @@ export type Table = {
 	titles: Row[];
 	/** Empty if the file has no header. */
 	header: string[];
-	/** The rows after the header, footers included. */
+	/** The rows after the header, footers included, and other tables' rows, to be listed as skipped. */
 	rows: Row[];
 	/** How many cells most rows have. */
 	width: number;
@@ -27,7 +28,7 @@ const LONGEST_PREAMBLE = 200;
 
 const filled = (cells: string[]): number => cells.filter(Boolean).length;
 
-function commonest<Value>(counted: [Value, number][]): Value | undefined {
+export function commonest<Value>(counted: [Value, number][]): Value | undefined {
 	const totals = new Map<Value, number>();
 	for (const [value, count] of counted) totals.set(value, (totals.get(value) ?? 0) + count);
 	return [...totals].sort((a, b) => b[1] - a[1])[0]?.[0];
@@ -49,6 +50,14 @@ function realigned(header: string[], payments: Row[]): string[] {
 	return names;
 }
 
+/** The rows outside any table that may be payments. A lone one is a title with the balance. */
+function strays(titles: Row[]): Row[] {
+	const rows = titles.filter(({ cells }) => filled(cells) > 2 && cells.some(readWrittenAmount));
+	const skip =
+		rows.filter(({ cells }) => isPayment(cells)).length > 1 ? 'otherTable' : 'notAPayment';
+	return rows.map((row) => ({ ...row, skip }));
+}
+
 /** For a file with no header, or one in words that we don't know. */
 function unnamedTable(rows: Row[]): Table | undefined {
 	const start = rows.slice(0, LONGEST_PREAMBLE);
@@ -59,7 +68,8 @@ function unnamedTable(rows: Row[]): Table | undefined {
 	const at = rows.indexOf(first);
 	const above = rows[at - 1]?.cells ?? [];
 	const header = isLabels(above) && filled(above) > Math.max(1, width / 2) ? above : [];
-	return { titles: rows.slice(0, at), header, rows: rows.slice(at), width };
+	const titles = rows.slice(0, at);
+	return { titles, header, rows: [...strays(titles), ...rows.slice(at)], width };
 }
 
 /** Whether the row is a title such as "Pending payments", rather than a sentence about them. */
@@ -98,10 +108,12 @@ export function* findTable(rows: Row[]): Work<Table | undefined> {
 		titles,
 		header: realigned(main.header, payments),
 		width: usualWidth(payments) || main.header.length,
-		rows: tables.flatMap((section) =>
-			section.key === key
-				? section.rows
-				: section.rows.map((row): Row => ({ ...row, skip: row.skip ?? 'otherTable' }))
+		rows: strays(titles).concat(
+			sections.flatMap((section) => {
+				if (section.key === key) return section.rows;
+				if (paymentsIn(section).length === 0) return strays(section.rows);
+				return section.rows.map((row): Row => ({ ...row, skip: row.skip ?? 'otherTable' }));
+			})
 		),
 	};
 }

@@ -1,66 +1,49 @@
 import type { Columns } from '@/src/domain/imports/records';
 
-import { CELL } from '../words/cell-words';
 import { currencyInHeader } from '../words/currencies';
-import { directionNamed, headsDirections } from '../words/directions';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
-import { guessMoney, roleNamed } from './guess-money';
-import { best, type Survey } from './survey';
+import { areFarApart, isMoneySettled } from './doubts';
+import { guessMoney } from './guess-money';
+import { actsAsStatus, directionsIn, guessDirections, guessStatus } from './guess-words';
+import { amountsIn, type MoneyColumns } from './money-columns';
+import { best, leaders, variety, type Survey } from './survey';
 
-const variety = ({ values }: Survey): number => new Set(values).size;
-
-const directionsIn = ({ values }: Survey): number =>
-	new Set([...new Set(values)].map(directionNamed).filter(Boolean)).size;
-
-function guessDate(surveys: Survey[]): Survey | undefined {
+/** The likeliest column of dates, then any with as good a claim that would give quite other days. */
+function guessDates(surveys: Survey[]): Survey[] {
 	const dates = surveys.filter(({ holds }) => holds === 'dates');
 	const fullest = Math.max(...dates.map(({ values }) => values.length));
-	const score = ({ name, values }: Survey): number =>
+	const claim = ({ name, values }: Survey): number =>
 		Number(HEADER.date.foundIn(name)) * 2 -
 		Number(HEADER.sideDate.foundIn(name)) * 2.5 -
 		Number(!HEADER.date.foundIn(name) && values.every((value) => /^\d+$/.test(value))) -
 		Number(values.length < fullest * 0.6) * 4;
-	return best(dates, score) ?? surveys.find(({ name }) => HEADER.date.foundIn(name));
-}
-
-function guessStatus(words: Survey[]): Survey | undefined {
-	const isStatus = (value: string): boolean =>
-		value.length < 25 &&
-		[CELL.booked, CELL.pending, CELL.declined].some((kind) => kind.foundIn(value));
-	const named = words.filter(({ name }) => TEXT_HEADER.status.foundIn(name));
-	const unnamed = words.filter(
-		({ name }) => !TEXT_HEADER.description.foundIn(name) && !TEXT_HEADER.party.foundIn(name)
+	// One day on every row, beside several, is the statement's own.
+	const isVaried = dates.some((column) => variety(column) > 2);
+	const score = (column: Survey): number =>
+		claim(column) - Number(isVaried && variety(column) < 2) / 4;
+	const [date = surveys.find(({ name }) => HEADER.date.foundIn(name)), ...peers] = leaders(
+		dates,
+		score
 	);
-	return (
-		named.find(({ values }) => values.some(isStatus)) ??
-		unnamed.find(({ values }) => words.length > 1 && values.every(isStatus)) ??
-		named[0]
-	);
-}
-
-function guessDirection(surveys: Survey[]): Survey | undefined {
-	// A column of nothing but "No", "IN" or "C" more likely means something else.
-	const likely = surveys.filter(
-		(column) =>
-			column.holds === 'directions' &&
-			(directionsIn(column) > 1 ||
-				headsDirections(column.name) ||
-				column.values.some((value) => /^(...|[cd]r|\+|[^ -~]{2})/i.test(value)))
-	);
-	return best(
-		likely,
-		(column) => 2 * directionsIn(column) + Number(headsDirections(column.name))
-	);
+	if (!date) return [];
+	return [date, ...peers.filter((other) => areFarApart(date, other))];
 }
 
 /** The currency column that belongs to the amount rather than to a price abroad. */
-function guessCurrency(surveys: Survey[], money: Survey | undefined): Survey | undefined {
+function guessCurrency(surveys: Survey[], columns: MoneyColumns): Survey | undefined {
+	const [chosen, values] = [Object.values(columns), amountsIn(columns)];
+	const money = columns.amount ?? columns.debit;
 	if (!money || currencyInHeader(money.name)) return;
-	const isOtherAmount = (column: Survey | undefined): boolean =>
-		column?.holds === 'numbers' &&
-		roleNamed(column.name) === 'amount' &&
-		!/gross|brut/i.test(column.name) &&
-		column.amounts.some((amount, row) => amount && amount.size !== money.amounts[row]?.size);
+	const isOtherAmount = (column: Survey | undefined): boolean => {
+		if (!column || chosen.includes(column) || /gross|brut/i.test(column.name)) return false;
+		const same = column.amounts.flatMap((each, row) =>
+			each ? each.size === Math.abs(values[row] ?? 0) : []
+		);
+		// Under any name, a price abroad is the same as the amount on the rows at home.
+		const isAmount =
+			column.role === 'amount' || (column.role === 'unknown' && same.includes(true));
+		return isAmount && same.includes(false);
+	};
 	// Another amount claims the currency beside it, unless it has one on its far side.
 	const isClaimed = ({ index }: Survey): boolean =>
 		[-1, 1].some(
@@ -72,7 +55,7 @@ function guessCurrency(surveys: Survey[], money: Survey | undefined): Survey | u
 	const own = surveys.filter(
 		(column) =>
 			column.holds === 'currencies' &&
-			!HEADER.foreign.foundIn(column.name) &&
+			(!HEADER.foreign.foundIn(column.name) || HEADER.foreign.foundIn(money.name)) &&
 			column.values.length >= money.values.length &&
 			(column.index === money.index + 1 || !isClaimed(column))
 	);
@@ -148,8 +131,9 @@ function guessDescriptions(words: Survey[], rows: number): Survey[] {
 
 /** Content narrows down what each column can be, and the header's words choose among what is left. */
 export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boolean } {
-	const date = guessDate(surveys);
+	const [date, ...otherDates] = guessDates(surveys);
 	const money = guessMoney(surveys);
+	const main = money.amount ?? money.debit;
 	const words = surveys.filter(
 		(column) =>
 			column.holds === 'words' ||
@@ -158,23 +142,39 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 	);
 	const status = guessStatus(words);
 	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));
-	const taken = [status, category, guessPayer(surveys)];
-	const [description, details] = guessDescriptions(
-		words.filter((column) => !taken.includes(column)),
-		date?.values.length || 1
+	const taken = [status, category, guessPayer(surveys), ...Object.values(money)];
+	const free = (column: Survey): boolean => !taken.includes(column);
+	const [description, details] = guessDescriptions(words.filter(free), date?.values.length || 1);
+	const kinds = surveys.filter(
+		(column) => column === category || (free(column) && (column !== description || details))
 	);
-	const { amount, debit } = money.columns;
+	// A wallet's one column of money spent holds its top-ups too.
+	const [direction, ...otherDirections] =
+		main && !money.credit ? guessDirections(surveys, kinds, main) : [];
 
-	const columns: Columns = {
-		...money.columns,
-		date: date?.index,
-		description: description?.index,
-		details: details?.index,
-		direction: amount === undefined ? undefined : guessDirection(surveys)?.index,
-		category: category?.index,
-		currency: guessCurrency(surveys, surveys[amount ?? debit ?? -1])?.index,
-		status: status?.index,
+	const found: Partial<Record<keyof Columns, Survey>> = {
+		...money,
+		...(direction && { amount: main, debit: undefined }),
+		date,
+		description,
+		details,
+		direction,
+		category,
+		currency: guessCurrency(surveys, money),
+		status:
+			status ??
+			words.find(
+				(column) => column !== direction && words.length > 1 && actsAsStatus(column, main)
+			),
 	};
-	const found = Object.entries(columns).filter(([, index]) => index !== undefined);
-	return { columns: Object.fromEntries(found), sure: money.sure && date !== undefined };
+	const columns = Object.entries(found).flatMap(([role, column]) =>
+		column ? [[role, column.index]] : []
+	);
+	return {
+		columns: Object.fromEntries(columns),
+		sure:
+			date !== undefined &&
+			otherDates.length + otherDirections.length === 0 &&
+			isMoneySettled(money, surveys),
+	};
 }

@@ -7,9 +7,11 @@ import { assemble, joinDescription, markUnusable, type Draft } from '../assemble
 import { settleSign } from '../sign';
 import type { ReadOptions, Statement } from '../statement';
 import { currencyInHeader, currencyNamed, isCurrencyCode } from '../words/currencies';
-import { TEXT_HEADER } from '../words/header-words';
-import { applyFees } from './fees';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
+import { stillRows } from './balance';
+import { settleFees, type Charge } from './fees';
 import { cellsAt } from './find-table';
+import { markSums, settleDirections, settleStatuses, settleSuspects } from './open-words';
 import { readOwnExport } from './own-export';
 import { readDates } from './read-dates';
 import { readMoney } from './read-money';
@@ -46,8 +48,11 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const texts = (role: keyof Columns): string[] => cellsAt(file, columns[role]);
 	const dates = yield* stretch(0, 0.2, readDates(file, columns.date, options));
 
-	const ownCurrency = currencyInHeader(header[columns.amount ?? columns.debit ?? -1] ?? '');
-	const currencies = texts('currency').map(remembering(currencyNamed));
+	const moneyName = header[columns.amount ?? columns.debit ?? -1] ?? '';
+	const ownCurrency = currencyInHeader(moneyName);
+	const currencies = texts('currency').map(
+		remembering((cell) => currencyNamed(cell) ?? /^[A-Z]{3,5}$/.exec(cell)?.[0])
+	);
 	const markedLike =
 		ownCurrency ??
 		currencies.find(Boolean) ??
@@ -56,13 +61,16 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const written = yield* stretch(
 		0.2,
 		0.5,
-		readAmountColumns(moneyTexts, { currency: markedLike, allowsCents: true }, options)
+		readAmountColumns(
+			moneyTexts,
+			{ currency: markedLike, cents: HEADER.cents.foundIn(moneyName) ? 'named' : 'possible' },
+			options
+		)
 	);
 	const [amount = [], debit = [], credit = [], balance = [], fee = []] = written.columns;
 	const balances = balance.map((each) => each && signed(each));
-	const table = { header, columns, texts, amount, debit, credit, balances };
+	const table = { header, moneyName, columns, texts, amount, debit, credit, balances };
 	const money = readMoney(table);
-	const fees = applyFees(money.values, fee, table, options);
 
 	// A sign that currencies share, such as $, gives way to the header's.
 	const currencyOf = (row: number): string | undefined => {
@@ -73,12 +81,15 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const categories = texts('category');
 	const faultOf = rowFaults(file, columns);
 	const drafts: Draft[] = [];
-	const doubted: Draft[] = [];
+	const byRow: Draft[] = [];
+	const charges: Charge[] = [];
 	yield* stretch(
 		0.5,
 		0.7,
 		inSteps(rows, ({ line, cells, skip }, row) => {
-			const amountMinor = fees.values[row];
+			const charged = fee[row]?.size;
+			const isFeeAlone = charged && !cells[columns.amount ?? -1];
+			const amountMinor = money.values[row] ?? (isFeeAlone ? 0 : undefined);
 			const above = drafts[drafts.length - 1];
 			const isUndated = !cells[columns.date ?? -1];
 			// Some banks date only each day's first row. The balance tells the others from totals.
@@ -94,7 +105,6 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 				currency: currencyOf(row),
 			};
 			draft.skip = skip ?? faultOf(draft);
-			if (draft.date && money.undirected?.has(row)) draft.skip ??= 'noDirection';
 			const isRunOn =
 				draft.skip === 'notAPayment' &&
 				draft.description &&
@@ -102,10 +112,21 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 				rows[row - 1]?.line === line - 1;
 			if (isRunOn && above?.date) above.description += ` ${draft.description}`;
 			else drafts.push(draft);
-			if (money.doubted?.has(row)) doubted.push(draft);
+			byRow.push(draft);
+			if (charged) charges.push({ draft, fee: charged, balance: balances[row] });
 		})
 	);
 	yield* stretch(0.7, 1, markUnusable(drafts, options.today));
-	const sign = settleSign(money.doubted ? doubted : drafts, money.form, options);
-	return assemble(drafts, [...dates.questions, written.question, sign, fees.question], options);
+	const draftsAt = (some: Iterable<number> = []): Draft[] =>
+		[...some].flatMap((row) => byRow[row] ?? []);
+	const suspects = [...markSums(drafts), ...draftsAt(stillRows(balances, money.values))];
+	// Each of these works on what the one before has left.
+	const questions = [
+		...settleStatuses(drafts, columns.status, header, options),
+		...settleSuspects(suspects, options),
+		settleSign(money.doubted ? draftsAt(money.doubted) : drafts, money.form, options),
+		...settleDirections(draftsAt(money.undirected), columns.direction, money, options),
+		settleFees(charges, drafts, table, options),
+	];
+	return assemble(drafts, [...dates.questions, written.question, ...questions], options);
 }

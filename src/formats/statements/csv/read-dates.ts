@@ -56,16 +56,14 @@ function datesIn(titles: Row[]): string[] {
 export function* readDates(
 	file: CsvFile,
 	index: number | undefined,
-	options: ReadOptions
+	given: ReadOptions
 ): Work<DateColumn> {
+	const isYearFirst = YEAR_FIRST.test(file.header.join());
+	const options: ReadOptions = isYearFirst ? { ...given, dateOrder: 'ymd' } : given;
 	const texts = cellsAt(file, index);
 	const dates = yield* stretch(0, 0.5, readDateColumn(texts, options));
 	if (!dates.days.some(Boolean))
-		return yield* stretch(
-			0.5,
-			1,
-			readYearless(texts, YEAR_FIRST.test(file.header.join()), options)
-		);
+		return yield* stretch(0.5, 1, readYearless(texts, isYearFirst, options));
 	if (dates.questions.length === 0) return dates;
 	// The file's other dates are written the same way, and may settle the order.
 	const others = file.dateColumns.flatMap((other) => cellsAt(file, other));

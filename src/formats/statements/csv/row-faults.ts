@@ -5,20 +5,21 @@ import type { Draft } from '../assemble';
 import type { SkipReason } from '../statement';
 import { CELL } from '../words/cell-words';
 import { HEADER } from '../words/header-words';
+import { statusesUnder, statusNamed, type Status } from '../words/statuses';
 import type { Table } from './find-table';
 import type { Row } from './row-kinds';
 
-function statusNamed(text: string): SkipReason | undefined {
-	if (CELL.declined.foundIn(text)) return 'declined';
-	return CELL.pending.foundIn(text) ? 'pending' : undefined;
-}
+const unbooked = (status: Status | undefined): SkipReason | undefined =>
+	status === 'booked' ? undefined : status;
 
 /** What a row without a date is. Banks put a word such as "Pending" in the date's place. */
 function undatedKind({ cells, amountMinor }: Draft, dateCell: string): SkipReason | undefined {
-	const status = statusNamed(dateCell);
+	const status = unbooked(statusNamed(dateCell));
 	if (status || (/\d/.test(dateCell) && amountMinor !== undefined)) return status;
 	const text = cells.join(' ').slice(0, 200);
-	if (HEADER.balance.foundIn(text) || CELL.total.starts(text)) return 'balance';
+	const isSum =
+		HEADER.balance.foundIn(text) || CELL.balance.foundIn(text) || CELL.total.starts(text);
+	if (isSum) return 'balance';
 	return amountMinor === undefined ? 'notAPayment' : undefined;
 }
 
@@ -41,7 +42,8 @@ function damageTest({ header, width, rows }: Table, columns: Columns): (draft: D
 		}
 		if (cells.length <= named) return false;
 		const amountIsSplit = /^[^.,]*\d,\d[\d.]*$/.test(cells.slice(money, money + 2).join());
-		const mayHaveMoved = columns.amount === undefined || cells.slice(width).some(Boolean);
+		const mayHaveSpilt = columns.amount === undefined && cells[(columns.description ?? 0) + 1];
+		const mayHaveMoved = Boolean(mayHaveSpilt) || cells.slice(width).some(Boolean);
 		return amountIsSplit || (cells.length > width && mayHaveMoved && !endsInText);
 	};
 }
@@ -65,15 +67,17 @@ export function rowFaults(
 	table: Table & { dateColumns: number[] },
 	columns: Columns
 ): (draft: Draft) => SkipReason | undefined {
-	const statusOf = remembering(statusNamed);
+	const statusOf = remembering(statusesUnder(table.header[columns.status ?? -1]));
 	const isSum = remembering(namesSum);
 	const isDamaged = damageTest(table, columns);
+	const otherDates = table.dateColumns.filter((index) => index !== columns.date);
 	const booking = bookingColumn(table.rows, table.dateColumns, columns);
 
 	return (draft) => {
 		const cell = (index: number | undefined): string =>
 			index === undefined ? '' : (draft.cells[index] ?? '');
-		const status = statusOf(cell(columns.status));
+		const undated = otherDates.find((index) => /^\D+$/.test(cell(index)));
+		const status = unbooked(statusOf(cell(columns.status)) ?? statusOf(cell(undated)));
 		if (status) return status;
 		if (draft.date === undefined) return undatedKind(draft, cell(columns.date));
 		if (!draft.description && draft.cells.some(isSum)) return 'balance';

@@ -6,6 +6,7 @@ import type { Refusal } from '../statement';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { findTable, type Table } from './find-table';
 import { guessColumns, guessPayer } from './guess-columns';
+import { mendRows } from './mend-rows';
 import { isOwnExport, OWN_COLUMNS } from './own-export';
 import { isLabels } from './row-kinds';
 import { splitRows } from './split-rows';
@@ -37,6 +38,8 @@ function namesTrades(names: string[]): boolean {
 
 /** A bank account that can also hold shares is still a bank account. */
 function isInvestment({ titles, header }: Table, surveys: Survey[]): boolean {
+	const codes = surveys.find(({ name }) => /^(isin|cusip)$/i.test(name));
+	if (codes && codes.values.length * 2 > codes.cells.length) return true;
 	const used = surveys.filter(({ holds }) => holds !== 'nothing').map(({ name }) => name);
 	const above = titles
 		.map(({ cells }) => cells)
@@ -55,12 +58,17 @@ export function* scanCsv(text: string): Work<CsvFile | Refusal> {
 	const isOwn = isOwnExport(table);
 	return {
 		...table,
+		rows: mendRows(table, surveys),
 		...(isOwn ? { columns: OWN_COLUMNS, sure: true } : guessColumns(surveys)),
 		isOwnExport: isOwn,
 		examples: surveys.map(({ values }) => values[0]?.slice(0, 80) ?? ''),
 		payerColumn: guessPayer(surveys)?.index,
 		dateColumns: surveys
-			.filter(({ holds, name }) => holds === 'dates' && HEADER.date.foundIn(name))
+			.filter(
+				({ holds, name }) =>
+					holds === 'dates' &&
+					(HEADER.date.foundIn(name) || HEADER.sideDate.foundIn(name))
+			)
 			.map(({ index }) => index),
 	};
 }

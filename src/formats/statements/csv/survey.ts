@@ -3,6 +3,7 @@ import { isClearlyDate, mayBeDate } from '../date-text';
 import { currencyNamed } from '../words/currencies';
 import { directionNamed, headsDirections } from '../words/directions';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
+import { roleNamed, type Role } from '../words/roles';
 import type { Table } from './find-table';
 import { isPayment, MOST_COLUMNS } from './row-kinds';
 
@@ -10,6 +11,10 @@ import { isPayment, MOST_COLUMNS } from './row-kinds';
 export type Survey = {
 	index: number;
 	name: string;
+	/** What the name would mean above numbers. */
+	role: Role;
+	/** One for each sampled row. */
+	cells: string[];
 	/** The cells that aren't blank. */
 	values: string[];
 	/** One for each sampled row. */
@@ -49,16 +54,21 @@ export function surveyColumns({ header, rows, width }: Table): Survey[] {
 	const ends = own.length > 2 * SAMPLE ? [...own.slice(0, SAMPLE), ...own.slice(-SAMPLE)] : own;
 	const payments = ends.filter(isPayment);
 	const sample = payments.length > 0 ? payments : ends;
-	const indexes = Array.from({
-		length: Math.min(MOST_COLUMNS, Math.max(width, header.length)),
-	}).keys();
+	const length = Math.min(MOST_COLUMNS, Math.max(width, header.length));
+	const columns = Array.from({ length }, (_, index) => index);
 
-	// A column that is seldom used, as money in may be, is sampled where it is used.
-	const columns = [...indexes];
+	// A rare status, a price abroad or money in may be only in the middle of a long table.
 	for (const index of own === ends ? [] : columns) {
-		const uses = (cells: string[]): boolean => /[^0.,]/.test(cells[index] ?? '');
-		const used = sample.some(uses) ? undefined : own.find(uses);
-		if (used && isPayment(used)) sample.push(used);
+		const [first = []] = sample;
+		const twin = columns.find((other) => sample.every((row) => row[other] === row[index]));
+		const surprises = [
+			(row: string[]) => /[^0.,]/.test(row[index] ?? ''),
+			(row: string[]) => row[index] !== first[index],
+			(row: string[]) => row[index] !== row[twin ?? index],
+		].slice(0, twin === index ? 2 : 3);
+		const unseen = surprises.find((isSurprise) => !sample.some(isSurprise));
+		const found = unseen && own.find(unseen);
+		if (found && isPayment(found)) sample.push(found);
 	}
 
 	return columns.map((index) => {
@@ -67,7 +77,7 @@ export function surveyColumns({ header, rows, width }: Table): Survey[] {
 		const values = cells.filter((cell) => !isBlank(cell));
 		const holds = contentOf(name, cells, values);
 		const amounts = holds === 'numbers' ? cells.map(readWrittenAmount) : [];
-		return { index, name, values, holds, amounts };
+		return { index, name, role: roleNamed(name), cells, values, holds, amounts };
 	});
 }
 
@@ -75,4 +85,12 @@ export function surveyColumns({ header, rows, width }: Table): Survey[] {
 export function best<Item>(items: Item[], score: (item: Item) => number): Item | undefined {
 	const scores = items.map(score);
 	return items[scores.indexOf(Math.max(...scores))];
+}
+
+export const variety = ({ values }: Survey): number => new Set(values).size;
+
+/** All the columns that score highest. */
+export function leaders(columns: Survey[], score: (column: Survey) => number): Survey[] {
+	const scores = columns.map(score);
+	return columns.filter((_, at) => scores[at] === Math.max(...scores));
 }

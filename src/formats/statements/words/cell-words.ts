@@ -11,7 +11,17 @@ export const CELL = {
 		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling,
 		innbetaling, пополнение, дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收,
 		转入`),
+	/** A wallet's word for money that moved between its holder's own accounts. */
+	neutral: vocabulary('neutral, 不计收支, 中性交易, 其他'),
+	not: vocabulary(
+		'not, no, non, não, nicht, niet, nie, nem, nu, ej, inte, ikke, ei, не, ไม่, không, 未, 不'
+	),
+	/** These mean "booked" in a column of statuses, but are too common to show that it is one. */
+	paid: vocabulary(
+		'done, ok, paid, charged, refunded, sent, received, deposited, issued, *reconciled, 已'
+	),
 	booked: vocabulary(`
+		success*, succeeded, approved, accepted, confirmed, processed, executed,
 		posted, booked, complete*, cleared, settled, completad*, effectué*, comptabilisé*,
 		gebucht, abgeschlossen, contabiliz*, eseguit*, concluíd*, voltooid, geboekt, zaksięgowan*,
 		zrealizowan*, zaúčtován*, proveden*, finalizat*, könyvelt, teljesült, ολοκληρώθηκε,
@@ -20,7 +30,7 @@ export const CELL = {
 	pending: vocabulary(`
 		pending, pend, processing, in progress, reserved, authori*, on hold, uncleared, unposted,
 		scheduled, pendiente, retenido, en attente, en cours, à venir, vorgemerkt*, ausstehend,
-		offen, in attesa, in sospeso, non contabilizzato, pendente, agendado, in behandeling,
+		offen, in attesa, in sospeso, prenotat*, non contabilizzato, pendente, agendado, in behandeling,
 		gereserveerd, in afwachting, oczekując*, blokad*, nierozliczon*, čekající, blokace,
 		nezaúčtován*, în așteptare, în curs, függő*, zárolt, foglalt, εκκρεμ*, reserver*,
 		preliminär*, prel, väntar, venter, afventer, ventende, varaus, katevaraus, odottaa,
@@ -59,6 +69,10 @@ export const CELL = {
 		יתרת סגירה, प्रारंभिक शेष, अंतिम शेष, ยอดยกมา, ยอดยกไป, số dư đầu, số dư cuối, saldo awal,
 		saldo akhir, 繰越, 期初余额, 期末余额, 上期余额, 이월,
 		likutis, apyvarta, atlikums, apgrozījums, algsaldo, lõppsaldo, käive`),
+	/** These start many a balance's label, but also "Balance transfer". */
+	maybeBalance: vocabulary(`
+		balance, saldo, solde, disponib*, zůstatek, egyenleg, υπόλοιπο, bakiye, остаток, залишок,
+		رصيد, الرصيد, יתרה, יתרת, số dư`),
 	total: vocabulary(`
 		total*, subtotal, sum, summe, gesamt*, totaal, razem, suma, celkem, összesen, σύνολο,
 		summa, i alt, yhteensä, toplam, итого, всего, разом, всього, المجموع, الإجمالي, סה כ, कुल,
@@ -75,7 +89,7 @@ export const CELL = {
 		splátka, plată, *törlesztés, πληρωμή, *betalning, maksu, ödeme, платеж, платіж, سداد,
 		תשלום, भुगतान, ชำระ, thanh toán, pembayaran, 返済, 결제`),
 	/** Often money in, but also a ticket or phone credit: enough to doubt a sign, never to settle it. */
-	maybeReceipt: vocabulary('return, top up, topup'),
+	maybeReceipt: vocabulary('return, top up, topup, チャージ'),
 	/** How a card's issuer acknowledges a repayment. Nobody who pays a friend writes this. */
 	repaymentReceived: vocabulary(`
 		payment thank you, payment received, payments and credits, su pago, pago recibido,

@@ -43,7 +43,7 @@ export const HEADER = {
 	bothWays: vocabulary(`
 		in out, out in, 入出金, 출입금, 입출금, 收支`),
 	balance: vocabulary(`
-		balance*, bal, running, *saldo*, solde, kontostand, guthaben, disponible, zůstatek, sold,
+		balance*, bal, running, *saldo*, solde, kontostand, guthaben, disponib*, zůstatek, sold,
 		*egyenleg*, υπόλοιπο, behållning, bakiye*, остаток, баланс, залишок, رصيد, الرصيد, יתרה,
 		היתרה, शेष, बैलेंस, คงเหลือ, số dư, 残高, 残額, 現在高, 余额, 餘額, 잔액, 잔고`),
 	fee: vocabulary(`
@@ -53,7 +53,7 @@ export const HEADER = {
 		服务费, 手續費, 수수료`),
 	/** The price abroad, before it was changed into the account's currency. */
 	foreign: vocabulary(`
-		orig*, foreign, local, exchange*, fx, asset, extranjera, étrangère, ursprung*, fremd*,
+		orig*, foreign, local, exchange*, conversion, fx, asset, extranjera, étrangère, ursprung*, fremd*,
 		estera, estrangeira, oorspronkelijk*, vreemde, oryginal*, původní, eredeti, αρχικό,
 		utländsk*, oprindelig*, opprinnelig*, alkuperäinen, döviz, валюте операции,
 		валюті операції, валюті транзакції, الأصلي, מקורי, मूल, ต่างประเทศ, nguyên tệ, asli, 現地,
@@ -63,6 +63,15 @@ export const HEADER = {
 		net, netto, neto, total, account, billed, billing, native, settle*, cuenta, compte,
 		konto*, conto, líquido, rachunku, účtu, zaúčtovaná, счета, платежа, карты, рахунку,
 		картки, חיוב, 正味, 入账, 记账, 实付`),
+	/** An amount with its fee inside it. */
+	inclusive: vocabulary('net, neto, netto, total, líquido, incl, including, 正味'),
+	/** What is left of a sale. */
+	net: vocabulary('net, neto, netto, líquido, payout, 正味'),
+	/** A share of the amount, or a reward for it. */
+	part: vocabulary(`
+		tax*, vat, gst, iva, tva, mwst, btw, moms, ндс, 税, tip, subtotal, round*, округл*, discount*,
+		优惠, 할인, cashback, кэшб*, кешб*, reward*, bonus*, бонус*, miles, ポイント, 积分, 포인트`),
+	cents: vocabulary('cent, cents, centavos, centimes, pence, minor'),
 	/** Numbers that aren't money. */
 	figure: vocabulary(`
 		id, nr, num*, *nummer, code, ref*, rate, account, card, check, cheque, chq, limit, points,
@@ -119,6 +128,10 @@ export const TEXT_HEADER = {
 		type, transaction type, direction, tipo, sens, typ, art, umsatztyp, soort, rodzaj, druh,
 		tip, típus, τύπος, είδος, tyyppi, laji, tür, тип, النوع, סוג, प्रकार, ประเภท, loại, jenis,
 		tipe, 種類, 種別, 区分, 类型, 類型, 유형, 종류, 구분`),
+	/** How something was paid, where "Credit" is a kind of card. */
+	means: vocabulary(
+		'card, account, method, forma, método, meio, moyen, zahlungsmittel, 方法, 方式'
+	),
 	/** What a bank account's statement has, and a card's doesn't. */
 	transfer: vocabulary(`
 		iban, bic, swift, sort code, tegenrekening, protiúčtu, számlaszám*, value date,

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { takeSeat } from '@/src/domain/family/membership';
@@ -98,6 +98,29 @@ test('columns in doubt are shown first, and a changed mapping is remembered for 
 	screen.unmount();
 	await choose(file('2026-04-04'), store.notebook);
 	expect(await row(/Kiosk/)).toHaveTextContent(/−€4\.50/);
+});
+
+test("answers about a bank's own words don't overwrite each other, and are remembered", async () => {
+	const file = (month: string) =>
+		[
+			'Date,Name,Amount,Type,Status',
+			'Kiosk,4.50,Purchase,Done',
+			'Gran,20.00,Zap,Done',
+			'Gym,9.00,Purchase,Stuck',
+		].join(`\n2026-${month}-04,`);
+	const store = await choose(file('03'));
+	await tap('Money out · €20.00', 'radio');
+	await screen.findByRole('radio', { name: 'Money out · €20.00', checked: true });
+	fireEvent.press(
+		within(screen.getByLabelText(/Status: Stuck/)).getByRole('radio', { name: 'Leave out' })
+	);
+	await screen.findByRole('radio', { name: 'Leave out', checked: true });
+	await tap('Confirm');
+
+	screen.unmount();
+	await choose(file('04'), store.notebook);
+	expect(await row(/Gran/)).toHaveTextContent(/−€20\.00/);
+	expect(screen.queryByRole('checkbox', { name: /Gym/ })).toBeNull();
 });
 
 test('answering a question keeps the ticks and categories that were chosen', async () => {
