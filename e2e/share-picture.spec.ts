@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { addMonths } from '@/src/domain/calendar';
 import { updateProfile } from '@/src/domain/profile';
+import arabic from '@/src/i18n/locales/ar.json';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { download } from './support/download';
@@ -103,4 +104,46 @@ test('the PNG is the preview, in the app’s typeface', async ({ page }) => {
 	expect(
 		Math.abs((await titleWidth(bytes)) - (await titleWidth(await preview(page).screenshot())))
 	).toBeLessThan(8);
+});
+
+/** Coarse enough that the two ways of drawing a letter's edges look alike. */
+const thumbnail = (png: Buffer) => sharp(png).resize(60, 75).removeAlpha().raw().toBuffer();
+
+/** Lifts the picture out of the preview that shrinks it, for as long as a screenshot takes. */
+async function atFullSize(shown: Locator): Promise<Buffer> {
+	const picture = shown.locator('> * > *');
+	await picture.evaluate((element: HTMLElement) => {
+		element.popover = 'manual';
+		element.showPopover();
+	});
+	const png = await picture.screenshot();
+	await picture.evaluate((element) => element.removeAttribute('popover'));
+	return png;
+}
+
+test('no picture loses a style, or its direction, on its way into the PNG', async ({ page }) => {
+	test.slow();
+	await page.setViewportSize({ width: 540, height: 900 });
+	const { spending, savings, share } = arabic.charts;
+	const mine = notebookOf('Mia', 1);
+	const expectAlike = async () => {
+		const shown = page.getByRole('img', { name: share.previewHidden });
+		const { name, bytes } = await download(page, share.action);
+		const [made, seen] = await Promise.all([bytes, await atFullSize(shown)].map(thumbnail));
+		const gaps = made!.map((level, index) => Math.abs(level - seen![index]!));
+		expect(Math.max(...gaps), name).toBeLessThan(48);
+	};
+
+	await openNotebook(page, { ...mine, profile: { ...mine.profile, language: 'ar' } }, '/share');
+	for (const chart of [spending, share.inAndOut, savings]) {
+		await choose(page, chart);
+		await expectAlike();
+	}
+	for (const picture of [
+		`goal&goal=${mine.goals.all()[0]!.id}`,
+		`summary&from=2020-01-01&to=${today()}`,
+	]) {
+		await page.goto(`/share?picture=${picture}`);
+		await expectAlike();
+	}
 });
