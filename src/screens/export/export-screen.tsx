@@ -47,7 +47,8 @@ export function ExportScreen(): ReactNode {
 	const empty =
 		range &&
 		(format === 'image' ? !pagesWithin(notebook.entries, range).some(hasFlow) : count === 0);
-	const tooMany = format !== 'image' && count > MOST_EXPORTED[format];
+	const most = format === 'image' ? Infinity : MOST_EXPORTED[format];
+	const tooMany = count > most;
 	const refused = empty || tooMany;
 	const busy = progress !== undefined;
 
@@ -71,7 +72,10 @@ export function ExportScreen(): ReactNode {
 			header={<BackHeader title={t('export.title')} />}
 			footer={
 				<>
-					{refused && <Notice text={t(empty ? 'export.emptyRange' : 'export.tooMany')} />}
+					{empty && <Notice text={t('export.emptyRange')} />}
+					{tooMany && (
+						<Notice text={t('export.tooMany', { most: formats.number(most) })} />
+					)}
 					{failed && !refused && <Notice tone="danger" text={t('export.failed')} />}
 					{typeof progress === 'number' && progress > 0 && (
 						<ExportProgress share={progress} onCancel={cancel} />

@@ -178,7 +178,7 @@ describe('Export', () => {
 	test('too many entries are refused before any work starts', async () => {
 		await open('/export', withEntries(100_001));
 
-		expect(await screen.findByText(/too many entries/)).toBeOnTheScreen();
+		expect(await screen.findByText(/too many entries.*100,000 at most/)).toBeOnTheScreen();
 		expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 	});
 
