@@ -10,6 +10,7 @@ import { TestNotebook } from '@/test/test-notebook';
 
 import { download } from './support/download';
 import { openNotebook, today } from './support/notebook';
+import { printToPdf, sentToPrint } from './support/print';
 import { balance, button, choose, openTab, text } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -60,21 +61,7 @@ test('the printed statement ends on Home’s balance, and heads and numbers ever
 	context,
 }) => {
 	const shown = await openExport(page, 'PDF');
-	// The print dialog is the browser's own, so take the document that it is given.
-	const dialog = await page.evaluateHandle(() => ({
-		html: new Promise<string>((resolve) => {
-			const listen = ({ target }: Event) => {
-				if (target instanceof HTMLIFrameElement)
-					target.contentWindow!.print = () => resolve(target.srcdoc);
-			};
-			document.addEventListener('load', listen, { capture: true });
-		}),
-	}));
-	await button(page, 'Export').click();
-	const html = await dialog.evaluate((opened) => opened.html);
-	const printer = await context.newPage();
-	await printer.setContent(html);
-	const pdf = await printer.pdf({ preferCSSPageSize: true });
+	const pdf = await printToPdf(await context.newPage(), await sentToPrint(page, 'Export'));
 	const { text: pages, totalPages } = await extractText(new Uint8Array(pdf));
 
 	expect(totalPages).toBeGreaterThan(5);
