@@ -105,6 +105,8 @@ export const pocketMoneyRuleSchema = pocketMoneyPlanSchema.extend({
 	origin: z.enum(['own', 'parent', 'extra']),
 	note: field.note.optional(),
 	lastPaid: field.day.optional(),
+	/** A parent's regular rule that stopped only because the notebook lost its seat. */
+	interrupted: z.boolean().optional(),
 });
 
 export const repeatSchema = z.object({

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Journal, type Opened } from '@/src/db/journal';
 import { localDay } from '@/src/domain/calendar';
-import { keepSeatOf } from '@/src/domain/family/restore';
+import { keepSeatOf, retakeSeat } from '@/src/domain/family/restore';
 import type { Id } from '@/src/domain/ids';
 import { sequence, type Action, type Moment } from '@/src/domain/notebook/action';
 import { mend } from '@/src/domain/notebook/mend';
@@ -11,11 +11,13 @@ import type { Notebook } from '@/src/domain/notebook/notebook';
 import { runAction, type Outcome } from '@/src/domain/notebook/run-action';
 import type { Profile } from '@/src/domain/records';
 import type { FileStore } from '@/src/services/files';
+import type { KeyValueStore } from '@/src/services/key-value';
+import { heldSeat } from '@/src/sync/keyring';
 import { oneAtATime } from '@/src/work/one-at-a-time';
 
 export type NotebookState = Opened | { status: 'opening' };
 
-type Dependencies = { files: FileStore; newId: () => Id; now: () => Date };
+type Dependencies = { files: FileStore; secrets?: KeyValueStore; newId: () => Id; now: () => Date };
 
 /** How long after a save the teen is taken to be idle. */
 const IDLE_MS = 3000;
@@ -93,11 +95,19 @@ export class NotebookStore {
 	}
 
 	/** Goes back to an earlier notebook, mending it. The phone keeps its own seat in the family. */
-	restore(notebook: Notebook): Promise<void> {
-		return this.replace(notebook, (restored, moment) => {
+	async restore(notebook: Notebook): Promise<void> {
+		const { secrets } = this.dependencies;
+		const held = secrets && (await heldSeat(secrets));
+		await this.replace(notebook, (restored, moment) => {
 			const state = this.state.getState();
 			const current = state.status === 'damaged' ? state.lastGood : this.notebook;
-			return sequence(mend, keepSeatOf(current))(restored, moment);
+			// A token that outlasted the app may be that of the phone's previous owner.
+			const isForgotten =
+				held &&
+				held.memberId !== current?.membership?.memberId &&
+				(state.status === 'damaged' || held.memberId === restored.membership?.memberId);
+			const seat = isForgotten ? retakeSeat(held) : keepSeatOf(current);
+			return sequence(mend, seat)(restored, moment);
 		});
 	}
 

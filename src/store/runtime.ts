@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { localDay, type Day } from '@/src/domain/calendar';
 import type { Services } from '@/src/services/services';
+import { heldSeat } from '@/src/sync/keyring';
 
 import { FamilyStore } from './family-store';
 import { createLocaleStore, type LocaleStore } from './locale-store';
@@ -19,8 +20,8 @@ export type Runtime = {
 };
 
 export function createRuntime(services: Services): Runtime {
-	const { files, device } = services;
-	const store = new NotebookStore({ files, newId: device.newId, now: device.now });
+	const { files, secrets, device } = services;
+	const store = new NotebookStore({ files, secrets, newId: device.newId, now: device.now });
 	const locale = createLocaleStore(services, store);
 	return {
 		services,
@@ -37,7 +38,12 @@ export function createRuntime(services: Services): Runtime {
 	};
 }
 
-/** Starts a notebook in the language and currency on show, unless there is one. */
-export function ensureNotebook({ store, locale }: Runtime): Promise<void> {
-	return store.create(locale.getState());
+/**
+ * Starts a notebook for use alone, in the language and currency on show, unless there is one. What
+ * a vanished notebook had shared is withdrawn.
+ */
+export async function ensureNotebook({ services, store, family, locale }: Runtime): Promise<void> {
+	await store.create(locale.getState());
+	if ((await heldSeat(services.secrets)) && store.notebook?.membership === null)
+		await family.run('leave');
 }

@@ -10,13 +10,15 @@ import {
 	type Link,
 } from '@/src/domain/family/batches';
 import { followParentRules } from '@/src/domain/family/membership';
+import { makeUpPayments } from '@/src/domain/family/missed-payments';
 import type { Sharing } from '@/src/domain/family/records';
 import {
 	finishRestore,
 	reviewRestore,
-	type Held,
+	narrowTo,
 	type RestoreChoice,
 } from '@/src/domain/family/restore';
+import { NOTHING_SHARED, withRecords, type Held } from '@/src/domain/family/shared-notebook';
 import type { Id } from '@/src/domain/ids';
 import { sequence, type Action } from '@/src/domain/notebook/action';
 import type { Notebook } from '@/src/domain/notebook/notebook';
@@ -25,7 +27,7 @@ import { API_LIMITS } from '@/src/protocol/limits';
 import { Connection } from './connection';
 import { FamilyError, isRefused } from './failure';
 import { picturePart } from './picture-part';
-import { catchUp } from './shared-copy';
+import { readRecords } from './shared-copy';
 
 type ChildNotebook = Notebook & { sharing: Sharing };
 
@@ -43,7 +45,7 @@ function hasNewBatch(now: ChildNotebook, before: ChildNotebook | undefined): boo
 /** A child's seat: it sends the notebook's queue, and brings the parents' rules into the notebook. */
 export class ChildConnection extends Connection {
 	/** What the server held at a point in the chain, while a restore waits to be reviewed. */
-	private held: (Held & { at: Id }) | undefined;
+	private held: (Held & { at: Id; profileId: Id }) | undefined;
 	private estimatedOn: Day | undefined;
 	private lastSeen: ChildNotebook | undefined;
 	/** The pictures sent or refused since the view last listed the server's. */
@@ -68,8 +70,7 @@ export class ChildConnection extends Connection {
 	}
 
 	protected async exchange(stale: boolean): Promise<void> {
-		if (stale || (this.notebook?.sharing.phase === 'restored' && !this.held))
-			await this.followFamily();
+		if (stale || this.unreadRestore) await this.followFamily();
 		await this.reviewRestore();
 		for (let { notebook } = this; notebook && hasBatch(notebook); { notebook } = this) {
 			const link = { after: notebook.sharing.accepted, batchId: this.context.newId() };
@@ -104,6 +105,13 @@ export class ChildConnection extends Connection {
 		return this.open && notebook && this.isSeated(notebook) ? notebook : undefined;
 	}
 
+	/** Whether the notebook was restored, and the server's copies are yet to be read for the review. */
+	private get unreadRestore(): boolean {
+		const { notebook, held } = this;
+		if (notebook?.sharing.phase !== 'restored') return false;
+		return held?.at !== notebook.sharing.accepted || held.profileId !== notebook.profile.id;
+	}
+
 	private get today(): Day {
 		return localDay(this.context.now());
 	}
@@ -127,17 +135,34 @@ export class ChildConnection extends Connection {
 		const { accepted } = notebook.sharing;
 		this.triedPictures.clear();
 		const { lastBatchId, rules } = await this.readView();
+		await this.commit(learnLastBatch(accepted, lastBatchId ?? accepted));
+		const held = await this.readHeld();
 
 		const shown = notebook.goals.all().filter((goal) => goal.visibleToFamily && !goal.archived);
 		const outdated = this.estimatedOn === today ? [] : shown.map(({ id }) => id);
-		await this.commit(
-			sequence(
-				learnLastBatch(accepted, lastBatchId ?? accepted),
-				followParentRules(rules),
-				sendAgain('goal', outdated)
-			)
-		);
+		const follow = sequence(followParentRules(rules), sendAgain('goal', outdated));
+		const resume =
+			held &&
+			sequence(narrowTo(held), makeUpPayments(this.seat.memberId, rules, held), follow);
+		await this.commit((latest, moment) => {
+			const action = latest.sharing?.phase === 'restored' ? resume : follow;
+			return action?.(latest, moment) ?? {};
+		});
+		this.held = held;
 		this.estimatedOn = today;
+	}
+
+	private async readHeld(): Promise<typeof this.held> {
+		if (!this.notebook || !this.unreadRestore) return this.held;
+		const { sharing, profile } = this.notebook;
+		const { records } = await readRecords(this.api, this.seat.memberId);
+		return {
+			shared: withRecords(NOTHING_SHARED, records),
+			ids: new Set(records.map(({ id }) => id)),
+			scope: (this.view?.children[0] ?? sharing).scope,
+			at: sharing.accepted,
+			profileId: profile.id,
+		};
 	}
 
 	private async sendBatch(link: Link): Promise<void> {
@@ -174,15 +199,9 @@ export class ChildConnection extends Connection {
 	}
 
 	private async reviewRestore(): Promise<void> {
-		const sharing = this.notebook?.sharing;
-		if (sharing?.phase !== 'restored') return;
-		if (this.held?.at !== sharing.accepted) {
-			const { shared } = await catchUp(this.api, this.seat.memberId);
-			const { scope } = this.view?.children[0] ?? sharing;
-			this.held = { shared, scope, at: sharing.accepted };
-		}
-		if (!this.notebook) return;
-		const restoreReview = reviewRestore(this.notebook, this.held, this.today);
+		const { notebook, held } = this;
+		if (notebook?.sharing.phase !== 'restored' || !held || this.unreadRestore) return;
+		const restoreReview = reviewRestore(notebook, held, this.today);
 		if (restoreReview) this.context.state.setState({ restoreReview });
 		else await this.finishRestore({ bringBackNewer: false, shareUnshared: false });
 	}

@@ -26,9 +26,9 @@ export type FamilyClient = {
 
 /** This module brings in zod, axios and socket.io, so the family store loads it on demand. */
 export function startClient(context: SyncContext): FamilyClient {
-	const ownSeat = new OwnSeat(context);
-	const relativeSeats = new RelativeSeats(context);
 	const departures = new Departures(context);
+	const ownSeat = new OwnSeat(context, departures);
+	const relativeSeats = new RelativeSeats(context);
 	const visitor = new Api(context.serverUrl);
 	const parts: Parts = { ...context, visitor, ownSeat, relativeSeats, departures };
 

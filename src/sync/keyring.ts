@@ -1,3 +1,4 @@
+import type { Membership } from '@/src/domain/family/records';
 import type { Id } from '@/src/domain/ids';
 import type { Seat } from '@/src/protocol/calls';
 import type { KeyValueStore } from '@/src/services/key-value';
@@ -6,8 +7,8 @@ export type RelativeSeat = Seat & { link: string };
 
 /** What the device's secure storage holds. None of it is in the notebook, or in any backup. */
 type Keyring = {
-	/** The notebook's own seat. */
-	seat: Seat;
+	/** The notebook's own seat. It outlasts the notebook's files, and on iOS the app itself. */
+	seat: Seat & Membership;
 	relativeSeats: RelativeSeat[];
 	/** The tokens of seats that were left, kept until the server has deleted them. */
 	departures: string[];
@@ -33,4 +34,9 @@ export function writeSecret<Name extends keyof Keyring>(
 	return value === undefined
 		? secrets.remove(keyFor(name))
 		: secrets.set(keyFor(name), JSON.stringify(value));
+}
+
+/** For those who go on without it: secure storage that fails must not lock anyone out of a notebook. */
+export function heldSeat(secrets: KeyValueStore): Promise<Membership | undefined> {
+	return readSecret(secrets, 'seat').catch(() => undefined);
 }

@@ -5,6 +5,7 @@ import type { Seat } from '@/src/protocol/calls';
 
 import { ChildConnection } from './child-connection';
 import type { Connection } from './connection';
+import type { Departures } from './departures';
 import { FamilyError } from './failure';
 import { readSecret, writeSecret } from './keyring';
 import { ParentConnection } from './parent-connection';
@@ -17,7 +18,10 @@ export class OwnSeat {
 	private connection: Connection | undefined;
 	private readonly following = new RetryLoop(() => this.followMembership());
 
-	constructor(private readonly context: SyncContext) {
+	constructor(
+		private readonly context: SyncContext,
+		private readonly departures: Departures
+	) {
 		this.following.nudge();
 	}
 
@@ -44,6 +48,7 @@ export class OwnSeat {
 	 * notebook gets one only with the seat, so that whoever is refused is still at Welcome.
 	 */
 	async take<Granted extends Seat>(
+		role: Membership['role'],
 		request: (locale: Locale) => Promise<Granted>,
 		record: (granted: Granted) => Action
 	): Promise<void> {
@@ -52,9 +57,18 @@ export class OwnSeat {
 		const granted = await request(notebooks.notebook?.profile ?? locale());
 		await notebooks.create(locale());
 		const { token, familyId, memberId } = granted;
-		await writeSecret(secrets, 'seat', { token, familyId, memberId });
+		if ((await readSecret(secrets, 'seat'))?.memberId !== memberId) await this.releaseStray();
+		await writeSecret(secrets, 'seat', { token, familyId, memberId, role });
 		await notebooks.commit(record(granted));
 		await this.following.run();
+	}
+
+	/** Takes effect at once. The server is told when it can be. */
+	async leave(): Promise<void> {
+		const connection = await this.current();
+		if (!connection) return this.releaseStray();
+		await this.departures.add(connection.seat.token);
+		await this.giveUp();
 	}
 
 	async giveUp(): Promise<void> {
@@ -69,6 +83,16 @@ export class OwnSeat {
 
 	private get membership(): Membership | undefined {
 		return this.context.notebooks.notebook?.membership ?? undefined;
+	}
+
+	/** Lets go of a seat whose notebook is gone. A parent's stays in its family, for their next sign-in. */
+	private async releaseStray(): Promise<void> {
+		const { secrets, files } = this.context;
+		const stray = await readSecret(secrets, 'seat');
+		if (!stray) return;
+		if (stray.role === 'child') await this.departures.add(stray.token);
+		await new SeatFiles(files, stray.memberId).remove();
+		await writeSecret(secrets, 'seat', undefined);
 	}
 
 	private async followMembership(): Promise<void> {

@@ -45,15 +45,24 @@ function additionsWith(
 		: undefined;
 }
 
-/** Reads page by page what has changed. Returns `known` itself if nothing has. */
-export async function catchUp(api: Api, childId: Id, known = NO_COPY): Promise<SharedCopy> {
-	let { epoch, cursor } = known;
+/** Reads page by page what follows a cursor or, if the epoch has changed, everything. */
+export async function readRecords(
+	api: Api,
+	childId: Id,
+	{ epoch, cursor } = NO_COPY
+): Promise<{ epoch: number; cursor: number; records: SharedRecord[] }> {
 	let records: SharedRecord[] = [];
 	for (let more = true; more;) {
 		const page = await api.call('readShared', { childId, epoch, cursor });
 		records = page.epoch === epoch ? records.concat(page.records) : page.records;
 		({ epoch, cursor, more } = page);
 	}
+	return { epoch, cursor, records };
+}
+
+/** Returns `known` itself if nothing has changed. */
+export async function catchUp(api: Api, childId: Id, known = NO_COPY): Promise<SharedCopy> {
+	const { epoch, cursor, records } = await readRecords(api, childId, known);
 	if (epoch !== known.epoch)
 		return { shared: withRecords(NOTHING_SHARED, records), epoch, cursor };
 	if (records.length === 0) return known;

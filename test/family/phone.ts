@@ -8,6 +8,7 @@ import type { Action } from '@/src/domain/notebook/action';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import { FamilyStore } from '@/src/store/family-store';
 import { NotebookStore } from '@/src/store/notebook-store';
+import type { Runtime } from '@/src/store/runtime';
 import type { FamilyCommands } from '@/src/sync/client';
 
 import { memoryFiles } from '../memory-files';
@@ -31,13 +32,17 @@ export class Phone {
 	constructor(private readonly serverUrl: string) {}
 
 	async start({ onboard = true } = {}) {
-		const device = { files: this.files, newId: randomUUID, now: this.now };
+		const device = {
+			files: this.files,
+			secrets: memoryKeyValue(this.secrets),
+			newId: randomUUID,
+			now: this.now,
+		};
 		this.notebooks = new NotebookStore(device);
 		this.family = new FamilyStore(this.notebooks, {
 			...device,
 			locale: () => LOCALE,
 			serverUrl: this.serverUrl,
-			secrets: memoryKeyValue(this.secrets),
 			lifecycle: {
 				onForeground: () => () => undefined,
 				onOnline: (listener) => {
@@ -62,6 +67,13 @@ export class Phone {
 
 	announceOnline() {
 		for (const listener of this.onlineListeners) listener();
+	}
+
+	/** As much of the running app as erasing and starting alone need. */
+	get runtime() {
+		const services = { secrets: memoryKeyValue(this.secrets) };
+		const locale = { getState: () => LOCALE };
+		return { services, locale, store: this.notebooks, family: this.family } as Runtime;
 	}
 
 	get notebook() {

@@ -46,8 +46,7 @@ export function setUpWorld(...options: Parameters<typeof startTestServer>) {
 			history: History,
 			code = parent.view.joinCode!.code
 		) {
-			const visibleGoalIds = teen.notebook.goals
-				.all()
+			const visibleGoalIds = (teen.notebooks.notebook?.goals.all() ?? [])
 				.filter((goal) => goal.visibleToFamily)
 				.map(({ id }) => id);
 			await teen.run(

@@ -25,7 +25,7 @@ async function seatedParent(db: Database, url: string) {
 	const seat = await openSession(db, await addParent(db, familyId, account, now), now);
 
 	const parent = await new Phone(url).start();
-	await writeSecret(memoryKeyValue(parent.secrets), 'seat', seat);
+	await writeSecret(memoryKeyValue(parent.secrets), 'seat', { ...seat, role: 'parent' });
 	await parent.commit(takeSeat({ familyId, memberId: seat.memberId, role: 'parent' }, null));
 	return parent;
 }

@@ -2,7 +2,7 @@ import { localDay, type Day } from '../calendar';
 import type { Id } from '../ids';
 import { sequence, type Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
-import { adoptParentRules, type ParentRule } from '../schedules/pocket-money';
+import { adoptParentRules, noteInterruption, type ParentRule } from '../schedules/pocket-money';
 import { payOffReplacedRule, postDue } from '../schedules/post-due';
 import { emptyQueue, sendAgain } from './batches';
 import { isShared } from './copies';
@@ -27,7 +27,7 @@ export function giveUpSeat(how: 'left' | 'lost'): Action {
 		},
 		remove: emptyQueue(notebook),
 	});
-	return sequence(forget, adoptParentRules([]));
+	return sequence(forget, ...(how === 'lost' ? [noteInterruption] : []), adoptParentRules([]));
 }
 
 export const dismissLostSeat: Action = () => ({ set: { lostSeat: null } });

@@ -5,9 +5,10 @@ import type { Notebook } from '../notebook/notebook';
 import type { Contribution, Entry, Goal } from '../records';
 import { adoptParentRules } from '../schedules/pocket-money';
 import { giveUpSeat, takeSeat } from './membership';
-import type { Scope } from './records';
+import { keepPaymentsOf } from './missed-payments';
+import type { Membership, Sharing } from './records';
 import { narrowest } from './scope';
-import { whatParentsSee, type SharedNotebook } from './shared-notebook';
+import { whatParentsSee, type Held } from './shared-notebook';
 
 /**
  * Prepares a restored notebook to replace `current`. The seat belongs to the phone and not to the
@@ -15,18 +16,46 @@ import { whatParentsSee, type SharedNotebook } from './shared-notebook';
  */
 export function keepSeatOf(current: Notebook | undefined): Action {
 	if (!current?.membership) return giveUpSeat('lost');
-	const { membership, sharing } = current;
+	const { membership, sharing, profile } = current;
 	const parentRules = current.pocketMoneyRules
 		.all()
 		.flatMap(({ origin, ...rule }) => (origin === 'own' ? [] : { ...rule, origin }));
-	return sequence(
-		adoptParentRules(parentRules),
-		takeSeat(membership, sharing && { ...sharing, phase: 'restored' })
-	);
+	return (restored, moment) =>
+		sequence(
+			// What was paid into another notebook says nothing of what this one has had.
+			restored.profile.id === profile.id
+				? sequence(keepPaymentsOf(current), adoptParentRules(parentRules))
+				: giveUpSeat('lost'),
+			takeSeat(membership, sharing && { ...sharing, phase: 'restored' })
+		)(restored, moment);
 }
 
-/** What the server holds of a child, and the scope that it was shared under. */
-export type Held = { shared: SharedNotebook; scope: Scope };
+/** The same, when the token is all that the phone has left. The server supplies the rest. */
+export function retakeSeat({ familyId, memberId, role }: Membership): Action {
+	return (restored, moment) => {
+		const earlier = restored.membership?.memberId === memberId ? restored.sharing : null;
+		const sharing: Sharing = {
+			scope: earlier?.scope ?? { history: 'all' },
+			knownAdults: earlier?.knownAdults ?? [],
+			phase: 'restored',
+			accepted: moment.newId(),
+			unanswered: [],
+		};
+		return sequence(
+			giveUpSeat('lost'),
+			takeSeat({ familyId, memberId, role }, role === 'child' ? sharing : null)
+		)(restored, moment);
+	};
+}
+
+/** A restore never widens the history that the server was last told of. */
+export function narrowTo(held: Held): Action {
+	return (notebook) => {
+		const sharing = underNarrowerScope(notebook, held);
+		const same = JSON.stringify(sharing) === JSON.stringify(notebook.sharing);
+		return same ? {} : { set: { sharing } };
+	};
+}
 
 type Rows = { entries: Entry[]; goals: Goal[]; contributions: Contribution[] };
 

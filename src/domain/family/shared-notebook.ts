@@ -6,6 +6,7 @@ import { Table } from '../notebook/table';
 import type { Goal } from '../records';
 import { allCopies } from './copies';
 import type { Copy, SharedChange, SharedRecord } from './copy-schemas';
+import type { Scope } from './records';
 
 /** The total and the estimate come from the child's phone, because some rows may be hidden. */
 export type SharedGoal = Goal & Copy<'goal'>;
@@ -13,6 +14,14 @@ export type SharedGoal = Goal & Copy<'goal'>;
 /** What a child shares, in the notebook's own shapes, so that the same lists and charts show it. */
 export type SharedNotebook = Pick<Notebook, 'entries' | 'categories' | 'contributions'> & {
 	readonly goals: Table<SharedGoal>;
+};
+
+/** What the server holds of a child, and the scope that it was shared under. */
+export type Held = {
+	shared: SharedNotebook;
+	scope: Scope;
+	/** Of the copies, and of those removed since sharing was last reset. */
+	ids: ReadonlySet<Id>;
 };
 
 export const NOTHING_SHARED: SharedNotebook = {

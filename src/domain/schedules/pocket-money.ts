@@ -19,8 +19,9 @@ export function currentRule(rules: Rules): PocketMoneyRule | undefined {
 	return rules.all().find(({ mode, origin }) => mode !== 'disabled' && origin !== 'extra');
 }
 
-function regularRuleId(profileId: Id): Id {
-	return derivedId(profileId, 'pocket-money');
+/** The teen's own goes by their profile's id, and a parent's by the child's id in the family. */
+export function regularRuleId(ownerId: Id): Id {
+	return derivedId(ownerId, 'pocket-money');
 }
 
 /** The teen's own regular rule, running or stopped. */
@@ -102,6 +103,13 @@ export function adoptParentRules(fromParents: readonly ParentRule[]): Action {
 		return { put: { pocketMoneyRules: [...stopped(ended), ...changed] } };
 	};
 }
+
+/** Notes which regular rule of a parent's was running, should the notebook get its seat back. */
+export const noteInterruption: Action = ({ pocketMoneyRules }) => {
+	const rule = currentRule(pocketMoneyRules);
+	if (rule?.origin !== 'parent' || rule.mode !== 'regular') return {};
+	return { put: { pocketMoneyRules: [{ ...rule, interrupted: true }] } };
+};
 
 function later(a: Day | undefined, b: Day | undefined): Day | undefined {
 	return a === undefined || (b !== undefined && b > a) ? b : a;

@@ -11,9 +11,10 @@ import { currentRule, ownRegularRule, planOf, scheduleOf, type ParentRule } from
 import { dueDates, type Schedule } from './schedule';
 
 type Template = Omit<Entry, 'id' | 'date' | 'createdAt' | 'updatedAt'>;
+type Terms = Omit<PocketMoneyRule, 'createdAt' | 'updatedAt'>;
 
 /** An id from the profile, the rule and the date is what makes a date pay once, on any device. */
-function paymentId({ profile }: Notebook, ruleId: Id, date: Day): Id {
+export function paymentId({ profile }: Notebook, ruleId: Id, date: Day): Id {
 	return derivedId(profile.id, ruleId, date);
 }
 
@@ -61,10 +62,28 @@ function saveFirstFrom(
 }
 
 /** A parent's rule takes the place of the teen's own, so a payday that both have pays once. */
-function notPaidByOwnRule(dates: Day[], rule: PocketMoneyRule, notebook: Notebook): Day[] {
+function notPaidByOwnRule(dates: Day[], rule: Terms, notebook: Notebook): Day[] {
 	const own = ownRegularRule(notebook);
 	if (!own || rule.origin !== 'parent' || rule.mode !== 'regular') return dates;
 	return dates.filter((date) => !notebook.entries.has(paymentId(notebook, own.id, date)));
+}
+
+/** Posts a rule's payments for these dates, and leaves the rule as it is. */
+export function payOn(dates: Day[], rule: Terms): Action {
+	return (notebook, moment) => {
+		if (dates.length === 0) return {};
+		const template: Template = {
+			type: 'income',
+			amountMinor: rule.amountMinor,
+			categoryId: presetCategory(notebook, 'pocketMoney').id,
+			note: rule.note,
+			source: 'pocketMoney',
+			shared: true,
+		};
+		const unpaid = notPaidByOwnRule(dates, rule, notebook);
+		const payments = entriesOn(unpaid, rule.id, template, notebook, moment);
+		return { put: saveFirstFrom(payments, notebook, moment) };
+	};
 }
 
 function payRule(rule: PocketMoneyRule): Action {
@@ -72,33 +91,9 @@ function payRule(rule: PocketMoneyRule): Action {
 		const schedule = scheduleOf(rule);
 		const dates = schedule ? dueDates(schedule, moment.today).dates : [];
 		if (dates.length === 0) return {};
-		const { id, amountMinor, note } = rule;
-		const categoryId = presetCategory(notebook, 'pocketMoney').id;
-		const template: Template = {
-			type: 'income',
-			amountMinor,
-			categoryId,
-			note,
-			source: 'pocketMoney',
-			shared: true,
-		};
 		const mode = rule.mode === 'oneOff' ? 'disabled' : rule.mode;
-		return {
-			put: {
-				...saveFirstFrom(
-					entriesOn(
-						notPaidByOwnRule(dates, rule, notebook),
-						id,
-						template,
-						notebook,
-						moment
-					),
-					notebook,
-					moment
-				),
-				pocketMoneyRules: [{ ...rule, mode, lastPaid: dates.at(-1) }],
-			},
-		};
+		const { put } = payOn(dates, rule)(notebook, moment);
+		return { put: { ...put, pocketMoneyRules: [{ ...rule, mode, lastPaid: dates.at(-1) }] } };
 	};
 }
 

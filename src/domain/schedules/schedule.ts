@@ -33,6 +33,12 @@ export function unpaidCount(schedule: Schedule, through: Day): number {
 	return Math.max(0, countThrough(schedule, through) - countThrough(schedule, schedule.lastPaid));
 }
 
+/** Oldest first, however many there are. */
+export function unpaidDates(schedule: Schedule, through: Day): Day[] {
+	const paid = countThrough(schedule, schedule.lastPaid);
+	return datesFrom(schedule, paid, unpaidCount(schedule, through));
+}
+
 /** The latest unpaid dates up to today, oldest first, and how many older ones are passed over. */
 export function dueDates(schedule: Schedule, today: Day): { dates: Day[]; skipped: number } {
 	const unpaid = unpaidCount(schedule, today);

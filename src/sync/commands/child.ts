@@ -50,6 +50,7 @@ export function childCommands(parts: Parts): ChildCommands {
 			const { displayName, history } = choices;
 			const scope = scopeFor(history, { today: localDay(now()), stamp: now().getTime() });
 			await ownSeat.take(
+				'child',
 				({ currency }) =>
 					visitor.call('join', { ...code, deviceId, displayName, currency, scope }),
 				(granted) => recordJoining(granted, choices)

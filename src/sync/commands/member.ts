@@ -10,13 +10,6 @@ export type MemberCommands = {
 };
 
 export function memberCommands({ ownSeat, relativeSeats, departures }: Parts): MemberCommands {
-	async function leave(): Promise<void> {
-		const connection = await ownSeat.current();
-		if (!connection) return;
-		await departures.add(connection.seat.token);
-		await ownSeat.giveUp();
-	}
-
 	return {
 		async refresh() {
 			const connection = await ownSeat.current();
@@ -26,9 +19,9 @@ export function memberCommands({ ownSeat, relativeSeats, departures }: Parts): M
 				relativeSeats.connection?.refresh(),
 			]);
 		},
-		leave,
+		leave: () => ownSeat.leave(),
 		async leaveAll() {
-			await leave();
+			await ownSeat.leave();
 			for (const seat of await relativeSeats.all()) {
 				await departures.add(seat.token);
 				await relativeSeats.forget(seat);

@@ -59,6 +59,7 @@ export function parentCommands({
 			await departures.flush();
 			const input = { ...identity, language: language() };
 			await ownSeat.take(
+				'parent',
 				() =>
 					token
 						? visitor.call('joinAsParent', { ...input, token })

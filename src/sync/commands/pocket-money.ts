@@ -1,7 +1,7 @@
 import type { Day } from '@/src/domain/calendar';
-import { derivedId, type Id } from '@/src/domain/ids';
+import type { Id } from '@/src/domain/ids';
 import type { PocketMoneyPlan } from '@/src/domain/records';
-import { planOf } from '@/src/domain/schedules/pocket-money';
+import { planOf, regularRuleId } from '@/src/domain/schedules/pocket-money';
 import { optionalText } from '@/src/domain/text';
 import type { ParentRule } from '@/src/protocol/family-view';
 
@@ -37,7 +37,7 @@ export function pocketMoneyCommands({ ownSeat, state, now, newId }: Parts): Pock
 	return {
 		setPocketMoney(childId, plan) {
 			// A date pays once for each id, so the regular rule keeps its id and a one-off gets a new one.
-			const id = plan.mode === 'oneOff' ? newId() : derivedId(childId, 'pocket-money');
+			const id = plan.mode === 'oneOff' ? newId() : regularRuleId(childId);
 			return send({ ...planOf(plan), id, childId, origin: 'parent' });
 		},
 		giveExtra(childId, { id, amountMinor, date, note }) {
