@@ -19,4 +19,6 @@ export type Context = {
 	authenticate: Authenticate;
 	rates: RateLimits;
 	live: Live;
+	/** Call it after a parent has signed in or been deleted. It waits for nothing. */
+	settleGrants: () => void;
 };

@@ -22,7 +22,7 @@ async function serve(settings: Settings): Promise<void> {
 		proxies: settings.TRUSTED_PROXIES,
 		mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
 		providers: {
-			apple: settings.APPLE_CLIENT_IDS && appleProvider(settings.APPLE_CLIENT_IDS),
+			apple: settings.apple && appleProvider(settings.apple.clientIds, settings.apple),
 			google: settings.GOOGLE_CLIENT_IDS && googleProvider(settings.GOOGLE_CLIENT_IDS),
 		},
 		pages: [

@@ -13,9 +13,11 @@ import { callRoutes } from './http/calls';
 import { logRequests } from './http/logging';
 import { createRateLimits } from './http/rate-limits';
 import { answerErrors, Refusal } from './http/refusal';
+import { unlessBusy } from './http/shedding';
 import { createLive } from './live/live';
 import { pictureRoutes } from './pictures/routes';
 import { createAuthenticator } from './sessions/sessions';
+import { keepGrantsSettled } from './sign-in/apple-grants';
 import { browserReturnRoutes } from './sign-in/browser-return';
 
 export type ServerOptions = Pick<Context, 'publicUrl' | 'mailer' | 'providers' | 'now' | 'log'> & {
@@ -65,9 +67,11 @@ export async function createServer(options: ServerOptions): Promise<FamilyServer
 
 	const pool = openPool(databaseUrl, DATABASE_CONNECTIONS, log);
 	const db = databaseOn(pool);
-	const authenticate = createAuthenticator(db, now);
+	const authenticate = unlessBusy(pool, createAuthenticator(db, now));
 	const live = createLive(databaseUrl, authenticate, log);
-	const context = { ...options, db, authenticate, live, rates: createRateLimits(pool) };
+	const rates = createRateLimits(pool);
+	const grants = keepGrantsSettled({ ...options, db });
+	const context = { ...options, db, authenticate, live, rates, settleGrants: grants.nudge };
 
 	const http = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(context, options));
 	live.attach(http);
@@ -83,6 +87,7 @@ export async function createServer(options: ServerOptions): Promise<FamilyServer
 			const closing = setInterval(() => http.closeIdleConnections(), CLOSE_IDLE_EVERY_MS);
 			await live.close();
 			clearInterval(closing);
+			await grants.stop();
 			await pool.end();
 		},
 	};

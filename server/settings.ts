@@ -1,3 +1,5 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+
 import * as z from 'zod';
 
 const list = z
@@ -14,6 +16,24 @@ function wholeNumber(most: number): z.ZodType<number> {
 	return z.coerce.number({ error }).int({ error }).min(0, { error }).max(most, { error });
 }
 
+const appleId = z.string().regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits');
+
+function signingKeyIn(pem: string): KeyObject | undefined {
+	try {
+		const key = createPrivateKey(pem);
+		return key.asymmetricKeyDetails?.namedCurve === 'prime256v1' ? key : undefined;
+	} catch {
+		return undefined;
+	}
+}
+
+const APPLE_NEEDS = [
+	'APPLE_TEAM_ID',
+	'APPLE_KEY_ID',
+	'APPLE_PRIVATE_KEY',
+	'APPLE_STORAGE_KEY',
+] as const;
+
 const settingsSchema = z
 	.object({
 		PORT: wholeNumber(65_535).default(8080),
@@ -26,6 +46,21 @@ const settingsSchema = z
 		SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example'),
 		MAIL_FROM: z.email('must be an e-mail address').optional(),
 		APPLE_CLIENT_IDS: list.optional(),
+		APPLE_TEAM_ID: appleId.optional(),
+		APPLE_KEY_ID: appleId.optional(),
+		APPLE_PRIVATE_KEY: z
+			.string()
+			.refine(signingKeyIn, 'must be the text of the .p8 file from Apple')
+			.transform(signingKeyIn)
+			.optional(),
+		APPLE_STORAGE_KEY: z
+			.string()
+			.regex(
+				/^[\da-f]{64}$/i,
+				'must be 64 hexadecimal digits, as from `openssl rand -hex 32`'
+			)
+			.transform((hex) => Buffer.from(hex, 'hex'))
+			.optional(),
 		GOOGLE_CLIENT_IDS: list.optional(),
 		APPLE_APP_ID: z
 			.string()
@@ -44,13 +79,33 @@ const settingsSchema = z
 		path: ['ANDROID_PACKAGE'],
 		error: 'and ANDROID_CERT_FINGERPRINTS must be set together',
 	})
-	.transform((settings) => ({
-		...settings,
-		// The server speaks plain HTTP, so an https address means that a proxy stands in front.
-		TRUSTED_PROXIES:
-			settings.TRUSTED_PROXIES ?? (settings.PUBLIC_URL.startsWith('https') ? 1 : 0),
-		MAIL_FROM: settings.MAIL_FROM ?? `no-reply@${new URL(settings.PUBLIC_URL).hostname}`,
-	}));
+	.superRefine((settings, check) => {
+		for (const name of APPLE_NEEDS) {
+			if (!settings.APPLE_CLIENT_IDS || settings[name]) continue;
+			const message = 'must be set with APPLE_CLIENT_IDS, to revoke deleted accounts';
+			check.addIssue({ code: 'custom', path: [name], message });
+		}
+	})
+	.transform(
+		({
+			APPLE_CLIENT_IDS: clientIds,
+			APPLE_TEAM_ID: teamId,
+			APPLE_KEY_ID: keyId,
+			APPLE_PRIVATE_KEY: privateKey,
+			APPLE_STORAGE_KEY: storageKey,
+			...settings
+		}) => ({
+			...settings,
+			apple:
+				clientIds && teamId && keyId && privateKey && storageKey
+					? { clientIds, teamId, keyId, privateKey, storageKey }
+					: undefined,
+			// The server speaks plain HTTP, so an https address means that a proxy stands in front.
+			TRUSTED_PROXIES:
+				settings.TRUSTED_PROXIES ?? (settings.PUBLIC_URL.startsWith('https') ? 1 : 0),
+			MAIL_FROM: settings.MAIL_FROM ?? `no-reply@${new URL(settings.PUBLIC_URL).hostname}`,
+		})
+	);
 
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -16,6 +16,7 @@ function firstNameIn(appleUser: string): string | undefined {
 export function answerIn(url: string): SignInAnswer {
 	const fields = new URLSearchParams(new URL(url).hash.slice(1));
 	const idToken = fields.get('id_token');
-	if (idToken) return { idToken, givenName: firstNameIn(fields.get('user') ?? '') };
+	const code = fields.get('code') ?? undefined;
+	if (idToken) return { idToken, code, givenName: firstNameIn(fields.get('user') ?? '') };
 	return CANCELLATIONS.includes(fields.get('error') ?? '') ? 'cancelled' : 'failed';
 }

@@ -16,12 +16,16 @@ export async function askInBrowser(authorizeUrl: string): Promise<SignInAnswer> 
 async function askApple(nonce: string): Promise<SignInAnswer> {
 	const { AppleAuthenticationScope, signInAsync } = await import('expo-apple-authentication');
 	try {
-		const { identityToken, fullName } = await signInAsync({
+		const { identityToken, authorizationCode, fullName } = await signInAsync({
 			nonce,
 			requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
 		});
 		if (!identityToken) return 'failed';
-		return { idToken: identityToken, givenName: fullName?.givenName ?? undefined };
+		return {
+			idToken: identityToken,
+			code: authorizationCode ?? undefined,
+			givenName: fullName?.givenName ?? undefined,
+		};
 	} catch (error) {
 		if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return 'cancelled';
 		throw error;

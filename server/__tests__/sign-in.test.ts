@@ -116,13 +116,13 @@ describe('a session', () => {
 });
 
 it.each([
-	['web', 303, '/signed-in#id_token=a.b.c'],
-	['app', 303, 'kelumo://signed-in#id_token=a.b.c'],
+	['web', 303, '/signed-in#id_token=a.b.c&code=c0de'],
+	['app', 303, 'kelumo://signed-in#id_token=a.b.c&code=c0de'],
 	['https://elsewhere.example', 400, null],
 ])(
 	'returns from the browser flow to the app and nowhere else (%s)',
 	async (state, status, location) => {
-		const body = new URLSearchParams({ state, id_token: 'a.b.c', code: 'unused' });
+		const body = new URLSearchParams({ state, id_token: 'a.b.c', code: 'c0de' });
 		const reply = await fetch(`${world.server.url}/auth/return`, {
 			method: 'POST',
 			body,

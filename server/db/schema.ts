@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
 	bigint,
 	bigserial,
@@ -60,6 +61,29 @@ export const parents = pgTable(
 		email: text(),
 	},
 	(table) => [unique().on(table.provider, table.subject)]
+);
+
+/** What it takes to revoke an account's Sign in with Apple, for one of the app's client ids. */
+export const appleGrants = pgTable(
+	'apple_grants',
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		accountHash: text().notNull(),
+		clientId: text().notNull(),
+		/** Null from the parent's deletion until Apple has revoked the token. */
+		parentId: uuid().references(() => parents.id, { onDelete: 'set null' }),
+		/** Null once it has been exchanged. Encrypted, as the token is. */
+		code: text(),
+		refreshToken: text(),
+		dueAt: timestamp(INSTANT).notNull(),
+	},
+	(table) => [
+		unique('apple_grants_account_client_unique').on(table.accountHash, table.clientId),
+		index().on(table.parentId),
+		index()
+			.on(table.dueAt)
+			.where(sql`code is not null or parent_id is null`),
+	]
 );
 
 export const children = pgTable('children', {

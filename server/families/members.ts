@@ -13,7 +13,7 @@ import { rosterOf } from './roster';
 
 /** Deletes a member with all that the server holds of theirs. The last parent takes the family along. */
 export async function deleteMember(
-	{ db, live, now }: Context,
+	{ db, live, now, settleGrants }: Context,
 	caller: Caller,
 	memberId: Id
 ): Promise<void> {
@@ -50,16 +50,22 @@ export async function deleteMember(
 
 	live.disconnect(familyEnded ? room.family(familyId) : room.member(memberId));
 	live.changed(room.family(familyId));
+	settleGrants();
 }
 
 export const removeMember: Handler<'removeMember'> = (context, { memberId }, caller) =>
 	deleteMember(context, caller, memberId);
 
-export const deleteFamily: Handler<'deleteFamily'> = async ({ db, live }, _input, caller) => {
+export const deleteFamily: Handler<'deleteFamily'> = async (
+	{ db, live, settleGrants },
+	_input,
+	caller
+) => {
 	await writeFamily(db, caller, (tx) =>
 		tx.delete(families).where(eq(families.id, caller.familyId))
 	);
 	live.disconnect(room.family(caller.familyId));
+	settleGrants();
 };
 
 export const rename: Handler<'rename'> = async ({ db, live }, { displayName }, caller) => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Id } from '@/src/domain/ids';
+import type { Seat } from '@/src/protocol/calls';
 
 import type { Database } from '../db/database';
 import { families, members, parents } from '../db/schema';
@@ -10,6 +11,7 @@ import type { Handler } from '../http/calls';
 import { issueCode } from '../joining/codes';
 import { codeLetter, post } from '../mail/letters';
 import { openSession } from '../sessions/sessions';
+import { keepGrant } from '../sign-in/apple-grants';
 import { verifyIdentity, type Account } from '../sign-in/identity';
 import { addMember } from './roster';
 
@@ -41,12 +43,22 @@ export async function claimAccount(
 export async function addParent(
 	tx: Database,
 	familyId: Id,
-	{ displayName, ...account }: Account,
+	{ displayName, provider, subject, email }: Account,
 	joinedAt: Date
 ): Promise<ParentSeat> {
 	const memberId = await addMember(tx, { familyId, role: 'parent', displayName, joinedAt });
-	await tx.insert(parents).values({ id: memberId, ...account });
+	await tx.insert(parents).values({ id: memberId, provider, subject, email });
 	return { familyId, memberId };
+}
+
+export async function signInAt(
+	tx: Database,
+	seat: ParentSeat,
+	account: Account,
+	now: Date
+): Promise<Seat> {
+	await keepGrant(tx, seat.memberId, account, now);
+	return openSession(tx, seat, now);
 }
 
 /** Signs a parent in to their family, which is created if they have none. */
@@ -56,16 +68,17 @@ export const createFamily: Handler<'createFamily'> = async (context, identity) =
 
 	const { seat, code } = await context.db.transaction(async (tx) => {
 		const known = await claimAccount(tx, account);
-		if (known) return { seat: await openSession(tx, known, now) };
+		if (known) return { seat: await signInAt(tx, known, account, now) };
 
 		const familyId = randomUUID();
 		await tx.insert(families).values({ id: familyId, createdAt: now });
 		return {
-			seat: await openSession(tx, await addParent(tx, familyId, account, now), now),
+			seat: await signInAt(tx, await addParent(tx, familyId, account, now), account, now),
 			code: await issueCode(context, tx, { familyId, childId: null }),
 		};
 	});
 
+	context.settleGrants();
 	const { language } = identity;
 	if (code) void post(context, { parentId: seat.memberId, language }, codeLetter(code));
 	return seat;

@@ -7,7 +7,7 @@ import { API_LIMITS } from '@/src/protocol/limits';
 import type { Database } from '../db/database';
 import { families, invitations } from '../db/schema';
 import { lockFamily } from '../families/family-lock';
-import { addParent, claimAccount } from '../families/parents';
+import { addParent, claimAccount, signInAt } from '../families/parents';
 import { addMember, rosterOf } from '../families/roster';
 import type { Handler } from '../http/calls';
 import { Refusal } from '../http/refusal';
@@ -71,12 +71,14 @@ export const joinAsParent: Handler<'joinAsParent'> = async (context, input, { ne
 	const { familyId } = await context.rates.guess(network, () => find(context.db));
 	const account = await verifyIdentity(context, input);
 
-	return enterFamily(context, familyId, find, async (tx, invitation) => {
+	const seat = await enterFamily(context, familyId, find, async (tx, invitation) => {
 		const known = await claimAccount(tx, account);
-		if (known?.familyId === familyId) return openSession(tx, known, now);
+		if (known?.familyId === familyId) return signInAt(tx, known, account, now);
 		if (known) await giveUpEmptyFamily(tx, known.familyId);
 
 		await tx.delete(invitations).where(eq(invitations.id, invitation.id));
-		return openSession(tx, await addParent(tx, familyId, account, now), now);
+		return signInAt(tx, await addParent(tx, familyId, account, now), account, now);
 	});
+	context.settleGrants();
+	return seat;
 };

@@ -12,6 +12,7 @@ const DESTINATIONS = { app: SIGNED_IN_LINK, web: APP_PATHS.signedIn };
 const postedSchema = z.object({
 	state: z.enum(['app', 'web']),
 	id_token: z.string().optional(),
+	code: z.string().optional(),
 	/** Apple's JSON with the person's name, on their first sign-in only. */
 	user: z.string().optional(),
 	error: z.string().optional(),

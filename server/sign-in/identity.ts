@@ -22,6 +22,8 @@ export type Account = {
 	subject: string;
 	email: string | null;
 	displayName: string;
+	/** Apple's authorization code, sealed, and the client that it was made for. */
+	grant?: { clientId: string; code: string };
 };
 
 const CLOCK_TOLERANCE_SECONDS = 60;
@@ -84,6 +86,15 @@ async function verifiedClaims(context: Context, identity: Identity): Promise<JWT
 	}
 }
 
+async function grantOf(
+	{ api, clientIds }: IdentityProvider,
+	{ aud }: JWTPayload,
+	code: string | undefined
+): Promise<Account['grant']> {
+	const clientId = clientIds.find((id) => [aud].flat().includes(id));
+	return api && clientId && code ? { clientId, code: await api.seal(code) } : undefined;
+}
+
 /** Checks an identity token and uses up its nonce. */
 export async function verifyIdentity(context: Context, identity: Identity): Promise<Account> {
 	const claims = await verifiedClaims(context, identity);
@@ -102,6 +113,7 @@ export async function verifyIdentity(context: Context, identity: Identity): Prom
 	return {
 		provider: identity.provider,
 		subject: claims.sub,
+		grant: await grantOf(providerNamed(context, identity.provider), claims, identity.code),
 		email: verifiedEmail.safeParse(claims).data?.email ?? null,
 		displayName:
 			name ??

@@ -2,6 +2,8 @@ import { createRemoteJWKSet, type JWTVerifyGetKey } from 'jose';
 
 import type { Provider } from '@/src/protocol/calls';
 
+import { APPLE_ORIGIN, appleApi, type AppleApi, type AppleCredentials } from './apple-api';
+
 export type IdentityProvider = {
 	issuers: string[];
 	/** The audiences that a token may name. The first is the one for the browser flow. */
@@ -9,18 +11,24 @@ export type IdentityProvider = {
 	keys: JWTVerifyGetKey;
 	authorizeEndpoint: string;
 	authorizeParams: Record<string, string>;
+	/** Apple's alone, which wants to hear when an account is deleted. */
+	api?: AppleApi;
 };
 
 export type IdentityProviders = Partial<Record<Provider, IdentityProvider>>;
 
-export function appleProvider(clientIds: IdentityProvider['clientIds']): IdentityProvider {
+export function appleProvider(
+	clientIds: IdentityProvider['clientIds'],
+	credentials: AppleCredentials
+): IdentityProvider {
 	return {
-		issuers: ['https://appleid.apple.com'],
+		issuers: [APPLE_ORIGIN],
 		clientIds,
-		keys: createRemoteJWKSet(new URL('https://appleid.apple.com/auth/keys')),
-		authorizeEndpoint: 'https://appleid.apple.com/auth/authorize',
+		keys: createRemoteJWKSet(new URL('/auth/keys', APPLE_ORIGIN)),
+		authorizeEndpoint: `${APPLE_ORIGIN}/auth/authorize`,
 		// Apple doesn't offer `id_token` without `code`.
 		authorizeParams: { response_type: 'code id_token', scope: 'name email' },
+		api: appleApi(APPLE_ORIGIN, credentials),
 	};
 }
 

@@ -36,6 +36,8 @@ const seat = z.object({ token: secret, familyId: field.id, memberId: field.id })
 const identity = z.object({
 	provider,
 	idToken: z.string().max(8_192),
+	/** Apple's authorization code, with which the server can later revoke the sign-in. */
+	code: z.string().max(1_024).optional(),
 	/** The secret behind the token's nonce, so that a token caught on its way back is of no use. */
 	proof: secret,
 	/** Apple tells the app a person's name once, and never puts it in a token. */

@@ -16,6 +16,7 @@ export const REFUSALS = {
 	tooLarge: 413,
 	tooManyTries: 429,
 	serverFault: 500,
+	busy: 503,
 } as const;
 
 export type RefusalReason = keyof typeof REFUSALS;

@@ -8,8 +8,11 @@ export type SignInAttempt = {
 	invitation?: string;
 };
 
-/** Apple gives the name on a first sign-in only, and Google puts it in the token. */
-export type SignInAnswer = { idToken: string; givenName?: string } | 'cancelled' | 'failed';
+/** Apple adds an authorization code and, on a first sign-in only, the name. Google's token has that. */
+export type SignInAnswer =
+	| { idToken: string; code?: string; givenName?: string }
+	| 'cancelled'
+	| 'failed';
 
 export type AnsweredAttempt = SignInAttempt & { answer: SignInAnswer };
 

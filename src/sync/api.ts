@@ -37,7 +37,8 @@ function asJson(body: unknown): unknown {
 function asFamilyError(error: unknown): unknown {
 	if (!isAxiosError(error)) return error;
 	const refusal = refusalSchema.safeParse(asJson(error.response?.data)).data;
-	if (refusal) return new FamilyError(refusal.error, refusal.lastBatchId);
+	if (refusal && refusal.error !== 'busy')
+		return new FamilyError(refusal.error, refusal.lastBatchId);
 	return new FamilyError(error.response ? 'serverFault' : 'offline');
 }
 

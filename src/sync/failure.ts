@@ -1,7 +1,7 @@
 import type { RefusalReason } from '@/src/protocol/refusals';
 
 /** Why something failed: the server refused it, it couldn't be reached, or the phone couldn't save. */
-export type FamilyFailure = RefusalReason | 'offline' | 'notSaved';
+export type FamilyFailure = Exclude<RefusalReason, 'busy'> | 'offline' | 'notSaved';
 
 export class FamilyError extends Error {
 	constructor(

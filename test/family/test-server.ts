@@ -11,16 +11,19 @@ import { smtpMailer } from '@/server/mail/mailer';
 import { createServer, type ServerOptions } from '@/server/server';
 import { Api } from '@/src/sync/api';
 
+import { BUNDLE_ID, startLocalApple } from './local-apple';
+
 export const PUBLIC_URL = 'https://kelumo.example';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** The real server on a database of its own, with the local issuer and inbox, and a clock to move. */
+/** The real server on a database of its own, with stand-ins on loopback and a clock to move. */
 export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
 	const name = `kelumo_test_${randomBytes(6).toString('hex')}`;
 	const databaseUrl = await ensureDatabase(name);
 	const issuer = await createLocalIssuer();
 	const inbox = await startLocalInbox();
+	const apple = await startLocalApple();
 	const clock = { aheadMs: 0 };
 	const logs: string[] = [];
 	const options: ServerOptions = {
@@ -28,7 +31,10 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
 		publicUrl: PUBLIC_URL,
 		proxies: 0,
 		pages: [],
-		providers: issuer.providers,
+		providers: {
+			...issuer.providers,
+			apple: { ...issuer.providers.apple!, clientIds: ['apple', BUNDLE_ID], api: apple.api },
+		},
 		mailer: smtpMailer(inbox.smtpUrl, 'no-reply@example.com'),
 		now: () => new Date(Date.now() + clock.aheadMs),
 		log: createLog('info', { write: (line) => void logs.push(line) }),
@@ -47,6 +53,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
 		visitor,
 		issuer,
 		inbox,
+		apple,
 		clock,
 		logs,
 		query,
@@ -60,6 +67,7 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
 		},
 		async close() {
 			await server.close();
+			apple.close();
 			await Promise.all([inbox.close(), pool.end()]);
 			await dropDatabase(name);
 		},

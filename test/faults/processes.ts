@@ -1,10 +1,16 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { listen } from '@/dev/server/listen';
+
+/** Those of `npm start`, without npm between the signals and the server. */
+const [, ...NODE_ARGUMENTS] = JSON.parse(readFileSync('package.json', 'utf8')).scripts.start.split(
+	' '
+);
 
 export async function freePort() {
 	const probe = createServer();
@@ -28,7 +34,7 @@ export class ServerProcess {
 
 	async start() {
 		const env = { ...this.settings, HOST: '127.0.0.1', PORT: `${this.port}` };
-		const child = spawn(process.execPath, ['dist/server/main.mjs'], {
+		const child = spawn(process.execPath, NODE_ARGUMENTS, {
 			env,
 			cwd: this.cwd,
 			stdio: ['ignore', 'ignore', 'inherit'],

@@ -39,10 +39,14 @@ beforeEach(() => {
 });
 
 if (Platform.OS === 'ios') {
-	test('Apple’s sheet gets the nonce and never the proof, and its one-time name is kept', async () => {
-		apple.mockResolvedValue({ identityToken: 'a.b.c', fullName: { givenName: 'Alex' } });
+	test('Apple’s sheet gets the nonce and never the proof, and its one-time name and code are kept', async () => {
+		apple.mockResolvedValue({
+			identityToken: 'a.b.c',
+			authorizationCode: 'c0de',
+			fullName: { givenName: 'Alex' },
+		});
 
-		expect(await ask('apple')).toEqual({ idToken: 'a.b.c', givenName: 'Alex' });
+		expect(await ask('apple')).toEqual({ idToken: 'a.b.c', code: 'c0de', givenName: 'Alex' });
 		expect(apple).toHaveBeenCalledWith({ nonce: 'ab12', requestedScopes: [0, 1] });
 	});
 
@@ -56,9 +60,13 @@ if (Platform.OS === 'ios') {
 } else {
 	test('Apple signs in through the browser, and a name with a space or an accent survives', async () => {
 		const user = JSON.stringify({ name: { firstName: 'Anne Zoë', lastName: 'B' } });
-		browserReturns({ id_token: 'a.b.c', user });
+		browserReturns({ id_token: 'a.b.c', code: 'c0de', user });
 
-		expect(await ask('apple')).toEqual({ idToken: 'a.b.c', givenName: 'Anne Zoë' });
+		expect(await ask('apple')).toEqual({
+			idToken: 'a.b.c',
+			code: 'c0de',
+			givenName: 'Anne Zoë',
+		});
 		expect(browser).toHaveBeenCalledWith(CHALLENGE.authorizeUrl, 'kelumo://signed-in');
 		expect(apple).not.toHaveBeenCalled();
 	});

@@ -37,7 +37,7 @@ export async function finishSignIn(
 	const { store, family } = runtime;
 	const name = store.notebook?.profile.displayName || answer.givenName;
 	const displayName = optionalText(name?.slice(0, LIMITS.displayNameLength));
-	const identity = { provider, proof, idToken: answer.idToken, displayName };
+	const identity = { provider, proof, idToken: answer.idToken, code: answer.code, displayName };
 	const result = await family.run('signIn', identity, invitation);
 	if (!result.ok) return result.failure;
 
