@@ -11,6 +11,7 @@ const COMPILED = [
 	'nativewind',
 	'lucide-react-native',
 	'uuid',
+	'qr/',
 	'@exodus',
 	'htmlparser2|entities|dom(handler|utils|elementtype|-serializer)',
 	'd3-',

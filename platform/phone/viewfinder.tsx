@@ -1,17 +1,12 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { Camera, VisionCamera, type CameraDevice } from 'react-native-vision-camera';
-import {
-	useBarcodeScannerOutput,
-	type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 
 import type { CameraProblem, ViewfinderProps } from '@/src/services/scanner';
 
-/** A new array would make the scanner, and with it the camera's session, start again. */
-const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useCodeReader } from './code-readers';
 
-// The library's `CodeScanner` throws while it has no camera, and its hooks can't tell "none" from "not yet".
+// The library's hooks can't tell "no camera" from "not yet".
 async function findCamera(): Promise<CameraDevice | CameraProblem> {
 	if (VisionCamera.cameraPermissionStatus === 'not-determined')
 		await VisionCamera.requestCameraPermission();
@@ -28,14 +23,7 @@ function onAppStateChange(listener: () => void): () => void {
 export function Viewfinder({ onRead, onProblem }: ViewfinderProps): ReactNode {
 	const [device, setDevice] = useState<CameraDevice>();
 	const appState = useSyncExternalStore(onAppStateChange, () => AppState.currentState);
-	const output = useBarcodeScannerOutput({
-		barcodeFormats: FORMATS,
-		onBarcodeScanned(barcodes) {
-			for (const { rawValue } of barcodes) if (rawValue) onRead(rawValue);
-		},
-		// One frame failed, and another follows.
-		onError: () => undefined,
-	});
+	const reader = useCodeReader(onRead, appState === 'active');
 
 	const report = useEffectEvent(onProblem);
 	useEffect(() => {
@@ -50,7 +38,7 @@ export function Viewfinder({ onRead, onProblem }: ViewfinderProps): ReactNode {
 		<Camera
 			style={StyleSheet.absoluteFill}
 			device={device}
-			outputs={[output]}
+			{...reader}
 			isActive={appState === 'active'}
 			// Android's default surface can't be clipped or drawn over.
 			implementationMode="compatible"
