@@ -123,3 +123,21 @@ test('a category is made from the preview, and a later correction is offered to 
 	await button(page, 'Undo').click();
 	await expect(button(page, /^J MURPHY Rent/)).toHaveCount(2);
 });
+
+test("a wallet's own words are asked about, and the answers change what is imported", async ({
+	page,
+}) => {
+	await openNotebook(page, new TestNotebook().notebook, '/import');
+	await choose(page, 'wallet.csv', [
+		'Date,Description,Amount,Type,Status',
+		'2026-03-04,Kiosk,4.50,Purchase,Completed',
+		'2026-03-05,Station,20.00,Load,Completed',
+		'2026-03-06,Gym,9.00,Purchase,Held',
+	]);
+	await expect(page.getByRole('radio', { name: 'Money in · €20.00' })).toBeChecked();
+	const held = page.getByRole('radiogroup', { name: /Status: Held/ });
+	await held.getByRole('radio', { name: 'Leave out' }).click();
+	await expect(held.getByRole('radio', { name: 'Leave out' })).toBeChecked();
+	await button(page, 'Confirm').click();
+	await expect(balance(page)).toHaveText('Balance€15.50');
+});

@@ -41,9 +41,10 @@ const answersSchema = z
 		units: z.enum(['whole', 'decimal']),
 		sign: z.enum(['asWritten', 'flipped']),
 		fees: z.enum(['included', 'extra']),
-		currency: z.string().max(5),
+		/** Its code, or else the file's name for it. */
+		currency: field.note,
 		/** Which way the money went, by the bank's word for a kind of row. */
-		direction: z.record(field.note, z.enum(['out', 'in', 'neither'])),
+		direction: z.record(field.note, z.enum(['out', 'in', 'skip'])),
 		/** Whether rows count, by the word that sets them apart. */
 		keep: z.record(field.note, z.enum(['keep', 'skip'])),
 	})

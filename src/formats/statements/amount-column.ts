@@ -24,7 +24,7 @@ function provenUse(
 	if (proven.size === 1) return [...proven][0] === mark ? 'decimal' : 'whole';
 	const named = currency ?? amounts.find((amount) => amount.currency)?.currency;
 	if (hasThreeDecimals(named)) return 'decimal';
-	if (named === '¥' || (named && smallAmountMinor(named) > 100)) return 'whole';
+	if (named) return named === '¥' || smallAmountMinor(named) > 100 ? 'whole' : undefined;
 	// A bank that wrote three decimals would write them on 500 too.
 	return amounts.some(({ size, doubt }) => size > 0 && !doubt) ? 'whole' : undefined;
 }

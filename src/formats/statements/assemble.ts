@@ -26,10 +26,13 @@ export type Draft = {
 // A balance row is a short label. A payment's long description may mention a balance in passing.
 export const LONGEST_LABEL = 45;
 
+const MARKED_PENDING = /^pending ?[-:*]|[([]pending[)\]]$/i;
+
 /** Marks the drafts that can't become entries. */
 export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> {
 	const latest = addMonths(today, LIMITS.monthsAhead);
 	const labelled = remembering((text): SkipReason | undefined => {
+		if (MARKED_PENDING.test(text)) return 'pending';
 		if (text.length > LONGEST_LABEL) return;
 		return CELL.balance.foundIn(text)
 			? 'balance'
@@ -108,7 +111,8 @@ export function assemble(
 			statement.skipped.push({ line, reason: draft.skip ?? 'otherCurrency', text });
 		}
 	}
-	return statement.rows.length > 0 ? statement : { ...statement, questions: [] };
+	const hasPayments = statement.rows.length > 0 || drafts.some(({ skip }) => skip === 'leftOut');
+	return hasPayments ? statement : { ...statement, questions: [] };
 }
 
 /** One description from a name and a memo, which often repeat each other. */

@@ -24,6 +24,8 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 	const records: TaggedRecord[] = [];
 	const lineAt = lineCounter(text);
 	const seen = { investment: false, error: false };
+	const byId = new Map<string, TaggedRecord>();
+	const corrections = new Map<TaggedRecord, string>();
 	let record: TaggedRecord | undefined;
 	let currency: string | undefined;
 	let isCard = false;
@@ -36,6 +38,10 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 		if (record && field) record[field] ||= value.trim();
 		else if (tag === 'CURDEF') currency = currencyNamed(value.trim());
 		else if (tag === 'SEVERITY') seen.error ||= /error/i.test(value);
+		else if (record && tag === 'FITID') byId.set(value.trim(), record);
+		else if (record && tag === 'CORRECTFITID') corrections.set(record, value.trim());
+		else if (record && tag === 'CORRECTACTION' && /delete/i.test(value))
+			record.skip = 'declined';
 		else if (record && tag === 'CURSYM' && inForeignCurrency) {
 			record.currency = currencyNamed(value.trim());
 		}
@@ -91,6 +97,10 @@ export function* scanOfx(text: string): Work<TaggedFile | Refusal> {
 	tokenizer.end();
 	// A download that stopped inside a payment may have lost the end of its amount.
 	if (record) record.skip ??= 'damaged';
+	for (const [correction, id] of corrections) {
+		const wrong = byId.get(id);
+		if (id && wrong && wrong !== correction) wrong.skip = 'declined';
+	}
 
 	if (records.some(({ skip }) => skip !== 'investment')) {
 		for (const each of records) each.date = /^\d{8}/.exec(each.date ?? '')?.[0] ?? each.date;

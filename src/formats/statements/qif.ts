@@ -23,7 +23,7 @@ export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 	const records: TaggedRecord[] = [];
 	let block: 'payments' | 'list' | 'investment' = 'payments';
 	let record: TaggedRecord | undefined;
-	let isCard = false;
+	let [isCard, isAccount] = [false, false];
 	let codes = '';
 
 	const lines = text.split('\n', MOST_LINES + 1);
@@ -42,8 +42,10 @@ export function* scanQif(text: string): Work<TaggedFile | Refusal> {
 		}
 		if (code === '!' && !/^!(option|clear)/i.test(line)) {
 			block = LIST.test(line) ? 'list' : /invst|port/i.test(line) ? 'investment' : 'payments';
-			isCard = /ccard/i.test(line);
+			[isCard, isAccount] = [/ccard/i.test(line), /^!account/i.test(line)];
 		}
+		// Some banks go from an account straight to its payments, with no line for their type.
+		if (isAccount && /^D[\d ]+[-/.][\d ]+[-/.'][\d ]+$/.test(line)) block = 'payments';
 		const field = FIELDS.get(code);
 		if (!field || block === 'list') return;
 		if (!record) {

@@ -75,7 +75,7 @@ function possibleSigns(ins: Draft[], outs: Draft[], form: SignForm): Sign[] {
 		const onlyRepays =
 			ins.length > 0 && outs.length > 0 && outs.every(repays) && !ins.some(repays);
 		if (onlyRepays) return LIKELY_FLIPPED;
-		if (votes === 0 && !mostlyIn) return ['asWritten'];
+		if (votes === 0 && outs.length > ins.length) return ['asWritten'];
 	}
 	if (form === 'doubtful' && ins.length === 0 && outs.every(isThanked)) return ['flipped'];
 	return votes < 0 || (mostlyIn && !clearlyIncome) ? LIKELY_FLIPPED : LIKELY_AS_WRITTEN;

@@ -25,11 +25,16 @@ export type TaggedRecord = {
 
 export type TaggedFile = { records: TaggedRecord[] };
 
+/** OFX's own codes for money out. */
+const OUT_TYPES = /^(FEE|SRVCHG|CHECK|CASH|DIRECTDEBIT|REPEATPMT)$/;
+
 /** A few banks give all amounts one sign and leave the direction to the type. Else the signs win. */
 function signByType(drafts: Draft[], records: TaggedRecord[]): SignForm | undefined {
 	const hasMinus = drafts.some(({ amountMinor = 0 }) => amountMinor < 0);
 	if (hasMinus && drafts.some(({ amountMinor = 0 }) => amountMinor > 0)) return;
-	const directions = records.map(({ type = '' }) => type).map(remembering(directionNamed));
+	const directions = records
+		.map(({ type = '' }) => type)
+		.map(remembering((type) => (OUT_TYPES.test(type) ? -1 : directionNamed(type))));
 	if (!directions.includes(-1) || (hasMinus && !directions.includes(1))) return;
 	drafts.forEach((draft, index) => {
 		const direction = directions[index];

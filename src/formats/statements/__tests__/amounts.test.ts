@@ -136,8 +136,16 @@ describe('the direction', () => {
 			asks: ['direction', 'direction'],
 		});
 		expect(
-			read(file, { columns, answers: { direction: { O: 'in', I: 'neither' } } })
-		).toMatchObject({ amounts: [450, 200], skips: ['4 noDirection'] });
+			read(file, { columns, answers: { direction: { O: 'in', I: 'skip' } } })
+		).toMatchObject({ amounts: [450, 200], skips: ['4 leftOut'] });
+	});
+
+	it('can be answered again after an answer has left every row out', () => {
+		const answers = { direction: { Load: 'skip' } } as const;
+		expect(read(dated('Name,Type,Amount', 'Station,Load,4.50'), { answers })).toMatchObject({
+			rows: [],
+			asks: ['direction'],
+		});
 	});
 
 	it('does not take D for a debit beside a W', () => {
@@ -179,6 +187,7 @@ describe('the direction', () => {
 			'20.00,,115.50',
 		],
 		['credits with and without a minus', 'Debit,Credit', ',-4.50', ',20.00'],
+		['one row each way, with no word to tell them apart', 'Amount', '4.50', '-20.00'],
 		['a lone unsigned amount beside a balance', 'Amount,Balance', '4.50,95.50'],
 		[
 			'unsigned rows that only mostly say income',

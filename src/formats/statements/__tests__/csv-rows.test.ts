@@ -4,15 +4,15 @@ import { CLEAN, dated, read } from './read';
 
 describe('a description', () => {
 	it.each([
-		['payer and payee', 'Payer,Payee', 'Me,Kiosk', 'Gran,Me'],
+		['payer and payee', 'Payer,Payee', 'Me,Kiosk', 'Shop refund,Me'],
 		[
 			'a name and an address',
 			'Name,Sender email',
 			'Kiosk,me@example.com',
-			'Gran,gran@example.com',
+			'Shop refund,gran@example.com',
 		],
-		['a shop and the name on the card', 'Name on card,Description', 'Me,Kiosk', ',Gran'],
-		['a name and a dash for no note', 'Name,Note', 'Kiosk,-', 'Gran,Gran'],
+		['a shop and the name on the card', 'Name on card,Description', 'Me,Kiosk', ',Shop refund'],
+		['a name and a dash for no note', 'Name,Note', 'Kiosk,-', 'Shop refund,Shop refund'],
 	])('names the other party alone, given %s', (_, header, out, into) => {
 		const file = `Date,Amount,${header}\n2026-03-04,-4.50,${out}\n2026-03-25,20.00,${into}`;
 		expect(read(file)).toMatchObject(CLEAN);
@@ -55,6 +55,11 @@ describe('a row', () => {
 		});
 	});
 
+	it("shares the date above where only each day's last row has a balance", () => {
+		const file = `${dated('Amount,Balance', '-4.50,95.50', '-2.00,')}\n,-1.00,\n,-3.00,89.50`;
+		expect(read(file).amounts).toEqual([-450, -200, -100, -300]);
+	});
+
 	it.each(['first_balance', 'Total'])(
 		'is skipped when it has no description and is marked %s',
 		(kind) => {
@@ -65,9 +70,9 @@ describe('a row', () => {
 
 	it('takes in the rows that carry its description on', () => {
 		const file =
-			'Date,Name,Amount\n2026-03-04,Kiosk,-4.50\n,by the station,\n2026-03-25,Gran,20.00';
+			'Date,Name,Amount\n2026-03-04,Kiosk,-4.50\n,by the station,\n2026-03-25,Shop refund,20.00';
 		expect(read(file)).toMatchObject({
-			descriptions: ['Kiosk by the station', 'Gran'],
+			descriptions: ['Kiosk by the station', 'Shop refund'],
 			skips: [],
 		});
 	});
@@ -112,6 +117,17 @@ describe('a row', () => {
 		expect(read(file).amounts).toEqual([-450]);
 	});
 
+	it('is skipped under such a title inside the table, or with such a mark on its name', () => {
+		const file = `
+			Date,Name,Amount
+			Pending transactions,,
+			2026-03-05,Bus,-2.00
+			Posted transactions,,
+			2026-03-05,PENDING - Gym,-9.00
+			2026-03-04,Kiosk,-4.50`;
+		expect(read(file).amounts).toEqual([-450]);
+	});
+
 	it('is kept under a sentence about pending payments', () => {
 		const file = 'Pending payments are not shown.\nDate,Name,Amount\n2026-03-04,Kiosk,-4.50';
 		expect(read(file).amounts).toEqual([-450]);
@@ -123,7 +139,7 @@ describe('a row', () => {
 	});
 
 	it('does not swallow the next rows after a stray quote', () => {
-		const file = 'Date,Name,Amount\n2026-03-04,"Kiosk,-4.50\n2026-03-25,"Gran",20.00';
+		const file = 'Date,Name,Amount\n2026-03-04,"Kiosk,-4.50\n2026-03-25,"Shop refund",20.00';
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 

@@ -34,7 +34,7 @@ describe('a header', () => {
 		'交易日期;余额;收入;支出;摘要',
 	])('is understood in %s', (header) => {
 		expect(
-			read(`${header}\n2026-03-04;1,00;;4,50;Kiosk\n2026-03-25;2,00;20,00;;Gran`)
+			read(`${header}\n2026-03-04;1,00;;4,50;Kiosk\n2026-03-25;2,00;20,00;;Shop refund`)
 		).toMatchObject(CLEAN);
 	});
 
@@ -42,7 +42,7 @@ describe('a header', () => {
 		'is not needed when a balance confirms the columns: "%s"',
 		(header) => {
 			expect(
-				read(`${header}2026-03-04,Kiosk,,4.50,95.50\n2026-03-25,Gran,20.00,,115.50`)
+				read(`${header}2026-03-04,Kiosk,,4.50,95.50\n2026-03-25,Shop refund,20.00,,115.50`)
 			).toMatchObject(CLEAN);
 		}
 	);
@@ -60,7 +60,7 @@ describe('a header', () => {
 
 	it('that names one side of a pair, and leaves the other a currency, loses no rows', () => {
 		const file =
-			'Date,Name,Gone (EUR),Credit (EUR)\n2026-03-04,Kiosk,4.50,\n2026-03-25,Gran,,20.00';
+			'Date,Name,Gone (EUR),Credit (EUR)\n2026-03-04,Kiosk,4.50,\n2026-03-25,Shop refund,,20.00';
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 
@@ -73,12 +73,13 @@ describe('a header', () => {
 
 	it('that calls the amount a balance too is read by the numbers', () => {
 		const file =
-			'Date,Name,Balance,Balance\n2026-03-04,Kiosk,-4.50,95.50\n2026-03-25,Gran,20.00,115.50';
+			'Date,Name,Balance,Balance\n2026-03-04,Kiosk,-4.50,95.50\n2026-03-25,Shop refund,20.00,115.50';
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 
 	it('finds its columns when merged cells have moved its names', () => {
-		const file = ',Date,Name,,Debit,Credit\n2026-03-04,,Kiosk,4.50,,\n2026-03-25,,Gran,,,20.00';
+		const file =
+			',Date,Name,,Debit,Credit\n2026-03-04,,Kiosk,4.50,,\n2026-03-25,,Shop refund,,,20.00';
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 
@@ -86,7 +87,7 @@ describe('a header', () => {
 		const file = `
 			Initial date,Income,Expenses,Date,Name,Amount
 			2026-03-01,20.00,4.50,2026-03-04,Kiosk,-4.50
-			2026-03-01,20.00,4.50,2026-03-25,Gran,20.00`;
+			2026-03-01,20.00,4.50,2026-03-25,Shop refund,20.00`;
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 
@@ -108,9 +109,16 @@ describe('a header', () => {
 		expect(read(dated(header, row)).asks).toContain('columns');
 	});
 
+	it('with a column for each currency does not make money out and in of them', () => {
+		expect(read(dated('CAD$,USD$', '-4.50,', '40.50,', ',-9.00'))).toMatchObject({
+			amounts: [-450, 4050],
+			skips: ['4 badAmount'],
+		});
+	});
+
 	it('that calls the balance a total does not pass it off as the amount', () => {
 		const file =
-			'Date,Name,Amount,Total\n2026-03-04,Kiosk,-4.50,95.50\n2026-03-25,Gran,20.00,115.50';
+			'Date,Name,Amount,Total\n2026-03-04,Kiosk,-4.50,95.50\n2026-03-25,Shop refund,20.00,115.50';
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 
@@ -118,7 +126,7 @@ describe('a header', () => {
 		const file = `
 			Id,Value date,Booking date,Balance,Exchange rate,Local amount,Amount,Payee,Payee account
 			20260101,2026-03-06,2026-03-04,95.50,1.10,-4.95,-4.50,Kiosk,DE02120300000000202051
-			20260102,2026-03-27,2026-03-25,115.50,1.00,20.00,20.00,Gran,DE02500105170137075030`;
+			20260102,2026-03-27,2026-03-25,115.50,1.00,20.00,20.00,Shop refund,DE02500105170137075030`;
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 });
@@ -128,7 +136,7 @@ describe('the table', () => {
 		const rows = [
 			['Date', 'Name', 'Amount'],
 			['2026-03-04', '"Kiosk"', '"-4,50"'],
-			['2026-03-25', 'Gran', '"20,00"'],
+			['2026-03-25', 'Shop refund', '"20,00"'],
 		];
 		expect(read(rows.map((row) => row.join(separator)).join('\r\n'))).toMatchObject(CLEAN);
 	});
@@ -143,7 +151,7 @@ describe('the table', () => {
 			04.03.2026;Kiosk;-4,50
 			;;
 			Date;Name;Amount
-			25.03.2026;Gran;20,00
+			25.03.2026;Shop refund;20,00
 			Total;;15,50
 			"Questions?
 			Call us."`;
@@ -155,7 +163,7 @@ describe('the table', () => {
 
 	it('is read when a spreadsheet has quoted each whole row', () => {
 		expect(
-			read('"Date,Name,Amount"\n"2026-03-04,""Kiosk"",-4.50"\n"2026-03-25,Gran,20.00"')
+			read('"Date,Name,Amount"\n"2026-03-04,""Kiosk"",-4.50"\n"2026-03-25,Shop refund,20.00"')
 		).toMatchObject(CLEAN);
 	});
 
@@ -163,7 +171,7 @@ describe('the table', () => {
 		const file = `
 			Date,Name,Amount,Balance
 			2026-03-04,Kiosk,-4.50,95.50
-			2026-03-25,Gran,20.00,115.50
+			2026-03-25,Shop refund,20.00,115.50
 			Date,Name,Balance,Amount
 			2026-03-26,Bus,300.00,-2.00`;
 		expect(read(file)).toMatchObject({ ...CLEAN, skips: ['5 otherTable'] });
@@ -175,7 +183,7 @@ describe('the table', () => {
 			2026-03-01,Bus,-2.00
 			Date,Name,Amount,Balance
 			2026-03-04,Kiosk,-4.50,95.50
-			2026-03-25,Gran,20.00,115.50`;
+			2026-03-25,Shop refund,20.00,115.50`;
 		expect(read(file)).toMatchObject({ ...CLEAN, skips: ['2 otherTable'] });
 	});
 

@@ -55,6 +55,13 @@ describe('OFX', () => {
 		expect(read(unsigned)).toMatchObject({ amounts: [-450, 2000], asks: ['sign'] });
 	});
 
+	it('asks before it takes an unsigned fee for income', () => {
+		expect(read(ofx(payment('4.50', '<TRNTYPE>FEE')))).toMatchObject({
+			amounts: [-450],
+			asks: ['sign'],
+		});
+	});
+
 	it('asks before it takes credits that all have a minus for spending', () => {
 		const file = ofx(payment('-4.50', '<TRNTYPE>DEBIT') + payment('-20', '<TRNTYPE>CREDIT'));
 		expect(read(file)).toMatchObject({ amounts: [-450, 2000], asks: ['sign'] });
@@ -71,6 +78,14 @@ describe('OFX', () => {
 			payment('-9.00', `<${tag}><CURRATE>0.9<CURSYM>USD</${tag}>`);
 		const { amounts, skips } = read(ofx(abroad('ORIGCURRENCY') + abroad('CURRENCY')));
 		expect([amounts, skips]).toEqual([[-900], ['1 otherCurrency']]);
+	});
+
+	it.each([
+		['REPLACE', [-550]],
+		['DELETE', []],
+	])('does not keep a payment that the bank says to %s', (action, amounts) => {
+		const correction = payment('-5.50', `<FITID>2<CORRECTFITID>1<CORRECTACTION>${action}`);
+		expect(read(ofx(payment('-4.50', '<FITID>1') + correction)).amounts).toEqual(amounts);
 	});
 
 	it('lists a payment that the download cut short', () => {
@@ -112,6 +127,12 @@ describe('QIF', () => {
 			'!Account|NEveryday|DBills|TBank|^|!Type:Cat|NFood|DMeals|^|!Type:CCard|D25/03/2026|T-4.50|^'
 		);
 		expect(read(file)).toMatchObject({ amounts: [-450], skips: [] });
+	});
+
+	it('loses no payment that follows its account with no type', () => {
+		expect(read(qif('!Account|NEveryday|TBank|^|D25/03/2026|T-4.50|^')).amounts).toEqual([
+			-450,
+		]);
 	});
 
 	it('loses no payment when a ^ is missing', () => {

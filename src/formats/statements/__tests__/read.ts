@@ -7,7 +7,7 @@ import type { ReadOptions } from '../statement';
 export const CLEAN = {
 	dates: ['2026-03-04', '2026-03-25'],
 	amounts: [-450, 2000],
-	descriptions: ['Kiosk', 'Gran'],
+	descriptions: ['Kiosk', 'Shop refund'],
 	asks: [],
 };
 

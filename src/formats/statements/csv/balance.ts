@@ -55,3 +55,18 @@ export function stillRows(balances: Amounts, amounts: Amounts): number[] {
 		? still
 		: [];
 }
+
+/** The rows that add up to the change between the balances around them. */
+export function countedRows(balances: Amounts, amounts: Amounts): Set<number> {
+	const stops = [...balances.keys()].filter((row) => balances[row] !== undefined);
+	const runs = stops.slice(1).flatMap((end, at) => {
+		const start = stops[at] ?? 0;
+		const rise = (balances[end] ?? 0) - (balances[start] ?? 0);
+		const runFrom = (first: number, change: number): number[] => {
+			const rows = Array.from({ length: end - start }, (_, step) => first + step);
+			return rows.reduce((sum, row) => sum + (amounts[row] ?? 0), 0) === change ? rows : [];
+		};
+		return [...runFrom(start + 1, rise), ...runFrom(start, -rise)];
+	});
+	return new Set(runs);
+}

@@ -85,6 +85,12 @@ export function* findTable(rows: Row[]): Work<Table | undefined> {
 	let isPending = false;
 	yield* inSteps(rows, (row, index) => {
 		if (!isHeader(row.cells)) {
+			const title = row.cells[0];
+			if (title && !row.cells[1] && sections.length > 0 && filled(row.cells) === 1) {
+				// Further down, a line such as "Authorisation 1234" carries on a description.
+				const mayOpen = sections.at(-1)?.rows.length === 0 || /^pending/i.test(title);
+				isPending = mayOpen && (isPending || titlesPending(row));
+			}
 			(sections.at(-1)?.rows ?? titles).push(isPending ? { ...row, skip: 'pending' } : row);
 			return;
 		}

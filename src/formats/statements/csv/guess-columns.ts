@@ -140,7 +140,10 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 			(column.holds === 'directions' &&
 				(directionsIn(column) < 2 || TEXT_HEADER.status.is(column.name)))
 	);
-	const status = guessStatus(words);
+	const codes = surveys.filter(
+		({ holds, name }) => holds === 'numbers' && TEXT_HEADER.status.is(name)
+	);
+	const status = guessStatus([...words, ...codes.filter((column) => column !== money.balance)]);
 	const category = words.find(({ name }) => TEXT_HEADER.category.foundIn(name));
 	const taken = [status, category, guessPayer(surveys), ...Object.values(money)];
 	const free = (column: Survey): boolean => !taken.includes(column);

@@ -16,6 +16,9 @@ function turnsTaken(a: Survey | undefined, b: Survey | undefined): number {
 	return usedRows(a) + usedRows(b) - 2 * both.length;
 }
 
+const hasOneSign = ({ amounts }: Survey): boolean =>
+	new Set(amounts.flatMap((each) => (each?.size ? each.sign === -1 : []))).size < 2;
+
 function takeTurns(a: Survey, b: Survey): boolean {
 	const [first, second, turns] = [usedRows(a), usedRows(b), turnsTaken(a, b)];
 	return first > 0 && second > 0 && turns === first + second && turns >= a.amounts.length * 0.8;
@@ -48,7 +51,8 @@ function withBalance(money: MoneyColumns, columns: Survey[]): MoneyColumns {
 	);
 	const actsAsFee = (column: Survey): boolean => {
 		const charged = values.map((value = 0, row) => value - sizeAt(column, row));
-		return column !== balance && confirmed(balance, charged) > confirmed(balance);
+		const isSmall = values.every((value = 0, row) => sizeAt(column, row) <= Math.abs(value));
+		return isSmall && confirmed(balance, charged) > confirmed(balance);
 	};
 	const fee =
 		best(
@@ -88,7 +92,8 @@ function byName(columns: Survey[]): MoneyColumns | undefined {
 		(paired > 0 || named('unknown').filter(hasMoneyMarks).some(differs));
 	if (amount && !isAside && usedRows(amount) >= (debit && credit ? paired + 1 : paired)) {
 		const other = partnerOf(amount);
-		return other ? { debit: amount, credit: other } : { amount };
+		const isSide = other?.role === 'unknown' && hasOneSign(amount);
+		return isSide ? { debit: amount, credit: other } : { amount };
 	}
 	return debit ? { debit, credit } : credit && { amount: credit };
 }
@@ -101,7 +106,9 @@ function byContent(numbers: Survey[]): MoneyColumns {
 		.sort((a, b) => Number(hasMoneyMarks(b)) - Number(hasMoneyMarks(a)))
 		.slice(0, MOST_CANDIDATES);
 	const ways = movers.flatMap((debit): MoneyColumns[] => [
-		...movers.filter((other) => takeTurns(debit, other)).map((credit) => ({ debit, credit })),
+		...movers
+			.filter((other) => [debit, other].every(hasOneSign) && takeTurns(debit, other))
+			.map((credit) => ({ debit, credit })),
 		{ amount: debit },
 	]);
 	const score = (way: MoneyColumns): number => {

@@ -3,7 +3,7 @@ import { directionHinted, directionNamed, headsDirections } from '../words/direc
 import { TEXT_HEADER } from '../words/header-words';
 import { headsStatus, isUnbookedWord, statusNamed } from '../words/statuses';
 import { commonest } from './find-table';
-import { hasMinus, valuesOf } from './money-columns';
+import { valuesOf } from './money-columns';
 import { best, leaders, variety, type Survey } from './survey';
 
 /** More kinds of row than this are too many to ask about. */
@@ -73,9 +73,9 @@ function knownDirections(surveys: Survey[]): Survey | undefined {
 	);
 }
 
-/** Beside amounts with no minus, a column of a few unknown words may say which way each went. */
+/** Beside amounts with no sign, a column of a few unknown words may say which way each went. */
 function unknownKinds(free: Survey[], amount: Survey): Survey[] {
-	if (hasMinus(amount)) return [];
+	if (amount.amounts.some((each) => each?.sign)) return [];
 	const promise = (column: Survey): number => {
 		const { name, values, holds } = column;
 		const hints = new Set(values.map(directionHinted).filter(Boolean)).size;

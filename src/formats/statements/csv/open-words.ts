@@ -43,13 +43,13 @@ export function settleDirections(
 		const isSecond = rank === groups.length - 1 && rank === (hasSpending ? 0 : 1);
 		const isIn = (directionHinted(word) ?? likely ?? (isSecond ? 1 : -1)) > 0;
 		const options = isIn ? (['in', 'out'] as const) : (['out', 'in'] as const);
-		const all = [...options, 'neither' as const];
-		const chosen = isAsked ? choose(all, answers?.direction?.[word]) : 'neither';
+		const all = [...options, 'skip' as const];
+		const chosen = isAsked ? choose(all, answers?.direction?.[word]) : 'skip';
 		const turned = (option: typeof chosen, { amountMinor = 0 }: Draft): number =>
-			Math.abs(amountMinor) * { in: 1, out: -1, neither: 0 }[option];
+			Math.abs(amountMinor) * { in: 1, out: -1, skip: 0 }[option];
 		const outcomes = all.map((option) => turned(option, rows[0]));
 		for (const row of rows) {
-			if (chosen === 'neither') row.skip = 'noDirection';
+			if (chosen === 'skip') row.skip = isAsked ? 'leftOut' : 'noDirection';
 			else row.amountMinor = turned(chosen, row);
 		}
 		const example = [...new Set([word, rows[0].description])]

@@ -1,4 +1,5 @@
 import type { Columns } from '@/src/domain/imports/records';
+import { LIMITS } from '@/src/domain/limits';
 import { remembering } from '@/src/work/remembering';
 import { inSteps, stretch, type Work } from '@/src/work/steps';
 
@@ -8,7 +9,7 @@ import { settleSign } from '../sign';
 import type { ReadOptions, Statement } from '../statement';
 import { currencyInHeader, currencyNamed, isCurrencyCode } from '../words/currencies';
 import { HEADER, TEXT_HEADER } from '../words/header-words';
-import { stillRows } from './balance';
+import { countedRows, stillRows } from './balance';
 import { settleFees, type Charge } from './fees';
 import { cellsAt } from './find-table';
 import { markSums, settleDirections, settleStatuses, settleSuspects } from './open-words';
@@ -51,7 +52,9 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const moneyName = header[columns.amount ?? columns.debit ?? -1] ?? '';
 	const ownCurrency = currencyInHeader(moneyName);
 	const currencies = texts('currency').map(
-		remembering((cell) => currencyNamed(cell) ?? /^[A-Z]{3,5}$/.exec(cell)?.[0])
+		remembering(
+			(cell) => currencyNamed(cell) ?? (bare(cell).slice(0, LIMITS.noteLength) || undefined)
+		)
 	);
 	const markedLike =
 		ownCurrency ??
@@ -82,6 +85,7 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const faultOf = rowFaults(file, columns);
 	const drafts: Draft[] = [];
 	const byRow: Draft[] = [];
+	let counted: Set<number> | undefined;
 	const charges: Charge[] = [];
 	yield* stretch(
 		0.5,
@@ -94,7 +98,9 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 			const isUndated = !cells[columns.date ?? -1];
 			// Some banks date only each day's first row. The balance tells the others from totals.
 			const isSameDay =
-				isUndated && (balances[row] ?? NaN) - (balances[row - 1] ?? NaN) === amountMinor;
+				isUndated &&
+				amountMinor &&
+				(counted ??= countedRows(balances, money.values)).has(row);
 			const draft: Draft = {
 				line,
 				cells,

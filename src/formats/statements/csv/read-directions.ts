@@ -3,6 +3,7 @@ import { remembering } from '@/src/work/remembering';
 import type { AmountColumn } from '../amount-column';
 import type { Direction } from '../amount-text';
 import { directionNamed, headsDirections } from '../words/directions';
+import { TEXT_HEADER } from '../words/header-words';
 import { shownMoves, type Amounts } from './balance';
 import { isMostlyIn, rowsWhere, type Money, type MoneyTable } from './money';
 
@@ -72,7 +73,7 @@ export function readDirections({
 	if (kinds.size < 2 && saysLittle && (!isHeaded || kinds.size === 0)) return;
 
 	// Where only credits are marked, the rest are debits.
-	const unmarked = kinds.size === 1 ? (kinds.has(1) ? -1 : 1) : 0;
+	const unmarked = kinds.has(1) && !kinds.has(-1) ? -1 : 0;
 	const sizes = amount.map((each) => each?.size);
 	const moves = open.length > 0 ? shownMoves(balances, sizes) : [];
 	const learnt = learnWords(cells, moves);
@@ -83,7 +84,8 @@ export function readDirections({
 	);
 	const shown = (row: number): number =>
 		(Math.sign(moves[row] ?? 0) || (learnt.get(cells[row]) ?? 0)) * (lean < 0 ? -1 : 1);
-	const isTrusted = lean !== 0 || !isMostlyIn(open.map(shown));
+	const isTrusted =
+		lean !== 0 || header.some(TEXT_HEADER.transfer.foundIn) || !isMostlyIn(open.map(shown));
 	const ways = directions.map(
 		(direction, row) => direction ?? ((isTrusted && shown(row)) || (cells[row] ? 0 : unmarked))
 	);

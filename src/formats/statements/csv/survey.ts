@@ -40,6 +40,8 @@ function contentOf(name: string, cells: string[], values: string[]): Survey['hol
 		? mostly(mayBeDate)
 		: mostly(isClearlyDate) && !TEXT_HEADER.description.foundIn(name);
 	if (isDates) return 'dates';
+	if (TEXT_HEADER.currency.is(name) && mostly((value) => /^(\d{3}|\D+)$/.test(value)))
+		return 'currencies';
 	if (mostly(readWrittenAmount)) return 'numbers';
 	if (mostly(currencyNamed)) return 'currencies';
 	// A column of types may hold the odd direction word among many others.

@@ -120,6 +120,9 @@ export const TEXT_HEADER = {
 	category: vocabulary(`
 		categor*, kategor*, κατηγορία, luokka, категори*, категорі*, الفئة, فئة, التصنيف, קטגוריה,
 		श्रेणी, कैटेगरी, หมวด, danh mục, カテゴリ, 分類, 分类, 类别, 카테고리, 분류`),
+	currency: vocabulary(`
+		currency, currency code, ccy, moneda, divisa, devise, währung, moeda, waluta, měna, валюта, 通貨,
+		币种, 통화`),
 	status: vocabulary(`
 		*status*, state, estado, statut, état, stato, situação, stan, stav, stare, állapot,
 		státusz, κατάσταση, tila, durum*, статус, состояние, стан, الحالة, סטטוס, מצב, स्थिति,
