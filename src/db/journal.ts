@@ -1,19 +1,15 @@
+import { monthOf } from '@/src/domain/calendar';
 import { applyChange, type Change } from '@/src/domain/notebook/change';
 import { notebookToData, type Notebook } from '@/src/domain/notebook/notebook';
 import type { FileStore } from '@/src/services/files';
 
-import { readStored, replay } from './replay';
-import {
-	encode,
-	NewerFormatError,
-	NOTEBOOK_FOLDER,
-	pathOf,
-	type StoredContent,
-} from './stored-file';
+import { readStored, replay, type Depth } from './replay';
+import { encode, NewerFormatError, NOTEBOOK_FOLDER, pathOf } from './stored-file';
 
 const DAMAGED_FOLDER = 'damaged';
 
-const STEPS_PER_SNAPSHOT = 200;
+/** Each step is a file to read at every start, and a snapshot costs by the entry. */
+const STEPS_PER_SNAPSHOT = { least: 50, most: 200, perEntry: 0.01 };
 const CHARACTERS_PER_SNAPSHOT = 1_000_000;
 
 export type Opened =
@@ -35,13 +31,15 @@ export class Journal {
 
 	constructor(private readonly files: FileStore) {}
 
-	async open(): Promise<Opened> {
+	async open(depth: Depth = 'all'): Promise<Opened> {
 		try {
-			const { notebook, head, base = 0, lostSteps } = await replay(this.files);
+			const { notebook, head, base = 0, lostSteps } = await replay(this.files, depth);
 			this.head = head;
 			this.base = base;
 			if (head === undefined) return { status: 'empty' };
 			if (notebook && lostSteps === 0) return { status: 'ready', notebook };
+			// What is offered as the rest must be readable to its end.
+			if (depth === 'recent') return await this.open('all');
 			return { status: 'damaged', lastGood: notebook, lostSteps };
 		} catch (error) {
 			return error instanceof NewerFormatError
@@ -67,25 +65,33 @@ export class Journal {
 	}
 
 	/** Resolves to false, writing nothing, when another tab has saved first. */
-	async append(change: Change): Promise<boolean> {
+	async append(change: Change, { entries }: Notebook): Promise<boolean> {
+		const ids = [
+			...(change.put?.entries ?? []).map(({ id }) => id),
+			...(change.remove?.entries ?? []),
+		];
+		const days = ids.flatMap((id) => entries.get(id)?.date ?? []);
+		const heldIn = [...new Set(days.map(monthOf))];
 		const head = await this.liveHead();
-		return head !== undefined && this.write(head + 1, { change });
+		return head !== undefined && this.write(head + 1, encode({ change, heldIn }));
 	}
 
 	/** One step that replaces the whole notebook. The files before it stay until later snapshots. */
 	async replace(notebook: Notebook): Promise<void> {
-		const content = { notebook: notebookToData(notebook) };
+		const text = encode({ notebook: notebookToData(notebook) });
 		for (;;) {
 			const numbers = (await this.files.list(NOTEBOOK_FOLDER)).map(numberOf);
 			// Numbering from the clock keeps a tab that slept through an erase out of the new notebook.
 			const number = numbers.length > 0 ? Math.max(...numbers) + 1 : notebook.stamp;
-			if (await this.write(number, content)) return;
+			if (await this.write(number, text)) return;
 		}
 	}
 
-	get wantsSnapshot(): boolean {
+	wantsSnapshot({ entries }: Notebook): boolean {
+		const { least, most, perEntry } = STEPS_PER_SNAPSHOT;
+		const enough = Math.min(most, Math.max(least, entries.size * perEntry));
 		const steps = (this.head ?? this.base) - this.base;
-		return steps >= STEPS_PER_SNAPSHOT || this.charactersSinceBase >= CHARACTERS_PER_SNAPSHOT;
+		return steps >= enough || this.charactersSinceBase >= CHARACTERS_PER_SNAPSHOT;
 	}
 
 	/** Keeps the previous whole notebook and its steps, in case this snapshot never reaches the disk. */
@@ -127,8 +133,7 @@ export class Journal {
 		return live ? head : undefined;
 	}
 
-	private async write(number: number, content: StoredContent): Promise<boolean> {
-		const text = encode(content);
+	private async write(number: number, text: string): Promise<boolean> {
 		if (!(await this.files.create(pathOf('step', number), text))) return false;
 		if (this.head === undefined) this.base = number;
 		this.head = number;

@@ -1,6 +1,10 @@
+import type { Month } from '@/src/domain/calendar';
 import type { Change } from '@/src/domain/notebook/change';
-import { COLLECTION_NAMES } from '@/src/domain/notebook/notebook';
+import { Ledger } from '@/src/domain/notebook/ledger';
+import { COLLECTION_NAMES, notebookFromData, type Notebook } from '@/src/domain/notebook/notebook';
 import type { NotebookData } from '@/src/domain/notebook/schema';
+
+import { readMonths, writeMonths, type MonthHeading } from './month-lines';
 
 const FORMAT_VERSION = 1;
 
@@ -8,7 +12,12 @@ export const NOTEBOOK_FOLDER = 'notebook';
 
 /** A step is one action, or a whole notebook that replaces all before it. A snapshot repeats the state after its step. */
 export type FileKind = 'step' | 'snapshot';
-export type StoredContent = { change: Change } | { notebook: NotebookData };
+export type Step = {
+	change: Change;
+	/** The months of the entries that the change overwrote or removed. Without it, any month may be. */
+	heldIn?: Month[];
+};
+export type StoredContent = Step | { notebook: Notebook };
 
 /** Written by a later release of Kelumo. */
 export class NewerFormatError extends Error {}
@@ -26,22 +35,29 @@ export function numbersIn(names: readonly string[], kind: FileKind): number[] {
 		.sort((a, b) => a - b);
 }
 
-export function encode(content: StoredContent): string {
-	return JSON.stringify({ version: FORMAT_VERSION, ...content });
+export function encode(content: Step | { notebook: NotebookData }): string {
+	const version = FORMAT_VERSION;
+	if ('change' in content) return JSON.stringify({ version, ...content });
+	const { pages } = Ledger.of(content.notebook.entries);
+	return writeMonths({ version, notebook: { ...content.notebook, entries: [] } }, pages);
 }
+
+type FirstLine = Partial<Step> & {
+	version: number;
+	notebook?: NotebookData;
+	months?: MonthHeading[];
+};
 
 /** Checks structure alone: checking every field of a large notebook would hold up each start. */
 export function decode(text: string): StoredContent {
-	const { version, change, notebook } = JSON.parse(text) as {
-		version: number;
-		change?: Change;
-		notebook?: NotebookData;
-	};
+	const [first = '', ...lines] = text.split('\n');
+	const { version, change, heldIn, notebook, months = [] } = JSON.parse(first) as FirstLine;
 	if (version > FORMAT_VERSION) throw new NewerFormatError();
 	if (version === FORMAT_VERSION) {
-		if (typeof change?.set?.stamp === 'number') return { change };
+		if (typeof change?.set?.stamp === 'number') return { change, heldIn };
 		if (notebook?.profile && COLLECTION_NAMES.every((name) => Array.isArray(notebook[name]))) {
-			return { notebook };
+			const entries = Ledger.ofPages(readMonths(months, lines)).with(notebook.entries);
+			return { notebook: { ...notebookFromData({ ...notebook, entries: [] }), entries } };
 		}
 	}
 	throw new Error('Not a notebook file');

@@ -14,6 +14,7 @@ import type { FileStore } from '@/src/services/files';
 import type { KeyValueStore } from '@/src/services/key-value';
 import { heldSeat } from '@/src/sync/keyring';
 import { oneAtATime } from '@/src/work/one-at-a-time';
+import { paced, pacer } from '@/src/work/pace';
 
 export type NotebookState = Opened | { status: 'opening' };
 
@@ -21,6 +22,8 @@ type Dependencies = { files: FileStore; secrets?: KeyValueStore; newId: () => Id
 
 /** How long after a save the teen is taken to be idle. */
 const IDLE_MS = 3000;
+/** How long the older months wait for the first screen. */
+const FIRST_SCREEN_MS = 500;
 
 /** The action would shrink earlier withdrawals, and nobody has agreed to that yet. */
 export class ShrinksWithdrawals extends Error {
@@ -73,7 +76,7 @@ export class NotebookStore {
 				if (outcome.shrunkWithdrawals > 0 && !shrinkWithdrawals) {
 					throw new ShrinksWithdrawals(outcome.shrunkWithdrawals);
 				}
-				if (await this.journal.append(outcome.change)) {
+				if (await this.journal.append(outcome.change, outcome.before)) {
 					this.publish({ status: 'ready', notebook: outcome.notebook });
 					return outcome;
 				}
@@ -128,7 +131,7 @@ export class NotebookStore {
 	/** Writes a snapshot if enough has changed. A failure loses nothing: the steps are still there. */
 	tidy(): Promise<void> {
 		return this.enqueue(async () => {
-			if (this.notebook && this.journal.wantsSnapshot)
+			if (this.notebook && this.journal.wantsSnapshot(this.notebook))
 				await this.journal.snapshot(this.notebook);
 		}).catch(() => undefined);
 	}
@@ -141,8 +144,21 @@ export class NotebookStore {
 
 	private async read(): Promise<void> {
 		const known = this.notebook;
-		const opened = await (known ? this.journal.catchUp(known) : this.journal.open());
+		const starting = this.state.getState().status === 'opening';
+		const opened = await (known
+			? this.journal.catchUp(known)
+			: this.journal.open(starting ? 'recent' : 'all'));
 		if (opened.status !== 'ready' || opened.notebook !== known) this.publish(opened);
+		if (starting && this.notebook) setTimeout(() => void this.loadHistory(), FIRST_SCREEN_MS);
+	}
+
+	/** A month that turns out unreadable sends us back to the files, as it would have at the start. */
+	private async loadHistory(): Promise<void> {
+		try {
+			if (this.notebook) await paced(this.notebook.entries.load(), pacer());
+		} catch {
+			await this.enqueue(async () => this.publish(await this.journal.open()));
+		}
 	}
 
 	private async writeWhole(notebook: Notebook): Promise<void> {
@@ -153,7 +169,7 @@ export class NotebookStore {
 	private publish(state: Opened): void {
 		this.state.setState(state, true);
 		clearTimeout(this.idleTimer);
-		if (state.status === 'ready' && this.journal.wantsSnapshot) {
+		if (state.status === 'ready' && this.journal.wantsSnapshot(state.notebook)) {
 			this.idleTimer = setTimeout(() => void this.tidy(), IDLE_MS);
 		}
 	}

@@ -14,7 +14,7 @@ type Habits = Pick<Notebook, 'entries' | 'categories'>;
 const RECENT_ENTRIES = 300;
 const NOTES_SEARCHED = 5000;
 
-function recentEntries(ledger: Ledger): Entry[] {
+export function recentEntries(ledger: Ledger): Entry[] {
 	const recent: Entry[] = [];
 	for (const page of ledger.pages) {
 		if (recent.length >= RECENT_ENTRIES) break;

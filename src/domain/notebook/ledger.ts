@@ -1,13 +1,19 @@
+import type { Work } from '@/src/work/steps';
+
 import { monthOf, type DayRange, type Month } from '../calendar';
 import type { Id } from '../ids';
+import { sumOf } from '../money/amount';
 import type { Entry } from '../records';
 import { Table } from './table';
 
 /** One month's entries. A page keeps its identity until one of them changes, so it can key a cache. */
 export type MonthPage = {
 	readonly month: Month;
-	/** Newest first. */
+	readonly size: number;
+	/** Newest first. A stored page parses them when first asked; its figures cost nothing. */
 	readonly entries: readonly Entry[];
+	/** The adjustments among them. */
+	readonly counts: readonly Entry[];
 	/** Income and spending leave adjustments out. */
 	readonly incomeMinor: number;
 	readonly spendMinor: number;
@@ -30,14 +36,14 @@ export function newestFirst(a: Dated, b: Dated): number {
 export function buildPage(month: Month, entries: Entry[]): MonthPage {
 	let incomeMinor = 0;
 	let spendMinor = 0;
-	let adjustedMinor = 0;
-	for (const entry of entries) {
-		if (entry.source === 'adjustment') adjustedMinor += signedAmount(entry);
+	const counts: Entry[] = [];
+	for (const entry of entries.sort(newestFirst)) {
+		if (entry.source === 'adjustment') counts.push(entry);
 		else if (entry.type === 'income') incomeMinor += entry.amountMinor;
 		else spendMinor += entry.amountMinor;
 	}
-	const netMinor = incomeMinor - spendMinor + adjustedMinor;
-	return { month, entries: entries.sort(newestFirst), incomeMinor, spendMinor, netMinor };
+	const netMinor = incomeMinor - spendMinor + sumOf(counts, signedAmount);
+	return { month, size: entries.length, entries, counts, incomeMinor, spendMinor, netMinor };
 }
 
 /** All entries, by id and by month. A change rebuilds only the months that it touches. */
@@ -46,32 +52,45 @@ export class Ledger {
 	readonly pages: readonly MonthPage[];
 	/** All income minus all spending, whatever its date. */
 	readonly balanceMinor: number;
+	readonly size: number;
 	private list: readonly Entry[] | undefined;
 
 	private constructor(
-		private readonly byId: Table<Entry>,
 		private readonly byMonth: ReadonlyMap<Month, MonthPage>,
-		/** The adjustments that "Count my money" made, newest first. */
-		readonly counts: readonly Entry[]
+		/** Built when first needed, since it reads every page. */
+		private byId?: Table<Entry>
 	) {
 		this.pages = [...byMonth.values()].sort((a, b) => (a.month < b.month ? 1 : -1));
-		this.balanceMinor = this.pages.reduce((sum, page) => sum + page.netMinor, 0);
+		this.balanceMinor = sumOf(this.pages, (page) => page.netMinor);
+		this.size = sumOf(this.pages, (page) => page.size);
 	}
 
 	static of(entries: readonly Entry[] = []): Ledger {
-		return new Ledger(Table.of(), new Map(), []).with(entries);
+		return new Ledger(new Map()).with(entries);
 	}
 
-	get size(): number {
-		return this.byId.size;
+	static ofPages(pages: readonly MonthPage[]): Ledger {
+		return new Ledger(new Map(pages.map((page) => [page.month, page])));
+	}
+
+	/** The adjustments that "Count my money" made, newest first. */
+	get counts(): readonly Entry[] {
+		return joinLists(this.pages.map((page) => page.counts));
+	}
+
+	/** Does in steps what the first look-up by id would do at once. */
+	*load(): Work<void> {
+		let read = 0;
+		for (const page of this.pages) yield (read += page.entries.length) / this.size;
+		this.index();
 	}
 
 	get(id: Id): Entry | undefined {
-		return this.byId.get(id);
+		return this.index().get(id);
 	}
 
 	has(id: Id): boolean {
-		return this.byId.has(id);
+		return this.index().has(id);
 	}
 
 	page(month: Month): MonthPage | undefined {
@@ -98,12 +117,22 @@ export class Ledger {
 		);
 	}
 
-	/** `put` holds each id at most once. */
-	with(put: readonly Entry[] = [], remove: readonly Id[] = []): Ledger {
+	/**
+	 * `put` holds each id at most once. `heldIn` names every month that may hold one of the ids
+	 * already, and leaves the other months unread.
+	 */
+	with(
+		put: readonly Entry[] = [],
+		remove: readonly Id[] = [],
+		heldIn?: ReadonlySet<Month>
+	): Ledger {
 		const outdated = new Set<Entry>();
 		if (this.size > 0) {
+			const held = heldIn
+				? Table.of(joinLists([...heldIn].map((month) => this.page(month)?.entries ?? [])))
+				: this;
 			for (const id of [...remove, ...put.map((entry) => entry.id)]) {
-				const entry = this.get(id);
+				const entry = held.get(id);
 				if (entry) outdated.add(entry);
 			}
 		}
@@ -116,19 +145,20 @@ export class Ledger {
 				touched.set(month, (entries = this.page(month)?.entries.filter(current) ?? []));
 			return entries;
 		};
-		const counts = this.counts.filter(current);
 		for (const entry of outdated) touch(monthOf(entry.date));
-		for (const entry of put) {
-			touch(monthOf(entry.date)).push(entry);
-			if (entry.source === 'adjustment') counts.push(entry);
-		}
+		for (const entry of put) touch(monthOf(entry.date)).push(entry);
 
 		const byMonth = new Map(this.byMonth);
 		for (const [month, entries] of touched) {
 			if (entries.length === 0) byMonth.delete(month);
 			else byMonth.set(month, buildPage(month, entries));
 		}
-		return new Ledger(this.byId.with(put, remove), byMonth, counts.sort(newestFirst));
+		return new Ledger(byMonth, this.byId?.with(put, remove));
+	}
+
+	private index(): Table<Entry> {
+		this.byId ??= Table.of(this.all());
+		return this.byId;
 	}
 }
 

@@ -1,6 +1,7 @@
 type Row = { id: string };
 
 const SHARDS = 128;
+const NO_SHARDS: readonly undefined[] = Array.from({ length: SHARDS });
 
 function shardOf(id: string): number {
 	const end = id.length;
@@ -20,7 +21,7 @@ export class Table<T extends Row> {
 	) {}
 
 	static of<T extends Row>(rows: readonly T[] = []): Table<T> {
-		return new Table<T>(Array.from({ length: SHARDS }), 0).with(rows);
+		return new Table<T>(NO_SHARDS, 0).with(rows);
 	}
 
 	get(id: string): T | undefined {
@@ -39,7 +40,7 @@ export class Table<T extends Row> {
 
 	with(put: readonly T[] = [], remove: readonly string[] = []): Table<T> {
 		const shards = this.shards.slice();
-		const copies: (Map<string, T> | undefined)[] = Array.from({ length: SHARDS });
+		const copies: (Map<string, T> | undefined)[] = NO_SHARDS.slice();
 		const writable = (id: string): Map<string, T> => {
 			const index = shardOf(id);
 			return copies[index] ?? (shards[index] = copies[index] = new Map(shards[index]));
