@@ -91,6 +91,11 @@ describe('a header', () => {
 		expect(read(file)).toMatchObject(CLEAN);
 	});
 
+	it('is not missed when rows are missing from the balance', () => {
+		const file = '2026-03-04,Kiosk,-4.50,95.50\n2026-03-25,Bus,-2.00,71.00';
+		expect(read(file)).toMatchObject({ amounts: [-450, -200], asks: [] });
+	});
+
 	it('is not missed when the other numbers are a copy and a count', () => {
 		expect(read('2026-03-04,Kiosk,450,1,450\n2026-03-25,Bus,200,1,200').asks).toEqual(['sign']);
 	});

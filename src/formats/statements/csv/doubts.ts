@@ -38,6 +38,17 @@ function mayBeMoney(column: Survey, chosen: Survey[]): boolean {
 	return hasMoneyMarks(column) || !chosen.every((each) => all(/[.,]\d\d?$|[^-\d.,]/, each));
 }
 
+/** After signed amounts, a lone column that keeps no step with them is a balance with gaps. */
+function isBrokenBalance([other, ...more]: Survey[], { amount, balance }: MoneyColumns): boolean {
+	if (!other || !amount || balance || more.length > 0 || other.index < amount.index) return false;
+	const shares = amount.amounts.flatMap((each, row) =>
+		each?.size ? sizeAt(other, row) / each.size : []
+	);
+	const [least, most] = [Math.min(...shares), Math.max(...shares)];
+	const isUnrelated = least > 0 && most > Math.max(1, least * 1.5) && !shares.includes(1);
+	return isUnrelated && hasMinus(amount) && !hasMinus(other);
+}
+
 /** Whether the file accounts for every other column that could change the amounts. */
 export function isMoneySettled(money: MoneyColumns, surveys: Survey[]): boolean {
 	const { amount, debit, credit, balance, fee } = money;
@@ -54,29 +65,23 @@ export function isMoneySettled(money: MoneyColumns, surveys: Survey[]): boolean 
 		if (differing.some((row) => !values[row])) return true;
 		if (differing.some((row) => shown[row])) return false;
 
-		const mayBeFee = rows.every((row) => share(row) < 0.5);
-		if (named.length > 0) {
-			const isPeer = (column: Survey): boolean =>
-				column.role === other.role &&
-				standing(other) >= standing(column) &&
-				rows.length >= usedRows(column);
-			if (other.role !== 'unknown') return named.some(isPeer);
-			// Beside money out alone, it may be the money in.
-			return (mayBeFee && !fee) || (!amount && !credit && hasMoneyMarks(other));
-		}
-		// Beside a signed column, one that never goes below zero is a balance with gaps.
-		const enough = values.some((value = 0) => value > 0) ? 2 : 3;
-		return (
-			mayBeFee ||
-			differing.length < Math.max(enough, rows.length) ||
-			!hasMinus(amount) ||
-			hasMinus(other)
-		);
+		if (named.length === 0) return true;
+
+		const isPeer = (column: Survey): boolean =>
+			column.role === other.role &&
+			standing(other) >= standing(column) &&
+			rows.length >= usedRows(column);
+		if (other.role !== 'unknown') return named.some(isPeer);
+		const mayBeFee = !fee && rows.every((row) => share(row) < 0.5);
+		const mayBeMoneyIn = !amount && !credit && hasMoneyMarks(other);
+		return mayBeFee || mayBeMoneyIn;
 	}
 
 	const isOnBothSides = values.some(
 		(_, row) => sizeAt(debit, row) && sizeAt(credit, row) && !shown[row]
 	);
-	const others = surveys.filter((column) => !Object.values(money).includes(column));
-	return chosen.length > 0 && !isOnBothSides && !others.some(isRival);
+	const rivals = surveys.filter((each) => !Object.values(money).includes(each) && isRival(each));
+	const isExplained =
+		rivals.length === 0 || (named.length === 0 && isBrokenBalance(rivals, money));
+	return chosen.length > 0 && !isOnBothSides && isExplained;
 }
