@@ -11,6 +11,7 @@ import { addParent, claimAccount, signInAt } from '../families/parents';
 import { addMember, rosterOf } from '../families/roster';
 import type { Handler } from '../http/calls';
 import { Refusal } from '../http/refusal';
+import { room } from '../live/rooms';
 import { openSession } from '../sessions/sessions';
 import { expiryAfter } from '../sessions/tokens';
 import { verifyIdentity } from '../sign-in/identity';
@@ -70,15 +71,18 @@ export const joinAsParent: Handler<'joinAsParent'> = async (context, input, { ne
 	const find = finderFor('parent', input.token, now);
 	const { familyId } = await context.rates.guess(network, () => find(context.db));
 	const account = await verifyIdentity(context, input);
+	let givenUp: Id | undefined;
 
 	const seat = await enterFamily(context, familyId, find, async (tx, invitation) => {
 		const known = await claimAccount(tx, account);
 		if (known?.familyId === familyId) return signInAt(tx, known, account, now);
-		if (known) await giveUpEmptyFamily(tx, known.familyId);
+		givenUp = known?.familyId;
+		if (givenUp) await giveUpEmptyFamily(tx, givenUp);
 
 		await tx.delete(invitations).where(eq(invitations.id, invitation.id));
 		return signInAt(tx, await addParent(tx, familyId, account, now), account, now);
 	});
+	if (givenUp) context.live.disconnect(room.family(givenUp));
 	context.settleGrants();
 	return seat;
 };

@@ -41,6 +41,30 @@ describe('joining', () => {
 		expect((await world.parent(account)).notesOf(teen)).toEqual(['CACHED']);
 	});
 
+	it('loses no waiting pocket money when a parent signs out', async () => {
+		const { parent, teen } = await world.family();
+		parent.network.fate = (request) => (request.startsWith('PUT') ? 'lost' : 'delivered');
+		await parent.run('giveExtra', teen.id, {
+			id: randomUUID(),
+			amountMinor: 5_00,
+			date: teen.today,
+		});
+		await expect(parent.run('signOut')).rejects.toThrow('offline');
+
+		parent.network.fate = () => 'delivered';
+		await parent.run('signOut');
+		await settle(teen);
+		expect(teen.notebook.entries.balanceMinor).toBe(5_00);
+	});
+
+	it('stops showing the code of an empty family that its parent gave up on another phone', async () => {
+		const account = randomUUID();
+		const [tablet, other] = [await world.parent(account), await world.parent()];
+		const { link } = await other.run('invite', { role: 'parent' });
+		await world.parent(account, tokenOf(link));
+		await expect.poll(() => tablet.notebook.membership).toBeNull();
+	});
+
 	it('tells a child of each adult who joins after them, once', async () => {
 		const { parent, teen } = await world.family();
 		const news = () => newAdults(teen.notebook, teen.view.members);

@@ -68,7 +68,11 @@ export function parentCommands({
 			);
 			await manage(() => Promise.resolve());
 		},
-		signOut: () => end((api) => api.call('signOut', {})),
+		async signOut() {
+			// The seat's files go with it, and with them any pledge or rule that is still waiting.
+			await (await ownSeat.as(ParentConnection)).refresh();
+			await end((api) => api.call('signOut', {}));
+		},
 		deleteFamily: () => end((api, familyId) => api.call('deleteFamily', { familyId })),
 		renewCode: () =>
 			manage((api, familyId) => api.call('renewCode', { familyId, language: language() })),
