@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { openNotebook, today } from './support/notebook';
-import { balance, button } from './support/steps';
+import { balance, button, field } from './support/steps';
 import { expect, test } from './support/test';
 
 const MOST_TABS = 40;
@@ -79,5 +79,16 @@ test('a sheet and a question each hold the focus, and give it back', async ({ pa
 		await page.keyboard.press('Escape');
 		await expect(dialog).toBeHidden();
 		await expect(opener).toBeFocused();
+	}
+});
+
+test('Tab does not reach the screens that are kept behind the one in front', async ({ page }) => {
+	await open(page, '/');
+	await enter(page.getByRole('tab', { name: 'Transactions' }));
+	await enter(button(page, 'Add transaction'));
+	await expect(field(page, 'Note')).toBeVisible();
+	for (let presses = 0; presses < MOST_TABS; presses++) {
+		await page.keyboard.press('Tab');
+		expect(await page.locator('[aria-hidden="true"] :focus').count()).toBe(0);
 	}
 });

@@ -1,7 +1,7 @@
 // What a browser does for its own pages and controls, and can't do for ours.
 
 const isShown = (element: Element): boolean =>
-	element.getClientRects().length > 0 && !element.closest('[aria-hidden="true"]');
+	!element.closest('[aria-hidden="true"]') && element.getClientRects().length > 0;
 
 function startOfScreen(within: Element): HTMLElement | undefined {
 	const start =

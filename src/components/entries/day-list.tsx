@@ -17,7 +17,6 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 
 import { ADD_BUTTON_CLEARANCE } from '../ui/add-button';
-import { AsleepWhenCovered } from '../ui/asleep-when-covered';
 import { ListCell } from '../ui/list-cell';
 import { Band } from '../ui/section';
 import { Text } from '../ui/text';
@@ -30,6 +29,8 @@ const SCREENS_AHEAD = 20;
 const ROOM_AT_END = { paddingBottom: ADD_BUTTON_CLEARANCE };
 /** It would hold the old first row in place, and push a new entry out of sight above it. */
 const NO_ANCHOR = { disabled: true };
+/** It would draw the first screenful two rows at a time, and lay the screen out after each two. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 const keyOf = (row: DayRow): string => ('id' in row ? row.id : row.day);
 const typeOf = (row: DayRow): string => ('id' in row ? 'entry' : 'day');
@@ -60,25 +61,22 @@ export function DayList({ rows, renderEntry, subject, revealId }: Props): ReactN
 	}, [revealId]);
 
 	return (
-		<AsleepWhenCovered>
-			<FlashList
-				CellRendererComponent={ListCell}
-				ref={list}
-				testID="day-list"
-				data={rows.slice(0, length)}
-				keyExtractor={keyOf}
-				getItemType={typeOf}
-				renderItem={({ item }) =>
-					'id' in item ? renderEntry(item) : <DayBand {...item} />
-				}
-				onEndReached={() => length < rows.length && setReached(length)}
-				onEndReachedThreshold={SCREENS_AHEAD}
-				maintainVisibleContentPosition={NO_ANCHOR}
-				contentContainerStyle={ROOM_AT_END}
-				keyboardShouldPersistTaps="handled"
-				onScrollBeginDrag={() => Keyboard.dismiss()}
-			/>
-		</AsleepWhenCovered>
+		<FlashList
+			CellRendererComponent={ListCell}
+			ref={list}
+			testID="day-list"
+			data={rows.slice(0, length)}
+			keyExtractor={keyOf}
+			getItemType={typeOf}
+			renderItem={({ item }) => ('id' in item ? renderEntry(item) : <DayBand {...item} />)}
+			onEndReached={() => length < rows.length && setReached(length)}
+			onEndReachedThreshold={SCREENS_AHEAD}
+			maintainVisibleContentPosition={NO_ANCHOR}
+			overrideProps={FIRST_DRAW}
+			contentContainerStyle={ROOM_AT_END}
+			keyboardShouldPersistTaps="handled"
+			onScrollBeginDrag={() => Keyboard.dismiss()}
+		/>
 	);
 }
 

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ContributionRow } from '@/src/components/goals/contribution-row';
-import { AsleepWhenCovered } from '@/src/components/ui/asleep-when-covered';
 import { IconButton } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
 import { ListCell } from '@/src/components/ui/list-cell';
@@ -56,30 +55,28 @@ export function GoalScreen(): ReactNode {
 				</BackHeader>
 			}
 		>
-			<AsleepWhenCovered>
-				<FlashList
-					CellRendererComponent={ListCell}
-					data={[...contributionsTo(contributions, id)].sort(newestFirst)}
-					keyExtractor={(contribution) => contribution.id}
-					renderItem={({ item }) => <OwnContribution contribution={item} />}
-					maintainVisibleContentPosition={{ disabled: true }}
-					ListHeaderComponent={
-						<>
-							<View className="gap-4 px-5 pb-4 pt-1">
-								<GoalSummary goal={goal} />
-								<GoalButtons goal={goal} />
-								{goal.state === 'active' && <WhatIf goal={goal} />}
-							</View>
-							<Band title={t('goals.contributions')} />
-						</>
-					}
-					ListEmptyComponent={
-						<Text variant="small" tone="soft" align="center" className="p-8">
-							{t('goals.noContributions')}
-						</Text>
-					}
-				/>
-			</AsleepWhenCovered>
+			<FlashList
+				CellRendererComponent={ListCell}
+				data={[...contributionsTo(contributions, id)].sort(newestFirst)}
+				keyExtractor={(contribution) => contribution.id}
+				renderItem={({ item }) => <OwnContribution contribution={item} />}
+				maintainVisibleContentPosition={{ disabled: true }}
+				ListHeaderComponent={
+					<>
+						<View className="gap-4 px-5 pb-4 pt-1">
+							<GoalSummary goal={goal} />
+							<GoalButtons goal={goal} />
+							{goal.state === 'active' && <WhatIf goal={goal} />}
+						</View>
+						<Band title={t('goals.contributions')} />
+					</>
+				}
+				ListEmptyComponent={
+					<Text variant="small" tone="soft" align="center" className="p-8">
+						{t('goals.noContributions')}
+					</Text>
+				}
+			/>
 		</Screen>
 	);
 }

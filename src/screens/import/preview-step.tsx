@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CategorySheet } from '@/src/components/categories/category-sheet';
-import { AsleepWhenCovered } from '@/src/components/ui/asleep-when-covered';
 import { Button } from '@/src/components/ui/button';
 import { Chip, RadioChip } from '@/src/components/ui/chip';
 import { confirm } from '@/src/components/ui/confirm';
@@ -173,27 +172,25 @@ export function PreviewStep({
 				)
 			}
 		>
-			<AsleepWhenCovered>
-				<FlashList<ReviewRow | Skipped>
-					CellRendererComponent={ListCell}
-					data={lists[shown]}
-					ListHeaderComponent={top}
-					maintainVisibleContentPosition={{ disabled: true }}
-					getItemType={(item) => ('reason' in item ? 'skipped' : 'row')}
-					renderItem={({ item }) =>
-						'reason' in item ? (
-							<SkippedRow skipped={item} />
-						) : (
-							<PreviewRow
-								row={item}
-								categories={categories}
-								onTick={tick}
-								onCategory={askCategory}
-							/>
-						)
-					}
-				/>
-			</AsleepWhenCovered>
+			<FlashList<ReviewRow | Skipped>
+				CellRendererComponent={ListCell}
+				data={lists[shown]}
+				ListHeaderComponent={top}
+				maintainVisibleContentPosition={{ disabled: true }}
+				getItemType={(item) => ('reason' in item ? 'skipped' : 'row')}
+				renderItem={({ item }) =>
+					'reason' in item ? (
+						<SkippedRow skipped={item} />
+					) : (
+						<PreviewRow
+							row={item}
+							categories={categories}
+							onTick={tick}
+							onCategory={askCategory}
+						/>
+					)
+				}
+			/>
 			<CategorySheet
 				{...sheets.props('category')}
 				categories={inListOrder(categories.all()).filter(

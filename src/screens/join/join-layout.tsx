@@ -1,9 +1,9 @@
-import { router, Stack, useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { createContext, use, useState, type ReactNode } from 'react';
 
 import type { JoinChoices } from '@/src/sync/commands/child';
 
-import { STACK_OPTIONS } from '../shell/stack-options';
+import { ScreenStack } from '../shell/screen-stack';
 import type { FoundFamily } from './code-step';
 
 export type JoinDraft = JoinChoices & { found: FoundFamily };
@@ -35,7 +35,7 @@ export function JoinLayout(): ReactNode {
 	};
 	return (
 		<JoiningContext value={{ draft, setDraft, finish }}>
-			<Stack screenOptions={STACK_OPTIONS} />
+			<ScreenStack />
 		</JoiningContext>
 	);
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useNotebookStatus } from '@/src/hooks/use-runtime';
 
 import { lazyScreen } from './lazy-screen';
-import { STACK_OPTIONS } from './stack-options';
+import { ScreenStack } from './screen-stack';
 
 const RecoveryScreen = lazyScreen('RecoveryScreen');
 
@@ -14,13 +14,13 @@ export function NotebookLayout(): ReactNode {
 	if (status === 'empty') return <Redirect href="/welcome" />;
 	if (status !== 'ready') return <RecoveryScreen />;
 	return (
-		<Stack screenOptions={STACK_OPTIONS}>
+		<ScreenStack>
 			<Stack.Screen name="(tabs)" />
 			{/* A card that slides up, because a native modal would cover our sheets and toasts. */}
 			<Stack.Screen
 				name="entry"
 				options={{ animation: 'slide_from_bottom', animationDuration: 200 }}
 			/>
-		</Stack>
+		</ScreenStack>
 	);
 }

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { ToastHost } from '@/src/components/ui/toast';
 import { useLook } from '@/src/theme/look';
 
 import { LazySheet } from './lazy-sheet';
+import { ScreenStack } from './screen-stack';
 import { useWarmUp } from './use-on-demand';
 
 export function RootLayout(): ReactNode {
@@ -25,7 +26,7 @@ export function RootLayout(): ReactNode {
 					<RenderSheetContext value={(props) => <LazySheet {...props} />}>
 						<OverlayHost>
 							<Column>
-								<Stack screenOptions={{ headerShown: false }} />
+								<ScreenStack />
 							</Column>
 							<ConfirmHost />
 						</OverlayHost>

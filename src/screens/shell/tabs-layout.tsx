@@ -1,10 +1,11 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useIsFocused, useNavigationState } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { HiddenTabContext } from '@/src/hooks/use-runtime';
 
+import { Coverable } from './coverable';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
@@ -23,13 +24,11 @@ export function TabsLayout(): ReactNode {
 
 function Tab({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
 	const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
-	// Focus comes one render sooner, and a list measures itself as soon as it has that.
+	// Focus comes one render sooner, so the tab catches up in the render that shows it.
 	const hidden = !useIsFocused() && !chosen;
-	// A browser would lay out and paint every tab behind the open one.
-	const display = hidden && Platform.OS === 'web' ? 'none' : 'flex';
 	return (
 		<HiddenTabContext value={hidden}>
-			<View style={{ flex: 1, display }}>{children}</View>
+			<Coverable>{children}</Coverable>
 		</HiddenTabContext>
 	);
 }
