@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { createAnimatedComponent, useAnimatedProps } from 'react-native-reanimated';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
 import { DONUT_HOLE, donutPaths, sliceAt } from '@/src/domain/charts/donut';
@@ -10,9 +9,7 @@ import { sliceColour } from '@/src/theme/chart-colours';
 import { useLook } from '@/src/theme/look';
 
 import { ChartText } from './chart-text';
-import { useReveal } from './use-reveal';
-
-const AnimatedCircle = createAnimatedComponent(Circle);
+import { RingCover } from './reveal';
 
 type Props = {
 	slices: readonly Slice[];
@@ -52,7 +49,15 @@ export function Donut({ slices, size, label, animated, onPress }: Props): ReactN
 					{donutPaths(slices, radius).map(({ slice, path }) => (
 						<Path key={slice.categoryId} d={path} fill={sliceColour(slice, scheme)} />
 					))}
-					{animated && <Cover {...ring} />}
+					{animated && (
+						<G transform="rotate(-90)">
+							<RingCover
+								r={ring.r}
+								stroke={colours.canvas}
+								strokeWidth={ring.strokeWidth + 2}
+							/>
+						</G>
+					)}
 				</Svg>
 			</View>
 			<View className="pointer-events-none">
@@ -61,27 +66,5 @@ export function Donut({ slices, size, label, animated, onPress }: Props): ReactN
 				</ChartText>
 			</View>
 		</View>
-	);
-}
-
-/** A ring in the page's colour that draws back clockwise. */
-function Cover({ r, strokeWidth }: { r: number; strokeWidth: number }): ReactNode {
-	const shown = useReveal();
-	const length = 2 * Math.PI * r;
-	const animatedProps = useAnimatedProps(() => ({
-		strokeDashoffset: length * (2 - shown.get()),
-		opacity: shown.get() < 1 ? 1 : 0,
-	}));
-	return (
-		<G transform="rotate(-90)">
-			<AnimatedCircle
-				r={r}
-				fill="none"
-				stroke={useLook().colours.canvas}
-				strokeWidth={strokeWidth + 2}
-				strokeDasharray={[length, length]}
-				animatedProps={animatedProps}
-			/>
-		</G>
 	);
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Svg } from 'react-native-svg';
 
 import type { Month } from '@/src/domain/calendar';
@@ -10,8 +9,8 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { useLook } from '@/src/theme/look';
 
 import { ChartText, widthOf } from './chart-text';
+import { Rising } from './reveal';
 import { Scrubber } from './scrubber';
-import { useReveal } from './use-reveal';
 
 /** The month that is being read, and its figures as a sentence. */
 type Reading = { label: string; month: Month; text: string; onChange: (month?: Month) => void };
@@ -82,6 +81,9 @@ export function MonthPlot({
 		x: (index) => ((rightToLeft ? months.length - 1 - index : index) + 0.5) * column,
 		y: (minor) => MARGIN + (1 - Math.min(1, minor / topMinor)) * (height - 2 * MARGIN),
 	};
+	const read = reading ? months.indexOf(reading.month) : -1;
+	// A month's name may spill into the columns beside it.
+	const labelBox = { width: column + 3 * labelSize, marginHorizontal: -1.5 * labelSize };
 	const marks = (
 		<Svg width={width - axisWidth} height={height}>
 			{draw(scale)}
@@ -103,30 +105,25 @@ export function MonthPlot({
 				))}
 			</View>
 			<View>
-				<View aria-hidden className="flex-row">
-					{monthLabels(formats, months).map((label, index) => {
-						const read = months[index] === reading?.month;
-						return (
-							<View
-								key={months[index]}
-								className={
-									read ? 'items-center rounded-sm bg-band' : 'items-center'
-								}
-								style={{ width: column, paddingTop: height - 4, paddingBottom: 4 }}
-							>
-								<View style={{ width: column + 3 * labelSize }}>
-									<ChartText
-										size={labelSize}
-										tone={read ? 'ink' : 'soft'}
-										weight={read ? 'semibold' : 'regular'}
-										align="center"
-									>
-										{label}
-									</ChartText>
-								</View>
-							</View>
-						);
-					})}
+				{reading && (
+					<View
+						className="absolute inset-y-0 rounded-sm bg-band"
+						style={{ start: read * column, width: column }}
+					/>
+				)}
+				<View aria-hidden className="flex-row pb-1" style={{ paddingTop: height - 4 }}>
+					{monthLabels(formats, months).map((label, index) => (
+						<ChartText
+							key={months[index]}
+							size={labelSize}
+							tone={index === read ? 'ink' : 'soft'}
+							weight={index === read ? 'semibold' : 'regular'}
+							align="center"
+							style={labelBox}
+						>
+							{label}
+						</ChartText>
+					))}
 				</View>
 				<View aria-hidden className="absolute">
 					{GRIDLINES.map((share) => (
@@ -136,13 +133,13 @@ export function MonthPlot({
 							style={{ top: scale.y(topMinor * share) }}
 						/>
 					))}
-					{reading ? <Rising>{marks}</Rising> : <View>{marks}</View>}
+					{reading ? <Rising floor={MARGIN}>{marks}</Rising> : <View>{marks}</View>}
 				</View>
 				{reading && (
 					<Scrubber
 						label={reading.label}
 						text={reading.text}
-						index={months.indexOf(reading.month)}
+						index={read}
 						onChange={(index) => reading.onChange(months[index])}
 						count={months.length}
 						column={column}
@@ -151,12 +148,4 @@ export function MonthPlot({
 			</View>
 		</View>
 	);
-}
-
-function Rising({ children }: { children: ReactNode }): ReactNode {
-	const shown = useReveal();
-	const style = useAnimatedStyle(() => ({
-		transform: [{ translateY: MARGIN * (shown.get() - 1) }, { scaleY: shown.get() }],
-	}));
-	return <Animated.View style={[{ transformOrigin: 'bottom' }, style]}>{children}</Animated.View>;
 }

@@ -11,6 +11,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 
 import { GoalPicture } from '../goals/goal-picture';
 import { Chip } from '../ui/chip';
+import { Deferred } from '../ui/deferred';
 import { OptionSheet } from '../ui/option-sheet';
 import { Text } from '../ui/text';
 import { useSheets } from '../ui/use-sheets';
@@ -58,13 +59,16 @@ export function SavingsSection({ books, goalId, onChooseGoal }: Props): ReactNod
 					/>
 				)}
 			</Readout>
-			<SavingsLine
-				key={goalId}
-				growth={growth}
-				width={width}
-				height={124}
-				reading={{ label: title, month: read.month, text, onChange: setTouched }}
-			/>
+			{/* On a phone it starts below the fold. */}
+			<Deferred>
+				<SavingsLine
+					key={goalId}
+					growth={growth}
+					width={width}
+					height={124}
+					reading={{ label: title, month: read.month, text, onChange: setTouched }}
+				/>
+			</Deferred>
 			<OptionSheet
 				{...sheets.props('goal')}
 				title={t('common.goal')}
