@@ -55,7 +55,11 @@ export const files: FileStore = {
 	},
 	async create(path, content) {
 		try {
-			await (await database()).add('files', content, path);
+			const writing = (await database()).transaction('files', 'readwrite');
+			const adding = writing.store.add(content, path);
+			// Left to itself, it would wait for one more turn of this thread before writing to disk.
+			writing.commit();
+			await Promise.all([adding, writing.done]);
 		} catch (error) {
 			if (error instanceof DOMException && error.name === 'ConstraintError') return false;
 			throw error;
