@@ -22,7 +22,8 @@ function useScheme(): Scheme {
 	const appearance = useStore(useRuntime().store.state, (state) =>
 		state.status === 'ready' ? state.notebook.preferences.appearance : 'system'
 	);
-	// So that what the system draws follows too: Android's buttons and calendar, iOS's sheets.
+	// So that the system's calendars and sheets follow too. Android's navigation buttons don't:
+	// React Native colours them once, at launch, and the system keeps them legible on a strip.
 	useEffect(() => {
 		if (Platform.OS !== 'web')
 			Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
