@@ -2,7 +2,16 @@ import { addDays, addMonths } from '@/src/domain/calendar';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { openNotebook, today } from './support/notebook';
-import { addSpend, balance, button, openTab, startAlone, tapKeys, text } from './support/steps';
+import {
+	addSpend,
+	balance,
+	button,
+	field,
+	openTab,
+	startAlone,
+	tapKeys,
+	text,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 test('check 1: a first spend of 4.50 in Food shows on Home and in Transactions', async ({
@@ -39,6 +48,16 @@ test('income through "+" takes three taps, and a double tap on Save does nothing
 	await button(page, 'Save').dblclick({ delay: 40 });
 	await expect(balance(page)).toHaveText('Balance€20.00');
 	await expect(page).toHaveURL('/');
+});
+
+test('on a screen of 320 by 568, the keypad does not hide the date or the note', async ({
+	page,
+}) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await startAlone(page);
+	await button(page, 'Food').click();
+	for (const part of [button(page, 'Today'), field(page, 'Note'), button(page, 'Save')])
+		await expect(part).toBeInViewport({ ratio: 1 });
 });
 
 test('a bill is split from a hardware keyboard, and Enter saves it', async ({ page }) => {

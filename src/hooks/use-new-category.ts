@@ -5,11 +5,12 @@ import { isOffered } from '@/src/domain/categories';
 import type { Id } from '@/src/domain/ids';
 import type { EntryType } from '@/src/domain/records';
 
-import { useNotebook } from './use-runtime';
+import { useNotebook, useNotebookReader } from './use-runtime';
 
 /** Returns the way to the form for a new category. One that is made there is chosen on coming back. */
 export function useNewCategory(onChoose: (id: Id) => unknown): (type: EntryType) => void {
-	const { categories, stamp } = useNotebook();
+	const readNotebook = useNotebookReader();
+	const categories = useNotebook((notebook) => notebook.categories);
 	const focused = useIsFocused();
 	const asked = useRef<{ type: EntryType; stamp: number }>(undefined);
 
@@ -28,7 +29,7 @@ export function useNewCategory(onChoose: (id: Id) => unknown): (type: EntryType)
 	}, [focused, categories]);
 
 	return (type) => {
-		asked.current = { type, stamp };
+		asked.current = { type, stamp: readNotebook().stamp };
 		router.push({ pathname: '/categories/edit', params: { kind: type } });
 	};
 }

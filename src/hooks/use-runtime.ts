@@ -1,4 +1,4 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { createContext, use, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Day } from '@/src/domain/calendar';
@@ -31,6 +31,11 @@ export function useNotebookStatus(): NotebookState['status'] {
 /** True in a tab that isn't the open one. It catches up when it opens, so no save pays for it. */
 export const HiddenTabContext = createContext(false);
 
+function notebookIn(state: NotebookState): Notebook {
+	if (state.status !== 'ready') throw new Error('No notebook is open');
+	return state.notebook;
+}
+
 const ignoreChanges = (): (() => void) => () => undefined;
 
 /**
@@ -42,8 +47,19 @@ export function useNotebook<Part>(select: (notebook: Notebook) => Part): Part;
 export function useNotebook(select?: (notebook: Notebook) => unknown): unknown {
 	const { subscribe, getState } = useRuntime().store.state;
 	return useSyncExternalStore(use(HiddenTabContext) ? ignoreChanges : subscribe, () => {
-		const state = getState();
-		if (state.status !== 'ready') throw new Error('No notebook is open');
-		return select ? select(state.notebook) : state.notebook;
+		const notebook = notebookIn(getState());
+		return select ? select(notebook) : notebook;
 	});
+}
+
+/** Reads the notebook when something is pressed, without drawing again each time it changes. */
+export function useNotebookReader(): () => Notebook {
+	const { getState } = useRuntime().store.state;
+	return () => notebookIn(getState());
+}
+
+/** The notebook as it was when the component first showed. */
+export function useNotebookAsOpened(): Notebook {
+	const [notebook] = useState(useNotebookReader());
+	return notebook;
 }

@@ -11,12 +11,15 @@ import { Touchable, type TouchableProps } from '../ui/touchable';
 import { CategoryDisc } from './category-disc';
 
 export const TILE_DISC_SIZE = 52;
+/** Around the disc, for the ring that marks the chosen one. */
+const RING_ROOM = 8;
 
-type TileProps = TouchableProps & { label: string; caption?: ReactNode };
+type TileProps = TouchableProps & { label: string; discSize?: number; caption?: ReactNode };
 
 /** A disc with its name below. It widens for a long name rather than breaking it. */
 export function Tile({
 	label,
+	discSize = TILE_DISC_SIZE,
 	caption,
 	children,
 	className = 'min-w-17.5',
@@ -26,9 +29,10 @@ export function Tile({
 		<Touchable className={clsx('items-center px-1', className)} {...props}>
 			<View
 				className={clsx(
-					'size-15 items-center justify-center rounded-full border-2',
+					'items-center justify-center rounded-full border-2',
 					props['aria-checked'] ? 'border-brand' : 'border-transparent'
 				)}
+				style={{ width: discSize + RING_ROOM, height: discSize + RING_ROOM }}
 			>
 				{children}
 			</View>
@@ -40,13 +44,16 @@ export function Tile({
 	);
 }
 
-type ChoiceProps = { category: Category; chosen: boolean; onPress: () => void; className?: string };
+type ChoiceProps = Pick<TileProps, 'onPress' | 'discSize' | 'className'> & {
+	category: Category;
+	chosen: boolean;
+};
 
 export function CategoryChoice({ category, chosen, ...props }: ChoiceProps): ReactNode {
 	const { t } = useTranslation();
 	return (
 		<Tile role="radio" aria-checked={chosen} label={categoryName(t, category)} {...props}>
-			<CategoryDisc category={category} size={TILE_DISC_SIZE} />
+			<CategoryDisc category={category} size={props.discSize ?? TILE_DISC_SIZE} />
 		</Tile>
 	);
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import type { Tone } from '@/src/theme/colours';
 
 import { FieldError } from '../fields/field';
 import { FittedText } from '../ui/fitted-text';
+import { useCrampedScreen } from '../ui/screen-height';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
@@ -32,6 +34,7 @@ export function AmountDisplay({
 }: Props): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
+	const cramped = useCrampedScreen();
 	const { minor = 0 } = calculate(expression);
 	const calculating = isCalculation(expression);
 	const decimals = expression.split('.')[1];
@@ -40,7 +43,7 @@ export function AmountDisplay({
 		: formats.typedMoney(minor, decimals === undefined ? 0 : Math.max(1, decimals.length));
 
 	return (
-		<View className="items-center px-5">
+		<View className={clsx('items-center px-5', cramped && 'pt-1')}>
 			<Touchable
 				aria-label={`${t('common.amount')}: ${amount}`}
 				aria-live="polite"
@@ -50,17 +53,23 @@ export function AmountDisplay({
 				onLongPress={onPaste}
 				className="self-stretch"
 			>
-				<Text variant="small" tone="soft" align="center">
-					{/* The mark keeps a sum in the order it was typed in right-to-left languages. */}
-					{calculating
-						? formats.digits(expression).replace(/^|[+−×÷]/g, '\u200e $& \u200e')
-						: ' '}
-				</Text>
-				<FittedText size={56} align="center" tone={expression === '' ? 'soft' : tone}>
+				{(calculating || !cramped) && (
+					<Text variant="small" tone="soft" align="center">
+						{/* The mark keeps a sum in the order it was typed in right-to-left languages. */}
+						{calculating
+							? formats.digits(expression).replace(/^|[+−×÷]/g, '\u200e $& \u200e')
+							: ' '}
+					</Text>
+				)}
+				<FittedText
+					size={cramped ? 36 : 56}
+					align="center"
+					tone={expression === '' ? 'soft' : tone}
+				>
 					{amount}
 				</FittedText>
 			</Touchable>
-			<View className="min-h-9 items-center self-stretch">
+			<View className={clsx('items-center self-stretch', cramped ? 'min-h-7' : 'min-h-9')}>
 				{error ? <FieldError text={error} /> : children}
 			</View>
 		</View>

@@ -2,8 +2,7 @@ import { clsx } from 'clsx';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { isCalculation, type Key } from '@/src/domain/money/calculator';
 import { usesWholeUnits } from '@/src/domain/money/currencies';
@@ -11,6 +10,7 @@ import { useFormats } from '@/src/i18n/formats-context';
 import { useLook } from '@/src/theme/look';
 
 import { Icon } from '../ui/icon';
+import { useRoomyScreen } from '../ui/screen-height';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
@@ -22,12 +22,6 @@ const SPOKEN = {
 	'×': 'times',
 	'÷': 'divide',
 } as const;
-
-/** Whether the screen is tall enough for large keys and some air. */
-export function useRoomyScreen(): boolean {
-	const { top, bottom } = useSafeAreaInsets();
-	return useWindowDimensions().height - top - bottom >= 780;
-}
 
 /** Our own keypad, so that it is up at once and can split a bill. */
 export function Keypad({ onKey }: { onKey: (key: Key) => void }): ReactNode {

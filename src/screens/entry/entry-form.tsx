@@ -7,7 +7,9 @@ import { shallow } from 'zustand/shallow';
 
 import { useChecks } from '@/src/components/fields/use-checks';
 import { IconButton } from '@/src/components/ui/button';
+import { Deferred } from '@/src/components/ui/deferred';
 import { goBack } from '@/src/components/ui/go-back';
+import { useCrampedScreen } from '@/src/components/ui/screen-height';
 import { Segmented } from '@/src/components/ui/segmented';
 import type { Id } from '@/src/domain/ids';
 import { LIMITS } from '@/src/domain/limits';
@@ -30,6 +32,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 	const { t } = useTranslation();
 	const save = useSaveEntry(stored);
 	const askToDelete = useDeleteEntry();
+	const cramped = useCrampedScreen();
 	const { fields, initial, onChange } = useEntryFields(stored, categoryId);
 	// An imported row may be above what can be typed, and must still be editable.
 	const amount = useKeypad(stored?.amountMinor, {
@@ -66,7 +69,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 							onChange={(type) => onChange({ type })}
 						/>
 					</View>
-					<View className="w-11">
+					<View className={cramped ? undefined : 'w-11'}>
 						{stored && (
 							<IconButton
 								label={t('common.delete')}
@@ -84,16 +87,19 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 			action={t('common.save')}
 			onSubmit={submit}
 		>
-			<View className="gap-2.5">
-				<EntryCategories key={fields.type} fields={fields} onChange={onChange} />
-				<EntryOptions fields={fields} onChange={onChange} stored={stored} />
-				<EntryNote
-					fields={fields}
-					onChange={onChange}
-					error={noteError}
-					onTyping={setTypingNote}
-				/>
-			</View>
+			{/* The amount is typed first, so the keypad doesn't wait for these. */}
+			<Deferred>
+				<View className={cramped ? 'gap-1.5' : 'gap-2.5'}>
+					<EntryCategories key={fields.type} fields={fields} onChange={onChange} />
+					<EntryOptions fields={fields} onChange={onChange} stored={stored} />
+					<EntryNote
+						fields={fields}
+						onChange={onChange}
+						error={noteError}
+						onTyping={setTypingNote}
+					/>
+				</View>
+			</Deferred>
 		</KeypadScreen>
 	);
 }

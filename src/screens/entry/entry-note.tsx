@@ -4,14 +4,14 @@ import { Keyboard } from 'react-native';
 import { NoteBox } from '@/src/components/fields/note-box';
 import { Chip, ChipStrip } from '@/src/components/ui/chip';
 import { completeNote } from '@/src/domain/entries/habits';
-import { useNotebook } from '@/src/hooks/use-runtime';
+import { useNotebookAsOpened } from '@/src/hooks/use-runtime';
 
 import type { EntryFieldsProps } from './use-entry-fields';
 
 type Props = EntryFieldsProps & { error?: string; onTyping: (typing: boolean) => void };
 
 export function EntryNote({ fields, onChange, error, onTyping }: Props): ReactNode {
-	const entries = useNotebook((notebook) => notebook.entries);
+	const { entries } = useNotebookAsOpened();
 	// Not tied to the focus: a browser takes that away before a suggestion's press arrives.
 	const [suggesting, setSuggesting] = useState(false);
 	const suggestions = suggesting ? completeNote(entries, fields.type, fields.note) : [];

@@ -7,7 +7,7 @@ import type { Id } from '@/src/domain/ids';
 import type { Notebook } from '@/src/domain/notebook/notebook';
 import type { Entry, EntryType, Repeat } from '@/src/domain/records';
 import { useDraftId } from '@/src/hooks/use-draft-id';
-import { useNotebook, useToday } from '@/src/hooks/use-runtime';
+import { useNotebook, useNotebookAsOpened, useToday } from '@/src/hooks/use-runtime';
 
 /** All of the form but the amount, which the keypad holds. */
 export type EntryFields = Omit<EntryDraft, 'amountMinor' | 'note'> & {
@@ -32,7 +32,7 @@ export function useEntryFields(
 	categoryId: Id | undefined
 ): EntryFieldsProps & { initial: EntryFields } {
 	// Only the categories are followed, so that saving doesn't redraw the form as it closes.
-	const [opened] = useState(useNotebook());
+	const opened = useNotebookAsOpened();
 	const categories = useNotebook((latest) => latest.categories);
 	const notebook = { ...opened, categories };
 	const today = useToday();

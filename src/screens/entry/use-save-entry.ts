@@ -7,7 +7,7 @@ import { sequence, type Action } from '@/src/domain/notebook/action';
 import type { Entry, Repeat } from '@/src/domain/records';
 import { postDue } from '@/src/domain/schedules/post-due';
 import { repeatEntry } from '@/src/domain/schedules/repeats';
-import { useNotebook } from '@/src/hooks/use-runtime';
+import { useNotebook, useNotebookReader } from '@/src/hooks/use-runtime';
 import { useSave } from '@/src/hooks/use-save';
 import { useFormats } from '@/src/i18n/formats-context';
 import { categoryName } from '@/src/i18n/names';
@@ -19,11 +19,12 @@ export function useSaveEntry(stored: Entry | undefined): SaveEntry {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const save = useSave();
-	const { entries, categories } = useNotebook();
+	const readNotebook = useNotebookReader();
+	const categories = useNotebook((notebook) => notebook.categories);
 
 	async function offerToShop({ type, categoryId }: EntryDraft): Promise<Action[]> {
 		if (stored?.type !== type || stored.categoryId === categoryId) return [];
-		const count = importedAlike(entries, stored).length;
+		const count = importedAlike(readNotebook().entries, stored).length;
 		if (count === 0) return [];
 		const agreed = await confirm({
 			title: t('import.preview.sameShopTitle', {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,8 @@ import { useLook } from '@/src/theme/look';
 /** One tap logs something that the teen logs often. */
 export function AgainChips(): ReactNode {
 	const { t } = useTranslation();
-	const often = favourites(useNotebook());
+	const notebook = useNotebook();
+	const often = favourites(notebook);
 	if (often.length === 0) return null;
 	return (
 		<View className="gap-2">
@@ -30,7 +31,13 @@ export function AgainChips(): ReactNode {
 	);
 }
 
-function AgainChip({ type, amountMinor, categoryId, note, shared }: Favourite): ReactNode {
+const AgainChip = memo(function AgainChip({
+	type,
+	amountMinor,
+	categoryId,
+	note,
+	shared,
+}: Favourite): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const { scheme } = useLook();
@@ -50,4 +57,4 @@ function AgainChip({ type, amountMinor, categoryId, note, shared }: Favourite): 
 			}
 		/>
 	);
-}
+});

@@ -27,11 +27,12 @@ export function BalanceHeader(): ReactNode {
 	const formats = useFormats();
 	const today = useToday();
 	const narrow = useNarrowScreen();
-	const overview = overviewOf(useNotebook(), today);
+	const notebook = useNotebook();
+	const overview = overviewOf(notebook, today);
 	const { balanceMinor, futureMinor, inGoalsMinor, freeMinor, nextPocketMoney, dailyMinor } =
 		overview;
 	// To a parent, "Set up" would read as the children's pocket money.
-	const isParent = useNotebook(({ membership }) => membership?.role === 'parent');
+	const isParent = notebook.membership?.role === 'parent';
 	const month = monthOf(today);
 	const monthName = formats.month(month, narrow ? 'short' : 'long');
 

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRoomyScreen } from '@/src/components/keypad/keypad';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/components/ui/add-button';
 import { Button, IconButton } from '@/src/components/ui/button';
+import { useRoomyScreen } from '@/src/components/ui/screen-height';
 import { EmptyState, Notice } from '@/src/components/ui/states';
 import { dismissSkipped } from '@/src/domain/schedules/post-due';
 import { useFamily } from '@/src/hooks/use-family';

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,12 +20,15 @@ import { useLook } from '@/src/theme/look';
 
 /** Past these, only categories with a limit show. The rest are behind the "+". */
 const MOST_USED = 12;
+/** The tiles beyond a phone's edge follow once Home is up. */
+const FIRST_SCREENFUL = 6;
 
 /** The first of the two taps that log a spend. */
 export function SpendOn(): ReactNode {
 	const { t } = useTranslation();
 	const notebook = useNotebook();
 	const today = useToday();
+	const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
 	const spent = spendingByCategory(notebook.entries.page(monthOf(today)));
 	const shown = categoriesByUse(notebook, 'spend').filter(
 		({ limitMinor }, rank) => rank < MOST_USED || limitMinor
@@ -34,7 +37,7 @@ export function SpendOn(): ReactNode {
 		<View className="gap-1">
 			<SectionLabel className="px-5">{t('home.spendOn')}</SectionLabel>
 			<TileStrip>
-				{shown.map((category) => (
+				{shown.slice(0, drawn).map((category) => (
 					<SpendTile
 						key={category.id}
 						category={category}
@@ -46,7 +49,7 @@ export function SpendOn(): ReactNode {
 	);
 }
 
-function SpendTile({
+const SpendTile = memo(function SpendTile({
 	category,
 	spentMinor,
 }: {
@@ -90,4 +93,4 @@ function SpendTile({
 			</ProgressRing>
 		</Tile>
 	);
-}
+});

@@ -4,9 +4,10 @@ import { Keyboard, View } from 'react-native';
 
 import { AmountDisplay } from '@/src/components/keypad/amount-display';
 import { HardwareKeys } from '@/src/components/keypad/hardware-keys';
-import { Keypad, useRoomyScreen } from '@/src/components/keypad/keypad';
+import { Keypad } from '@/src/components/keypad/keypad';
 import { Button } from '@/src/components/ui/button';
 import { Screen } from '@/src/components/ui/screen';
+import { useRoomyScreen } from '@/src/components/ui/screen-height';
 import { hideToast } from '@/src/components/ui/toast';
 import type { KeypadAmount } from '@/src/hooks/use-keypad';
 import { useServices } from '@/src/hooks/use-runtime';

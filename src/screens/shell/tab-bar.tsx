@@ -5,7 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -71,7 +71,7 @@ type TabButtonProps = (typeof TABS)[number] & {
 	navigation: BottomTabBarProps['navigation'];
 };
 
-function TabButton({
+const TabButton = memo(function TabButton({
 	name,
 	label,
 	icon,
@@ -83,7 +83,6 @@ function TabButton({
 	const tone = selected ? 'brand' : 'soft';
 	return (
 		<Touchable
-			key={name}
 			role="tab"
 			aria-selected={selected}
 			aria-label={t(`common.tabs.${label}`)}
@@ -98,4 +97,4 @@ function TabButton({
 			)}
 		</Touchable>
 	);
-}
+});
