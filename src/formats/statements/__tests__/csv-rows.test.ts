@@ -177,12 +177,6 @@ describe('a row', () => {
 
 	it.each([
 		[
-			'says that it is not completed',
-			'Name,Amount,Status',
-			'A,-4.50,Completed',
-			'B,-2.00,Not completed',
-		],
-		[
 			'leaves the balance still',
 			'Name,Amount,Balance',
 			'A,-1,99',
@@ -207,6 +201,7 @@ describe('a row', () => {
 		['a column of yes and no', 'Name,Amount,Pending', 'false', 'false', 'true'],
 		["a second date's place", 'Name,Amount,Value date', '2026-03-04', '2026-03-04', 'Pending'],
 		['a column of types', 'Name,Amount,Type', 'Card', 'Transfer', 'Pending'],
+		['other words', 'Name,Amount,Status', 'Completed', 'Completed', 'Not completed'],
 	])('is skipped when it is marked pending in %s', (_, header, ...marks) => {
 		const file = dated(header, ...marks.map((mark) => `Kiosk,-4.50,${mark}`));
 		expect(read(file)).toMatchObject({ skips: ['4 pending'], asks: [] });
@@ -223,5 +218,32 @@ describe('a row', () => {
 			`Date,Name,Amount\n2026-03-04,a\0${'🍕'.repeat(150)}b,-4.50`
 		).descriptions;
 		expect(description).toBe(`a ${'🍕'.repeat(99)}`);
+	});
+});
+
+describe('nothing is asked about', () => {
+	it.each([
+		['a bank’s code, as if it were a fee', 'Objem,Kód banky', '-30000,2010', '-13.6,'],
+		['a bare number far from the amount', 'Amount,Name,Note,Xq', '-2000,Kiosk,Gum,224'],
+		['codes that start with a zero', 'Amount,Xq', '-30000,2010', '-9000,0800'],
+		[
+			'a balance that the newest rows lack',
+			'Xa,Xb,Xc',
+			'A,-196.00,-',
+			'B,-5.00,-',
+			'C,-1.00,102.16',
+			'D,-10.00,103.16',
+		],
+		[
+			'a rare code on a row that moves the balance',
+			'Xa,Xb,Xc,Xd',
+			'Kiosk,ET,-1.00,99.00',
+			'Cinema,KN,-2.00,97.00',
+			'Bakery,ET,-4.00,93.00',
+		],
+		['the Greek letters for debit and credit', 'Ποσό,Πρόσημο', '4.50,Χ', '20.00,Π'],
+	])('%s', (_, header, ...rows) => {
+		const { asks, amounts } = read(dated(header, ...rows));
+		expect([asks, amounts.length, amounts[0]! < 0]).toEqual([[], rows.length, true]);
 	});
 });

@@ -1,7 +1,7 @@
 import { daysBetween } from '@/src/domain/calendar';
 
 import { dateReadings } from '../date-text';
-import { HEADER } from '../words/header-words';
+import { HEADER, TEXT_HEADER } from '../words/header-words';
 import { shownMoves } from './balance';
 import { standing } from './guess-money';
 import { amountsIn, hasMinus, hasMoneyMarks, sizeAt, usedRows, valuesOf } from './money-columns';
@@ -34,7 +34,9 @@ function mayBeMoney(column: Survey, chosen: Survey[]): boolean {
 	const all = (pattern: RegExp, { values } = column): boolean =>
 		values.every((value) => pattern.test(value));
 	if (column.role === 'figure' || column.role === 'balance' || standing(column) < 0) return false;
-	if (all(/^(\d|0\d+|\d{9,}|[01][.,]0+|\d+[.,]\d{4,})$/)) return false;
+	if (column.role === 'unknown' && TEXT_HEADER.aside.foundIn(column.name)) return false;
+	if (column.values.some((value) => /^0\d+$/.test(value))) return false;
+	if (all(/^(\d|\d{9,}|[01][.,]0+|\d+[.,]\d{4,})$/)) return false;
 	return hasMoneyMarks(column) || !chosen.every((each) => all(/[.,]\d\d?$|[^-\d.,]/, each));
 }
 
@@ -72,7 +74,9 @@ export function isMoneySettled(money: MoneyColumns, surveys: Survey[]): boolean 
 			standing(other) >= standing(column) &&
 			rows.length >= usedRows(column);
 		if (other.role !== 'unknown') return named.some(isPeer);
-		const mayBeFee = !fee && rows.every((row) => share(row) < 0.5);
+		const isNear = chosen.some(({ index }) => Math.abs(index - other.index) <= 2);
+		const mayBeFee =
+			!fee && (isNear || hasMoneyMarks(other)) && rows.every((row) => share(row) < 0.5);
 		const mayBeMoneyIn = !amount && !credit && hasMoneyMarks(other);
 		return mayBeFee || mayBeMoneyIn;
 	}

@@ -167,7 +167,10 @@ export function guessColumns(surveys: Survey[]): { columns: Columns; sure: boole
 		status:
 			status ??
 			words.find(
-				(column) => column !== direction && words.length > 1 && actsAsStatus(column, main)
+				(column) =>
+					column !== direction &&
+					words.length > 1 &&
+					actsAsStatus(column, main, money.balance)
 			),
 	};
 	const columns = Object.entries(found).flatMap(([role, column]) =>

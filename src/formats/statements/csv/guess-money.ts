@@ -45,7 +45,7 @@ function withBalance(money: MoneyColumns, columns: Survey[]): MoneyColumns {
 			(column) =>
 				column.role === 'balance' ||
 				(column.role !== 'figure' &&
-					confirmed(column) * 2 >= Math.max(1, values.length - 1))
+					confirmed(column) * 2 >= Math.max(1, column.values.length - 1))
 		),
 		(column) => confirmed(column) + usedRows(column) + column.index / 1000
 	);

@@ -2,6 +2,7 @@ import { CELL } from '../words/cell-words';
 import { directionHinted, directionNamed, headsDirections } from '../words/directions';
 import { TEXT_HEADER } from '../words/header-words';
 import { headsStatus, isUnbookedWord, statusNamed } from '../words/statuses';
+import { shownMoves } from './balance';
 import { commonest } from './find-table';
 import { valuesOf } from './money-columns';
 import { best, leaders, variety, type Survey } from './survey';
@@ -19,14 +20,19 @@ const holdsKinds = (column: Survey): boolean =>
 export const directionsIn = ({ values }: Survey): number =>
 	new Set([...new Set(values)].map(directionNamed).filter(Boolean)).size;
 
-/** Whether most rows, whichever way their money went, have one word, and the others a second. */
-export function actsAsStatus(column: Survey, money: Survey | undefined): boolean {
+/**
+ * Whether most rows, whichever way their money went, have one word, and the others a second on which
+ * the balance never moves.
+ */
+export function actsAsStatus(column: Survey, money?: Survey, balance?: Survey): boolean {
 	if (money?.role !== 'unknown' || !isUnnamed(column)) return false;
 	const usual = commonest(column.cells.map((cell) => [cell, 1]));
 	const ways = valuesOf(money).map((value = 0) => Math.sign(value));
 	const usualWays = ways.filter((_, row) => column.cells[row] === usual);
+	const moves = shownMoves(valuesOf(balance), valuesOf(money));
 	return (
 		variety(column) === 2 &&
+		moves.every((move, row) => !move || column.cells[row] === usual) &&
 		column.values.length === ways.length &&
 		usualWays.length * 2 > ways.length &&
 		new Set(usualWays).size === new Set(ways).size

@@ -4,11 +4,11 @@ import { vocabulary } from './vocabulary';
 export const CELL = {
 	/** Directions that the words for debit and credit columns don't cover. */
 	out: vocabulary(`
-		d, db, dbit, deb, s, sent, paid out, money out, spesa, uitgaand, wydatek,
+		d, χ, db, dbit, deb, s, sent, paid out, money out, spesa, uitgaand, wydatek,
 		cheltuieli, udbetaling, utbetaling, مصروف, ख़र्च, व्यय, จ่าย, chi, chi tiêu, khoản chi,
 		nợ, 借, 支, 转出, 支払い`),
 	in: vocabulary(`
-		c, k, h, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling,
+		c, k, h, π, crdt, cred, in, revenu*, rentrée*, inkomend, indbetaling,
 		innbetaling, пополнение, дохід, поповнення, आमदनी, รับ, thu, thu nhập, khoản thu, có, 贷, 收,
 		转入`),
 	/** A wallet's word for money that moved between its holder's own accounts. */

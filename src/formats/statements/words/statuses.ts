@@ -6,6 +6,8 @@ export type Status = 'booked' | 'pending' | 'declined';
 export function statusNamed(text: string): Status | undefined {
 	if (CELL.declined.foundIn(text)) return 'declined';
 	if (CELL.pending.foundIn(text)) return 'pending';
+	// One that is "not refunded" or "not reconciled" may well have been made, and is asked about.
+	if (CELL.booked.foundIn(text) && CELL.not.starts(text)) return 'pending';
 	const isBooked = CELL.booked.foundIn(text) || CELL.paid.foundIn(text);
 	return isBooked && !CELL.not.foundIn(text) ? 'booked' : undefined;
 }
