@@ -74,9 +74,7 @@ export function isMoneySettled(money: MoneyColumns, surveys: Survey[]): boolean 
 			standing(other) >= standing(column) &&
 			rows.length >= usedRows(column);
 		if (other.role !== 'unknown') return named.some(isPeer);
-		const isNear = chosen.some(({ index }) => Math.abs(index - other.index) <= 2);
-		const mayBeFee =
-			!fee && (isNear || hasMoneyMarks(other)) && rows.every((row) => share(row) < 0.5);
+		const mayBeFee = !fee && rows.every((row) => share(row) < 0.5);
 		const mayBeMoneyIn = !amount && !credit && hasMoneyMarks(other);
 		return mayBeFee || mayBeMoneyIn;
 	}
