@@ -17,7 +17,7 @@ function asciiJson(value: unknown): string {
 	return JSON.stringify(value).replace(/[\u0080-\uFFFF]+/g, remembering(escaped));
 }
 
-/** A line of JSON for `head` and the months' headings, then one for each month's entries. */
+/** One JSON object: `head` and the months' headings on its first line, then a line for each month. */
 export function writeMonths(head: object, pages: readonly MonthPage[]): string {
 	const lines: string[] = [];
 	const months = pages.map((page): MonthHeading => {
@@ -26,7 +26,16 @@ export function writeMonths(head: object, pages: readonly MonthPage[]): string {
 		lines.push(line);
 		return { month, size, incomeMinor, spendMinor, netMinor, characters: line.length };
 	});
-	return [asciiJson({ ...head, months }), ...lines].join('\n');
+	return `${asciiJson({ ...head, months }).slice(0, -1)},"entries":[\n${lines.join(',\n')}\n]}`;
+}
+
+/** Takes the months' lines out of a file's JSON, if it has any. */
+export function splitMonths(text: string): { rest: string; lines: string[] } {
+	const [start, end] = [text.indexOf('\n'), text.lastIndexOf('\n')];
+	return {
+		rest: text.slice(0, start) + text.slice(end),
+		lines: start < end ? text.slice(start + 1, end).split(',\n') : [],
+	};
 }
 
 /** Pages that parse their line when first read. What a power cut leaves, short or zeroed, throws at once. */

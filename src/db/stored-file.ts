@@ -4,7 +4,7 @@ import { Ledger } from '@/src/domain/notebook/ledger';
 import { COLLECTION_NAMES, notebookFromData, type Notebook } from '@/src/domain/notebook/notebook';
 import type { NotebookData } from '@/src/domain/notebook/schema';
 
-import { readMonths, writeMonths, type MonthHeading } from './month-lines';
+import { readMonths, splitMonths, writeMonths, type MonthHeading } from './month-lines';
 
 const FORMAT_VERSION = 1;
 
@@ -42,7 +42,7 @@ export function encode(content: Step | { notebook: NotebookData }): string {
 	return writeMonths({ version, notebook: { ...content.notebook, entries: [] } }, pages);
 }
 
-type FirstLine = Partial<Step> & {
+type Head = Partial<Step> & {
 	version: number;
 	notebook?: NotebookData;
 	months?: MonthHeading[];
@@ -50,8 +50,8 @@ type FirstLine = Partial<Step> & {
 
 /** Checks structure alone: checking every field of a large notebook would hold up each start. */
 export function decode(text: string): StoredContent {
-	const [first = '', ...lines] = text.split('\n');
-	const { version, change, heldIn, notebook, months = [] } = JSON.parse(first) as FirstLine;
+	const { rest, lines } = splitMonths(text);
+	const { version, change, heldIn, notebook, months = [] } = JSON.parse(rest) as Head;
 	if (version > FORMAT_VERSION) throw new NewerFormatError();
 	if (version === FORMAT_VERSION) {
 		if (typeof change?.set?.stamp === 'number') return { change, heldIn };

@@ -134,3 +134,9 @@ test('a snapshot with an old month that does not parse loses nothing', async () 
 	await vi.runAllTimersAsync();
 	expect(contents(reopened.notebook!.entries)).toEqual(contents(store.notebook!.entries));
 });
+
+test('a notebook file stays JSON that any other tool can read', async () => {
+	const { files, paths } = await phone();
+	const { entries } = JSON.parse(await files.readText(paths('step')[0]!));
+	expect(entries.flat()).toEqual(teen.notebook.entries.all());
+});
