@@ -29,6 +29,13 @@ function provenUse(
 	return amounts.some(({ size, doubt }) => size > 0 && !doubt) ? 'whole' : undefined;
 }
 
+/** Where prices are small, payment after payment isn't a whole number above a thousand. */
+function areLikelyThousandths(amounts: WrittenAmount[], currency: string | undefined): boolean {
+	if (hasThreeDecimals(currency)) return true;
+	if (!currency || smallAmountMinor(currency) > 100) return false;
+	return amounts.length > 2 && amounts.every(({ size, doubt }) => size === 0 || doubt);
+}
+
 /** A few banks count in cents. It shows as bare numbers, nearly all large, where prices are small. */
 function areMaybeCents(amounts: WrittenAmount[], currency: string | undefined): boolean {
 	if (!currency || smallAmountMinor(currency) > 100) return false;
@@ -66,7 +73,7 @@ export function* readAmountColumns(
 
 	const { mark } = first.doubt;
 	const proven = mayBeCents ? undefined : provenUse(mark, amounts, currency);
-	const uses: Units[] = hasThreeDecimals(options.currency)
+	const uses: Units[] = areLikelyThousandths(amounts, currency ?? options.currency)
 		? ['decimal', 'whole']
 		: ['whole', 'decimal'];
 	const sizes = { whole: first.size, decimal: first.doubt.size };

@@ -28,18 +28,18 @@ export const LONGEST_LABEL = 45;
 
 const MARKED_PENDING = /^pending ?[-:*]|[([]pending[)\]]$/i;
 
+/** Why a row is no payment, if its description says so. */
+export function skipNamed(text = ''): SkipReason | undefined {
+	if (MARKED_PENDING.test(text)) return 'pending';
+	if (text.length > LONGEST_LABEL) return;
+	if (CELL.balance.foundIn(text)) return 'balance';
+	return CELL.hold.foundIn(text) ? 'pending' : undefined;
+}
+
 /** Marks the drafts that can't become entries. */
 export function* markUnusable(drafts: readonly Draft[], today: Day): Work<void> {
 	const latest = addMonths(today, LIMITS.monthsAhead);
-	const labelled = remembering((text): SkipReason | undefined => {
-		if (MARKED_PENDING.test(text)) return 'pending';
-		if (text.length > LONGEST_LABEL) return;
-		return CELL.balance.foundIn(text)
-			? 'balance'
-			: CELL.hold.foundIn(text)
-				? 'pending'
-				: undefined;
-	});
+	const labelled = remembering(skipNamed);
 	const fault = ({ date, amountMinor, description, isOwn }: Draft): SkipReason | undefined => {
 		const label = isOwn ? undefined : labelled(description);
 		if (label) return label;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { dated, read } from './read';
+import { CLEAN, dated, read } from './read';
 
 const withAmounts = (...amounts: string[]) =>
 	['Date;Description;Amount', ...amounts.map((amount) => `2026-03-04;Kiosk;${amount}`)].join(
@@ -361,4 +361,23 @@ describe('currencies', () => {
 			2026-03-05,Diner,-10.00,USD,-9.10`;
 		expect(read(file)).toMatchObject({ amounts: [-450, -910], currency: 'EUR', asks: [] });
 	});
+});
+
+it('does not turn debits with a minus round because balances stand in their column', () => {
+	const file = `
+		Date;Text;Credit;Debit
+		;Opening balance;;100.00
+		2026-03-04;Kiosk;;-4.50
+		2026-03-25;Shop refund;20.00;
+		;Closing balance;;115.50`;
+	expect(read(file)).toMatchObject(CLEAN);
+	expect(read(file.replace(/;\w+ balance/g, '2026-03-01$&'))).toMatchObject(CLEAN);
+	expect(read(file.replace(';Opening balance', '2026-03-01;Xq'))).toMatchObject({
+		asks: ['sign'],
+	});
+});
+
+it('offers thousandths first where every payment would otherwise be thousands of francs', () => {
+	const file = dated('Amount,Currency', '-53.100,CHF', '-2.000,CHF', '-12.850,CHF');
+	expect(read(file)).toMatchObject({ amounts: [-5310, -200, -1285], asks: ['units'] });
 });

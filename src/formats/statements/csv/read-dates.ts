@@ -11,7 +11,7 @@ import type { CsvFile } from './scan-csv';
 const LEAP_YEAR = 2024;
 /** The scripts of Chinese, Japanese and Korean. */
 const YEAR_FIRST = /[\u3040-\ud7af]/;
-const DATE_IN_TEXT = /\b\d\d?([/-])\d\d?\1[12]\d{3}\b/g;
+const DATE_IN_TEXT = /\b\d\d?([./-])\d\d?\1[12]\d{3}\b/g;
 
 /** `4月30日`, `30.04.` or `30 Apr` with a year, for now. */
 function withYear(text: string, isYearFirst: boolean): string {

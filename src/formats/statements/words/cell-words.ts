@@ -30,7 +30,7 @@ export const CELL = {
 	pending: vocabulary(`
 		pending, pend, processing, in progress, reserved, authori*, on hold, uncleared, unposted,
 		scheduled, pendiente, retenido, en attente, en cours, à venir, vorgemerkt*, ausstehend,
-		offen, in attesa, in sospeso, prenotat*, non contabilizzato, pendente, agendado, in behandeling,
+		offen, in attesa, in sospeso, prenotat*, autorizzato, non contabilizzato, pendente, agendado, in behandeling,
 		gereserveerd, in afwachting, oczekując*, blokad*, nierozliczon*, čekající, blokace,
 		nezaúčtován*, în așteptare, în curs, függő*, zárolt, foglalt, εκκρεμ*, reserver*,
 		preliminär*, prel, väntar, venter, afventer, ventende, varaus, katevaraus, odottaa,
