@@ -73,9 +73,10 @@ export function* readAmountColumns(
 
 	const { mark } = first.doubt;
 	const proven = mayBeCents ? undefined : provenUse(mark, amounts, currency);
-	const uses: Units[] = areLikelyThousandths(amounts, currency ?? options.currency)
-		? ['decimal', 'whole']
-		: ['whole', 'decimal'];
+	const uses: Units[] =
+		!mayBeCents && areLikelyThousandths(amounts, currency ?? options.currency)
+			? ['decimal', 'whole']
+			: ['whole', 'decimal'];
 	const sizes = { whole: first.size, decimal: first.doubt.size };
 	const chosen = proven ?? choose(uses, options.answers?.units);
 	for (const amount of amounts) {

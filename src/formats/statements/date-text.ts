@@ -11,6 +11,7 @@ const LONGEST = 70;
 // A time of day with its zone, which never moves the day that the bank wrote.
 const TIME =
 	/(?:^|[T\s,:_-])\s*\d{1,2}:\d\d(?::\d\d(?:[.,:]\d+)?)?(?:\s*[ap]\.?m\.?)?(?:\s*(?:Z|UTC|GMT))?(?:\s*[+-]\d\d?(?::?\d\d)?(?![\d./-]))?/i;
+const ABOVE_A_REFERENCE = /^(\d+[./-]\d+[./-]\d+)\s*\n.*/;
 const NUMERIC =
 	/^(?:'|[^\d ;|]{1,15} )?(\d{1,4}) ?[./\- 年년] ?(\d{1,2}) ?([./\-' 月월]) ?(\d{1,4})(?:[ T-]\d\d?[.h]\d\d[.\d]*)?[^\d;|\t]{0,24}$/;
 const COMPACT = /^(\d{8})(?:[T ]?\d{4}(?:\d\d(?:[.:]\d+)?)?)?Z? ?(?:\[.*)?$|^(\d{6})$/;
@@ -64,7 +65,7 @@ function readWorded([, before = '', a = '', between = '', b = '']: string[]): Da
 /** The part of a text that decides its day. */
 export function withoutTime(text: string): string {
 	if (text.length > LONGEST) return '';
-	const plain = plainFigures(text);
+	const plain = plainFigures(text.replace(ABOVE_A_REFERENCE, '$1'));
 	if (!plain.includes(':')) return plain;
 	return plain
 		.replace(/^(\d{4}):(\d\d):/, '$1-$2-')

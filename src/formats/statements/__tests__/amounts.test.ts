@@ -381,3 +381,8 @@ it('offers thousandths first where every payment would otherwise be thousands of
 	const file = dated('Amount,Currency', '-53.100,CHF', '-2.000,CHF', '-12.850,CHF');
 	expect(read(file)).toMatchObject({ amounts: [-5310, -200, -1285], asks: ['units'] });
 });
+
+it('offers whole euros first where bare numbers may be cents', () => {
+	const file = dated('Amount,Currency', '-100,EUR', '-120,EUR', '-300,EUR');
+	expect(read(file)).toMatchObject({ amounts: [-100_00, -120_00, -300_00], asks: ['units'] });
+});

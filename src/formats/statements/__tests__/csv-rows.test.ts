@@ -236,9 +236,16 @@ describe('nothing is asked about', () => {
 		[
 			'a rare code on a row that moves the balance',
 			'Xa,Xb,Xc,Xd',
-			'Kiosk,ET,-1.00,99.00',
-			'Cinema,KN,-2.00,97.00',
-			'Bakery,ET,-4.00,93.00',
+			'Kiosk,Xeta,-1.00,99.00',
+			'Cinema,Qnu,-2.00,97.00',
+			'Bakery,Xeta,-4.00,93.00',
+		],
+		[
+			'initials for kinds of payment',
+			'Xa,Xb,Xc',
+			'Kiosk,GT,-1.00',
+			'Gym,IC,-2.00',
+			'Bus,GT,-4.00',
 		],
 		['the Greek letters for debit and credit', 'Ποσό,Πρόσημο', '4.50,Χ', '20.00,Π'],
 	])('%s', (_, header, ...rows) => {

@@ -132,3 +132,7 @@ it('asks for the year of dates that have none, and crosses New Year', () => {
 		'2026-01-02',
 	]);
 });
+
+it('reads a date that shares its cell with a reference', () => {
+	expect(read('Date,Amount\n"25/03/2026\nAB26.0101",-4.50').dates).toEqual(['2026-03-25']);
+});

@@ -17,6 +17,9 @@ const isUnnamed = ({ name }: Survey): boolean =>
 const holdsKinds = (column: Survey): boolean =>
 	variety(column) <= MOST_KINDS && column.values.every(({ length }) => length <= LONGEST_KIND);
 
+const holdsInitials = ({ values }: Survey): boolean =>
+	values.every((value) => /^[A-Z]{2,3}$/.test(value));
+
 export const directionsIn = ({ values }: Survey): number =>
 	new Set([...new Set(values)].map(directionNamed).filter(Boolean)).size;
 
@@ -25,7 +28,7 @@ export const directionsIn = ({ values }: Survey): number =>
  * the balance never moves.
  */
 export function actsAsStatus(column: Survey, money?: Survey, balance?: Survey): boolean {
-	if (money?.role !== 'unknown' || !isUnnamed(column)) return false;
+	if (money?.role !== 'unknown' || !isUnnamed(column) || holdsInitials(column)) return false;
 	const usual = commonest(column.cells.map((cell) => [cell, 1]));
 	const ways = valuesOf(money).map((value = 0) => Math.sign(value));
 	const usualWays = ways.filter((_, row) => column.cells[row] === usual);
@@ -60,7 +63,7 @@ export function guessStatus(words: Survey[]): Survey | undefined {
 		named.find(({ values }) => values.some(isStatus)) ??
 		others.find(({ values }) => values.filter(isStatus).length * 2 > values.length) ??
 		// A "State" may be the one in an address.
-		named.find(({ values }) => !values.every((value) => /^[A-Z]{2,3}$/.test(value)))
+		named.find((column) => !holdsInitials(column))
 	);
 }
 

@@ -99,7 +99,7 @@ export const CELL = {
 	receipt: vocabulary(`
 		thank you, payment received, refund*, cashback, salary, payroll, wages, deposit, income,
 		interest applied, interest earned, interest paid, devolución, nómina, su pago,
-		remboursement, salaire, reçu, merci, besten dank, erhalten, gutschrift, *erstattung, gehalt,
+		remboursement, salaire, dépôt, reçu, merci, besten dank, erhalten, gutschrift, *erstattung, gehalt,
 		lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris, terugbetaling,
 		bedankt, ontvangen, ricevuto, recibido, zwrot, wpływ*, przychodzący, wynagrodzenie, mzda,
 		salariu, munkabér, μισθ*, lön, lønn, insättning, indbetaling, innbetaling, palkka, maaş,
