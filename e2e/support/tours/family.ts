@@ -2,17 +2,21 @@ import type { Page } from '@playwright/test';
 
 import { createFamily, giveOwnAddress, invite, joinAsRelative } from '../family';
 import { openNotebook } from '../notebook';
-import { button, tapKeys } from '../steps';
-import { familyOfTwo } from '../teen';
+import { addSpend, button, startAlone, tapKeys } from '../steps';
+import { familyOfTwo, typeCode } from '../teen';
 import { busyTeen } from './busy-teen';
 import { close, radio, tab, type, type Tour } from './tour';
 
+const SHARING = { history: 'All history' as const, goals: ['Bike'] };
+
 /** Mia shares everything and one goal. Resolves to a link for a relative. */
 async function family(parent: Page, teen: Page): Promise<string> {
-	await familyOfTwo(parent, teen, busyTeen(), { history: 'All history', goals: ['Bike'] });
+	await familyOfTwo(parent, teen, busyTeen(), SHARING);
 	await button(parent, 'Back').click();
 	return invite(parent, 'relative');
 }
+
+const goOffline = (page: Page) => page.context().setOffline(true);
 
 export const TOURS_IN_A_FAMILY: Tour[] = [
 	{
@@ -48,6 +52,43 @@ export const TOURS_IN_A_FAMILY: Tour[] = [
 			['Sharing less', 'Share less', radio('Nothing past')],
 			['Members', /^Relative · sees/, close, 'Back', 'Family members'],
 			['What parents see', /^This is your parents’ screen/, 'Back', 'See what my parents'],
+			[
+				'Offline Home',
+				/will reach your family/,
+				'Back',
+				tab('Home'),
+				goOffline,
+				(page) => addSpend(page, 'Games', '4'),
+			],
+			[
+				'Leaving offline',
+				/can still see what you shared/,
+				tab('Settings'),
+				'Leave family',
+				(page) => button(page.getByRole('dialog'), 'Leave family').click(),
+				tab('Home'),
+			],
+		],
+	},
+	{
+		name: 'a teen’s new phone',
+		async start(teen, newPhone) {
+			const parent = await newPhone();
+			await familyOfTwo(parent, await newPhone(), busyTeen(), SHARING);
+			await button(parent, 'More').click();
+			await button(parent, /^New phone/).click();
+			const code = await parent.getByRole('dialog').getByTestId('join-code').innerText();
+			await giveOwnAddress(teen);
+			await startAlone(teen);
+			await addSpend(teen, 'Games', '4');
+			await teen.goto('/join');
+			await typeCode(teen, code);
+		},
+		stops: [
+			['Welcome back', 'Welcome back, Mia'],
+			['Home, with sharing paused', 'Sharing is paused', 'Join family'],
+			['Review', 'Only on this phone', 'Review'],
+			['Reviewed', 'Sharing is back on', 'Resume sharing'],
 		],
 	},
 	{
@@ -64,7 +105,19 @@ export const TOURS_IN_A_FAMILY: Tour[] = [
 			['New phone', /^On the new phone/, 'New phone'],
 			['A parent’s Settings', 'Sign out', close, 'Back', tab('Settings')],
 			['Deleting the family', 'Delete the family?', 'Delete family'],
+			['Offline Family', /^No connection/, close, tab('Family'), goOffline],
+			['Offline Child View', /will be sent later/, 'Mia', 'Give extra', '5', 'Give extra'],
 		],
+	},
+	{
+		name: 'a second parent',
+		async start(invited, newPhone) {
+			const first = await newPhone();
+			await createFamily(first);
+			await giveOwnAddress(invited);
+			await invited.goto(await invite(first, 'parent'));
+		},
+		stops: [['A parent’s invitation', /^Join .* as a parent/]],
 	},
 	{
 		name: 'a relative',

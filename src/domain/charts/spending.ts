@@ -94,7 +94,7 @@ export type SpendingChange = {
 	categoryId?: Id;
 };
 
-/** Against the month before. Undefined when nothing had been recorded in it by the same day. */
+/** Against the month before. Undefined if that had no entry by the same day, or neither has a spend. */
 export function spendingChange(
 	entries: Ledger,
 	month: Month,
@@ -110,6 +110,7 @@ export function spendingChange(
 	spentWithin(entries, before).forEach((minor, id) =>
 		moves.set(id, (moves.get(id) ?? 0) - minor)
 	);
+	if (moves.size === 0) return undefined;
 	const differenceMinor = sumOf([...moves], ([, minor]) => minor);
 	const [largest] = [...moves].sort(([, a], [, b]) => (b - a) * Math.sign(differenceMinor));
 	return { span, differenceMinor, categoryId: largest?.[0] };

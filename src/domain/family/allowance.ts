@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { addDays, type Day } from '../calendar';
 import type { Id } from '../ids';
 import { scheduleOf, type ParentRule } from '../schedules/pocket-money';
 import { dueDates, nextDue } from '../schedules/schedule';
@@ -32,4 +32,10 @@ export function allowanceOf<Rule extends ParentRule & { childId: Id }>(
 			.filter((extra) => extra.origin === 'extra' && scheduleOf(extra))
 			.sort((a, b) => a.startDate.localeCompare(b.startDate)),
 	};
+}
+
+/** The last payday that a change to the rule leaves as it is, whether or not it has been posted. */
+export function lastSettled(rule: ParentRule | undefined, today: Day): Day | undefined {
+	if (rule?.mode !== 'regular') return undefined;
+	return dueDates(rule, addDays(today, -1)).dates.at(-1) ?? rule.lastPaid;
 }

@@ -26,6 +26,8 @@ export function answerPledge(pledge: Offer, state: Rows['pledgeAnswers']['state'
 			amountMinor,
 			categoryId: presetCategory(notebook, 'gifts').id,
 			date: moment.today,
+			// With no deposit, nothing else would say who gave it.
+			note: goalId ? undefined : from?.displayName,
 			goalId,
 			source: 'contribution',
 			shared: true,

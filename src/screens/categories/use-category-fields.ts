@@ -14,6 +14,8 @@ import { useNotebook } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import { categoryName } from '@/src/i18n/names';
 
+import { useIconSuggestion } from './use-icon-suggestion';
+
 type Fields = Pick<Category, 'icon' | 'colour' | 'kind'> & { name: string; limit: string };
 
 type CategoryFields = {
@@ -35,16 +37,19 @@ export function useCategoryFields(
 	const checks = useChecks();
 	const categories = useNotebook((notebook) => notebook.categories.all());
 	const id = useDraftId(stored?.id);
+	const iconFor = useIconSuggestion();
 	const nameOf = (category: Pick<Category, 'name' | 'preset'>): string =>
 		categoryName(t, category);
-	const [initial] = useState((): Fields => ({
+	const [initial] = useState(() => ({
 		name: stored ? nameOf(stored) : '',
-		icon: stored?.icon ?? 'star',
 		colour: stored?.colour ?? leastUsedColour(categories),
 		kind: stored?.kind ?? newKind,
 		limit: stored?.limitMinor ? typedText(stored.limitMinor, decimalMark) : '',
 	}));
-	const { fields, onChange, edited, submitted, submit } = useEdits(() => initial);
+	const { fields, onChange, edited, submitted, submit } = useEdits<Fields>((edits) => ({
+		...initial,
+		icon: stored?.icon ?? iconFor(edits.name) ?? 'star',
+	}));
 	const { name, icon, colour, kind, limit } = fields;
 
 	const twin = twinOf(categories, { id, name, kind }, nameOf);

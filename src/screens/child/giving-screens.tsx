@@ -6,7 +6,7 @@ import { usePocketMoneyForm } from '@/src/components/pocket-money/use-pocket-mon
 import { Button } from '@/src/components/ui/button';
 import { BackHeader } from '@/src/components/ui/header';
 import { Screen } from '@/src/components/ui/screen';
-import { allowanceOf } from '@/src/domain/family/allowance';
+import { allowanceOf, lastSettled } from '@/src/domain/family/allowance';
 import { useDraftId } from '@/src/hooks/use-draft-id';
 import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
 import { useReport } from '@/src/hooks/use-report';
@@ -33,7 +33,9 @@ function PocketMoneySetup({ child, view }: ChildProps): ReactNode {
 	const { t } = useTranslation();
 	const { family } = useRuntime();
 	const report = useReport();
-	const form = usePocketMoneyForm(allowanceOf(view.rules, child.id, useToday()).rule);
+	const today = useToday();
+	const { rule } = allowanceOf(view.rules, child.id, today);
+	const form = usePocketMoneyForm(rule, lastSettled(rule, today));
 	const leave = useLeaveGuard(form.edited);
 	const submit = useSingleFlight(async () => {
 		const plan = form.require();

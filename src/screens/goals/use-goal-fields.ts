@@ -1,18 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { useChecks } from '@/src/components/fields/use-checks';
 import { useEdits } from '@/src/components/fields/use-edits';
-import { ICON_NAMES } from '@/src/components/named-icons';
 import { addMonths, type Day, type DayRange } from '@/src/domain/calendar';
 import type { GoalDraft } from '@/src/domain/goals/actions';
 import type { Id } from '@/src/domain/ids';
 import { LIMITS } from '@/src/domain/limits';
 import { typedText } from '@/src/domain/money/amount';
 import type { Goal } from '@/src/domain/records';
-import { fold } from '@/src/domain/text';
 import { useDraftId } from '@/src/hooks/use-draft-id';
 import { useFormats } from '@/src/i18n/formats-context';
 import type { PickedPhoto } from '@/src/services/photos';
+
+import { useIconSuggestion } from '../categories/use-icon-suggestion';
 
 export type GoalFields = {
 	name: string;
@@ -43,16 +41,6 @@ const PLAIN_ICON = 'piggy-bank';
 const SUGGESTED_MONTHS = 3;
 const FURTHEST_MONTHS = 50 * 12;
 
-/** "New bike" gets the bike. */
-function useIconSuggestion(): (goalName: string) => string {
-	const { t } = useTranslation();
-	const labels = ICON_NAMES.map((icon) => ` ${fold(t(`common.icons.${icon}`))} `);
-	return (goalName) => {
-		const words = ` ${fold(goalName)} `;
-		return ICON_NAMES[labels.findIndex((label) => words.includes(label))] ?? PLAIN_ICON;
-	};
-}
-
 export function useGoalFields(stored: Goal | undefined): GoalForm {
 	const { today, decimalMark } = useFormats();
 	const checks = useChecks();
@@ -63,7 +51,7 @@ export function useGoalFields(stored: Goal | undefined): GoalForm {
 		target: stored ? typedText(stored.targetMinor, decimalMark) : '',
 		hasDeadline: stored?.deadline !== undefined,
 		deadline: stored?.deadline ?? addMonths(today, SUGGESTED_MONTHS),
-		icon: stored?.icon ?? iconFor(edits.name ?? ''),
+		icon: stored?.icon ?? iconFor(edits.name) ?? PLAIN_ICON,
 		photoId: stored?.photoId,
 		newPhoto: undefined,
 		visibleToFamily: stored?.visibleToFamily ?? false,

@@ -90,7 +90,7 @@ export function GoalPledges({ as, goal, onOpen }: Props): ReactNode {
 /** Older pledges, and those to goals that have gone. One that still waits can be cancelled. */
 export function OtherPledges({ as, childId }: { as: GrownUp; childId?: string }): ReactNode {
 	const { t } = useTranslation();
-	const { locale, today, day } = useFormats();
+	const { locale, today, day, line } = useFormats();
 	const cancel = useCancelPledge(as);
 	const { goals = [], pledges = [] } = useSeat(as).view ?? {};
 	const onCards = new Set(goals.flatMap((goal) => onCardOf(goal, pledges)));
@@ -98,21 +98,32 @@ export function OtherPledges({ as, childId }: { as: GrownUp; childId?: string })
 		.filter(stands)
 		.filter((pledge) => !onCards.has(pledge) && (!childId || pledge.childId === childId));
 	if (others.length === 0) return null;
+
+	const titleOf = (pledge: Pledge): string => {
+		const goalName = pledge.goalName ?? t('relative.promise.goalGone');
+		const saver = childId ? undefined : goals.find((goal) => goal.childId === pledge.childId);
+		return saver ? line([saver.childName, goalName]) : goalName;
+	};
 	return (
 		<View className="pt-2">
 			<Band title={t('relative.promise.earlier')} />
 			{others.map((pledge) => (
 				<Row
 					key={pledge.id}
-					title={pledge.goalName ?? t('relative.promise.goalGone')}
-					detail={`${t(`relative.promise.states.${pledge.state}`)} · ${day(localDay(new Date(pledge.createdAt)))}`}
+					title={titleOf(pledge)}
+					detail={day(localDay(new Date(pledge.createdAt)))}
 					leading={<Disc {...LOOKS[pledge.state]} />}
 					value={
-						<Text weight="semibold">
-							{createFormats(locale, pledge.currency, today).money(
-								pledge.amountMinor
-							)}
-						</Text>
+						<View className="items-end">
+							<Text weight="semibold">
+								{createFormats(locale, pledge.currency, today).money(
+									pledge.amountMinor
+								)}
+							</Text>
+							<Text variant="caption" tone={LOOKS[pledge.state].tone}>
+								{t(`relative.promise.states.${pledge.state}`)}
+							</Text>
+						</View>
 					}
 					chevron={pledge.state === 'promised'}
 					onPress={pledge.state === 'promised' ? () => cancel(pledge) : undefined}

@@ -150,6 +150,7 @@ it('keeps a pledge, without the name, when its goal is hidden, and pays it when 
 	expect([teen.notebook.entries.balanceMinor, teen.notebook.contributions.size]).toEqual([
 		20_00, 0,
 	]);
+	expect(teen.notebook.entries.all()).toMatchObject([{ note: pledge.from.displayName }]);
 });
 
 it('shows an offline pledge at once and sends it after a restart', async () => {

@@ -92,6 +92,13 @@ describe('the change since last month', () => {
 		expect(changeOf(teen, '2027-01')).toMatchObject({ span: 'soFar', differenceMinor: 300 });
 	});
 
+	test('does not say "just as much" of two months with nothing spent', () => {
+		const teen = new TestNotebook();
+		teen.earn(1000, { date: '2026-12-04' });
+
+		expect(changeOf(teen, '2027-01')).toBeUndefined();
+	});
+
 	test('does not run past the end of February', () => {
 		const teen = new TestNotebook('2027-03-31');
 		teen.spend(500, { date: '2027-02-28' });

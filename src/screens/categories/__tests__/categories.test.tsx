@@ -35,6 +35,18 @@ test('a taken name and a bad limit each get a message, and nothing is saved', as
 	expect(stored()).toBe(before);
 });
 
+test('a new category called "Rent" does not get a star', async () => {
+	const { store } = await openApp({
+		notebook: new TestNotebook().notebook,
+		url: '/categories/edit',
+	});
+	fireEvent.changeText(screen.getByLabelText('Name'), 'Rent');
+	await tap('Save');
+	expect(store.notebook!.categories.all()).toContainEqual(
+		expect.objectContaining({ name: 'Rent', icon: 'key-round' })
+	);
+});
+
 test('archiving does not drop what was typed', async () => {
 	const stored = await edit('games');
 	fireEvent.changeText(screen.getByLabelText('Name'), 'Old games');

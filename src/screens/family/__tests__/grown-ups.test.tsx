@@ -186,6 +186,21 @@ describe('a parent', () => {
 		expect(sent('setPocketMoney')).toEqual([]);
 	});
 
+	test('a rise is not previewed for a payday that has passed and keeps the old amount', async () => {
+		const plan = {
+			mode: 'regular',
+			period: 'weekly',
+			amountMinor: 5_00,
+			startDate: '2027-01-04',
+		};
+		const rules = [{ ...plan, id: randomUUID(), childId, origin: 'parent', updatedAt: 1 }];
+		await openAsParent(`/child/${childId}/pocket-money`, { view: { ...view, rules } });
+		fireEvent.changeText(await screen.findByLabelText('Amount'), '7');
+
+		expect(screen.getAllByText('+£7.00')).toHaveLength(3);
+		expect(screen.queryByText('Added straight away')).toBeNull();
+	});
+
 	test('an extra that fails to save keeps its form, and trying again gives the same one', async () => {
 		await openAsParent('/family');
 		refuse('giveExtra', 'notSaved');
