@@ -10,7 +10,11 @@ export function categoryName(
 	t: TFunction,
 	category: Pick<Category, 'name' | 'preset'> | undefined
 ): string {
-	return category?.name ?? t(`common.categories.${category?.preset ?? 'other'}`);
+	// The name is also exported, typed over and compared, where a soft hyphen would do harm.
+	return (
+		category?.name ??
+		t(`common.categories.${category?.preset ?? 'other'}`).replaceAll('\u00ad', '')
+	);
 }
 
 /** "Today", "Yesterday" and "Tomorrow", and a date for the rest. */

@@ -1,11 +1,21 @@
+import { createInstance } from 'i18next';
 import { expect, test } from 'vitest';
 
 import { createFormats } from '../formats';
-import { estimateName } from '../names';
+import german from '../locales/de.json';
+import { categoryName, estimateName } from '../names';
 
 const formats = createFormats('en-IE', 'EUR', '2027-01-08');
 
 test('a far estimate is a month, unless only its day shows why it misses the deadline', () => {
 	expect(estimateName(formats, '2027-04-23', '2027-03-08')).toBe('April');
 	expect(estimateName(formats, '2027-04-23', '2027-04-08')).toBe('23 April');
+});
+
+test('a soft hyphen does not get into a category’s name, and from there into an export', async () => {
+	const t = await createInstance().init({
+		lng: 'de',
+		resources: { de: { translation: german } },
+	});
+	expect(categoryName(t, { preset: 'pocketMoney' })).toBe('Taschengeld');
 });

@@ -67,7 +67,7 @@ function Group({ title, categories }: { title: string; categories: Category[] })
 					detail={
 						limitMinor !== undefined && <LimitUsed id={id} limitMinor={limitMinor} />
 					}
-					leading={<CategoryDisc category={category} />}
+					leading={<CategoryDisc category={category} size={40} />}
 					onPress={() =>
 						router.navigate({ pathname: '/categories/edit', params: { id } })
 					}
