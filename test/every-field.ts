@@ -33,6 +33,7 @@ export const EVERY_FIELD: NotebookData = {
 		accepted: id('batch 1'),
 		unanswered: [id('batch 2')],
 		knownAdults: [id('Grandma')],
+		ruleHeard: 7,
 		full: true,
 	},
 	categories: [

@@ -193,6 +193,7 @@ export const pocketMoneyRules = pgTable(
 		startDate: date().notNull(),
 		note: text(),
 		lastPaid: date(),
+		earlier: json().$type<ParentRule['earlier']>(),
 		updatedAt: bigint(NUMBER).notNull(),
 	},
 	(table) => [primaryKey({ columns: [table.childId, table.id] })]

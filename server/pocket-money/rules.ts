@@ -2,6 +2,7 @@ import { and, eq, inArray, isNull, lt, or, type SQL } from 'drizzle-orm';
 
 import type { Day } from '@/src/domain/calendar';
 import type { Id } from '@/src/domain/ids';
+import { planOf } from '@/src/domain/schedules/pocket-money';
 import type { ParentRule } from '@/src/protocol/family-view';
 import { API_LIMITS } from '@/src/protocol/limits';
 
@@ -28,10 +29,11 @@ export async function rulesOf(db: Database, children: { id: Id }[]): Promise<Par
 		.from(rules)
 		.where(inArray(rules.childId, childIds))
 		.orderBy(rules.updatedAt, rules.id);
-	return rows.map(({ note, lastPaid, ...rule }) => ({
+	return rows.map(({ note, lastPaid, earlier, ...rule }) => ({
 		...rule,
 		note: note ?? undefined,
 		lastPaid: lastPaid ?? undefined,
+		earlier: earlier ?? undefined,
 	}));
 }
 
@@ -42,6 +44,11 @@ function extrasToForget(extras: ParentRule[]): ParentRule[] {
 		throw new Refusal('limitReached', `At most ${API_LIMITS.openExtras} extras can wait.`);
 	}
 	return settled.slice(0, -SETTLED_EXTRAS_KEPT);
+}
+
+function historyThrough(rule: ParentRule): NonNullable<ParentRule['earlier']> {
+	const { id, updatedAt, earlier = [] } = rule;
+	return [...earlier, { ...planOf(rule), id, updatedAt }].slice(-API_LIMITS.earlierRules);
 }
 
 /** A child has one rule, which a later one replaces, and extras beside it. */
@@ -56,11 +63,12 @@ export const setPocketMoney: Handler<'setPocketMoney'> = async ({ db, live }, in
 		if (rivals.some(({ updatedAt }) => updatedAt >= rule.updatedAt)) return;
 
 		const outdated = (isExtra ? extrasToForget(others) : others).map(({ id }) => id);
+		const row = { ...rule, earlier: isExtra ? null : rivals.flatMap(historyThrough) };
 		await tx.delete(rules).where(withIds(rule.childId, outdated));
 		await tx
 			.insert(rules)
-			.values(rule)
-			.onConflictDoUpdate({ target: [rules.childId, rules.id], set: rule });
+			.values(row)
+			.onConflictDoUpdate({ target: [rules.childId, rules.id], set: row });
 	});
 	live.changed(room.member(rule.childId), room.role(caller.familyId, 'parent'));
 };

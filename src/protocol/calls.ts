@@ -240,7 +240,7 @@ export const CALLS = {
 		path: '/children/:childId/pocket-money/:id',
 		roles: ['parent'],
 		input: parentRuleSchema
-			.omit({ lastPaid: true })
+			.omit({ lastPaid: true, earlier: true })
 			.extend({
 				startDate: field.day.refine((day) => day >= LIMITS.earliestDay, 'Too early'),
 			})

@@ -42,6 +42,10 @@ export const parentRuleSchema = pocketMoneyPlanSchema.extend({
 	note: field.note.optional(),
 	lastPaid: field.day.optional(),
 	updatedAt: field.stamp,
+	/** The rules before this one, oldest first, for a phone that was off while they changed. */
+	earlier: z
+		.array(pocketMoneyPlanSchema.extend({ id: field.id, updatedAt: field.stamp }))
+		.optional(),
 });
 
 export const pledgeSchema = z.object({

@@ -18,6 +18,8 @@ export const API_LIMITS = {
 	openPledges: 50,
 	/** Unpaid, for one child. */
 	openExtras: 50,
+	/** Replaced pocket-money rules that are remembered, for one child. */
+	earlierRules: 12,
 	codeLifeMs: DAY_MS,
 	linkLifeMs: 14 * DAY_MS,
 	usedLinkLifeMs: DAY_MS,

@@ -73,8 +73,40 @@ export function showOnlyGoals(ids: readonly Id[]): Action {
 	});
 }
 
+type Stamped<Rule> = Rule & { updatedAt: number };
+export type ServerRule = Stamped<ParentRule> & { earlier?: Stamped<Omit<ParentRule, 'origin'>>[] };
+
+export const daySet = ({ updatedAt }: Stamped<object>): Day => localDay(new Date(updatedAt));
+
+/** Pays what was owed before a parent set this rule, by each rule that was in force meanwhile. */
+function catchUpTo(rule: ServerRule): Action {
+	return (notebook, moment) => {
+		const { sharing } = notebook;
+		if (!sharing) return {};
+		const { ruleHeard = 0, phase } = sharing;
+		// What a restored notebook has missed, `makeUpPayments` supplies.
+		const earlier = (phase !== 'restored' && rule.earlier) || [];
+		const missed = earlier
+			// One that was replaced on the day it was set was a slip.
+			.filter((old, place) => daySet(old) < daySet(earlier[place + 1] ?? rule))
+			.filter(({ updatedAt }) => updatedAt > ruleHeard)
+			.map((old): ServerRule => ({ ...old, origin: 'parent' }));
+		return sequence(
+			...missed.flatMap((old) => [
+				payOffReplacedRule(old, daySet(old)),
+				adoptParentRules([old]),
+			]),
+			payOffReplacedRule(rule, daySet(rule)),
+			() =>
+				ruleHeard === rule.updatedAt
+					? {}
+					: { set: { sharing: { ...sharing, ruleHeard: rule.updatedAt } } }
+		)(notebook, moment);
+	};
+}
+
 /** Takes on the parents' rules, pays what is due, and reports any payment that they don't know of. */
-export function followParentRules(rules: readonly (ParentRule & { updatedAt: number })[]): Action {
+export function followParentRules(rules: readonly ServerRule[]): Action {
 	return (notebook, moment) => {
 		if (!notebook.sharing) return {};
 		const unreported = rules
@@ -83,9 +115,7 @@ export function followParentRules(rules: readonly (ParentRule & { updatedAt: num
 					(notebook.pocketMoneyRules.get(id)?.lastPaid ?? '') > lastPaid
 			)
 			.map(({ id }) => id);
-		const payOffs = rules
-			.filter(({ origin }) => origin === 'parent')
-			.map((rule) => payOffReplacedRule(rule, localDay(new Date(rule.updatedAt))));
+		const payOffs = rules.filter(({ origin }) => origin === 'parent').map(catchUpTo);
 		const steps = [adoptParentRules(rules), postDue, sendAgain('payment', unreported)];
 		return sequence(...payOffs, ...steps)(notebook, moment);
 	};

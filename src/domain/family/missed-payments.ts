@@ -1,4 +1,4 @@
-import { localDay, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { linkId } from '../goals/links';
 import type { Id } from '../ids';
 import { sequence, type Action } from '../notebook/action';
@@ -13,15 +13,12 @@ import {
 import { paymentId, payOn } from '../schedules/post-due';
 import { dueDates, unpaidDates } from '../schedules/schedule';
 import { isShared } from './copies';
+import { daySet, type ServerRule } from './membership';
 import type { Scope } from './records';
 import type { Held } from './shared-notebook';
 
 // A parent's rule remembers only the last date that it paid, and that never goes back. A restored
 // notebook would therefore skip what was paid after its backup, unless the family can bring it back.
-
-type ServerRule = ParentRule & { updatedAt: number };
-
-const daySet = ({ updatedAt }: ServerRule): Day => localDay(new Date(updatedAt));
 
 /** On the same phone, the notebook that is replaced knows what became of each payment. */
 export function keepPaymentsOf(current: Notebook): Action {

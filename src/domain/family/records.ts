@@ -34,6 +34,8 @@ const sharingSchema = z.object({
 	unanswered: z.array(field.id),
 	/** The grown-ups whose joining the child has been told of. */
 	knownAdults: z.array(field.id),
+	/** The `updatedAt` of the last pocket-money rule that was heard from the parents. */
+	ruleHeard: field.stamp.optional(),
 	/** The server has turned records away for want of room, which only a reset makes. */
 	full: z.boolean().optional(),
 });

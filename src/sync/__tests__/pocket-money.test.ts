@@ -131,6 +131,77 @@ it('does not pay again a payday that the teen’s own rule has paid', async () =
 	expect(parent.view.rules).toMatchObject([{ lastPaid: teen.today }]);
 });
 
+describe('a phone that is closed for four paydays, and misses several changes', () => {
+	/** The paydays are days 2, 9, 16 and 23. */
+	async function after(
+		changes: [day: number, change: object, startDay?: number][],
+		{ heardFirst = true } = {}
+	) {
+		const { parent, teen } = await world.family();
+		const plan = weekly(addDays(teen.today, 2));
+		if (!heardFirst) await teen.stop();
+		await parent.run('setPocketMoney', teen.id, plan);
+		await settle(parent);
+		if (heardFirst) await settle(teen).then(() => teen.stop());
+		for (const [day, change, startDay = 2] of changes) {
+			const startDate = addDays(teen.today, startDay);
+			parent.clockAheadMs = day * DAY_MS;
+			await parent.run('setPocketMoney', teen.id, { ...plan, startDate, ...change });
+			await settle(parent);
+		}
+
+		teen.clockAheadMs = 26 * DAY_MS;
+		await teen.start();
+		await postWhatIsDue({ store: teen.notebooks, family: teen.family }, teen.today);
+		await settle(teen);
+		return teen;
+	}
+
+	it('pays nothing for the weeks between a stop and a restart', async () => {
+		const teen = await after([
+			[4, { mode: 'disabled' }],
+			[20, {}, 23],
+		]);
+		expect(paid(teen)).toEqual([10_00, 10_00]);
+	});
+
+	it.each([{ heardFirst: true }, { heardFirst: false }])(
+		'pays each payday at the amount of its time (%o)',
+		async (options) => {
+			const teen = await after(
+				[
+					[4, { amountMinor: 12_00 }],
+					[20, { amountMinor: 15_00 }],
+				],
+				options
+			);
+			expect(paid(teen)).toEqual([10_00, 12_00, 12_00, 15_00]);
+		}
+	);
+
+	it('does not pay a backdated slip that was corrected the same day', async () => {
+		const teen = await after([
+			[1, { mode: 'disabled' }],
+			[12, { amountMinor: 120_00 }],
+			[12, { amountMinor: 12_00 }],
+		]);
+		expect(paid(teen)).toEqual([12_00, 12_00, 12_00, 12_00]);
+	});
+
+	it('does not go through them again, which would stop a rule of the teen’s own', async () => {
+		const teen = await after([
+			[4, { amountMinor: 12_00 }],
+			[12, { mode: 'disabled' }],
+		]);
+		await teen.commit(setOwnPocketMoney(weekly(addDays(teen.today, 1), 3_00)));
+		await teen.stop();
+		await teen.start();
+		await settle(teen);
+		expect(currentRule(teen.notebook.pocketMoneyRules)?.origin).toBe('own');
+		expect(paid(teen)).toEqual([10_00, 12_00]);
+	});
+});
+
 describe('a phone that is closed for four paydays, with a change after the second', () => {
 	async function paidAfter(change: object, { own = false, online = true } = {}) {
 		const { parent, teen } = await world.family();

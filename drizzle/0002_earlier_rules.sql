@@ -1,0 +1,1 @@
+ALTER TABLE "pocket_money_rules" ADD COLUMN "earlier" json;
