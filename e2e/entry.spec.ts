@@ -172,3 +172,12 @@ test('a count is compared with today’s money, not with what is dated later', a
 	await tapKeys(page, '49');
 	await expect(text(page, '€1.00 less than your notebook says')).toBeVisible();
 });
+
+test('using a far category does not leave the most used ones scrolled out of sight', async ({
+	page,
+}) => {
+	await startAlone(page);
+	await addSpend(page, 'School', '3');
+	await expect(button(page, 'School')).toBeInViewport();
+	await expect(button(page, 'Food')).toBeInViewport();
+});

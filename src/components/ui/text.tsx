@@ -50,6 +50,8 @@ export function Text({
 	return (
 		<NativeText
 			maxFontSizeMultiplier={largestScale(variant)}
+			// By default Android ignores even soft hyphens, and breaks a long word anywhere.
+			android_hyphenationFrequency="normal"
 			className={clsx(TONES[tone], alignment(align, look.rightToLeft), className)}
 			// No array: NativeWind appends to one, so a memoised array would keep its old classes.
 			style={style ? { ...type, ...style } : type}

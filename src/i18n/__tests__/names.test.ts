@@ -1,9 +1,8 @@
-import { createInstance } from 'i18next';
 import { expect, test } from 'vitest';
 
 import { createFormats } from '../formats';
-import german from '../locales/de.json';
 import { categoryName, estimateName } from '../names';
+import { createTranslator } from '../translator';
 
 const formats = createFormats('en-IE', 'EUR', '2027-01-08');
 
@@ -13,9 +12,6 @@ test('a far estimate is a month, unless only its day shows why it misses the dea
 });
 
 test('a soft hyphen does not get into a category’s name, and from there into an export', async () => {
-	const t = await createInstance().init({
-		lng: 'de',
-		resources: { de: { translation: german } },
-	});
+	const { t } = await createTranslator('de');
 	expect(categoryName(t, { preset: 'pocketMoney' })).toBe('Taschengeld');
 });

@@ -33,10 +33,12 @@ export function SpendOn(): ReactNode {
 	const shown = categoriesByUse(notebook, 'spend').filter(
 		({ limitMinor }, rank) => rank < MOST_USED || limitMinor
 	);
+	// When a far tile moves to the front, the strip starts over. `scrollTo` isn't mirrored on Android.
+	const front = shown.slice(0, FIRST_SCREENFUL).map(({ id }) => id);
 	return (
 		<View className="gap-1">
 			<SectionLabel className="px-5">{t('home.spendOn')}</SectionLabel>
-			<TileStrip>
+			<TileStrip key={front.sort().join()}>
 				{shown.slice(0, drawn).map((category) => (
 					<SpendTile
 						key={category.id}
