@@ -7,7 +7,6 @@ import { shallow } from 'zustand/shallow';
 
 import { useChecks } from '@/src/components/fields/use-checks';
 import { IconButton } from '@/src/components/ui/button';
-import { Deferred } from '@/src/components/ui/deferred';
 import { goBack } from '@/src/components/ui/go-back';
 import { useCrampedScreen } from '@/src/components/ui/screen-height';
 import { Segmented } from '@/src/components/ui/segmented';
@@ -87,19 +86,16 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 			action={t('common.save')}
 			onSubmit={submit}
 		>
-			{/* The amount is typed first, so the keypad doesn't wait for these. */}
-			<Deferred>
-				<View className={cramped ? 'gap-1.5' : 'gap-2.5'}>
-					<EntryCategories key={fields.type} fields={fields} onChange={onChange} />
-					<EntryOptions fields={fields} onChange={onChange} stored={stored} />
-					<EntryNote
-						fields={fields}
-						onChange={onChange}
-						error={noteError}
-						onTyping={setTypingNote}
-					/>
-				</View>
-			</Deferred>
+			<View className={cramped ? 'gap-1.5' : 'gap-2.5'}>
+				<EntryCategories key={fields.type} fields={fields} onChange={onChange} />
+				<EntryOptions fields={fields} onChange={onChange} stored={stored} />
+				<EntryNote
+					fields={fields}
+					onChange={onChange}
+					error={noteError}
+					onTyping={setTypingNote}
+				/>
+			</View>
 		</KeypadScreen>
 	);
 }
