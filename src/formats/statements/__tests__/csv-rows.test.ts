@@ -247,9 +247,18 @@ describe('nothing is asked about', () => {
 			'Gym,IC,-2.00',
 			'Bus,GT,-4.00',
 		],
+		['columns headed by a word for a direction', 'Chi,Thu', '4.50,', ',20.00', ',7.00'],
 		['the Greek letters for debit and credit', 'Ποσό,Πρόσημο', '4.50,Χ', '20.00,Π'],
 	])('%s', (_, header, ...rows) => {
 		const { asks, amounts } = read(dated(header, ...rows));
 		expect([asks, amounts.length, amounts[0]! < 0]).toEqual([[], rows.length, true]);
 	});
+});
+
+it('does not take the summary above a table with no header for a payment', () => {
+	const file = `
+		2026-04-06,Current account,100.00
+		04-03-2026,Kiosk,-4.50
+		25-03-2026,Shop refund,20.00`;
+	expect(read(file)).toMatchObject({ ...CLEAN, asks: ['keep'] });
 });

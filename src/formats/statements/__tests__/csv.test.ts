@@ -203,6 +203,7 @@ describe('the table', () => {
 	it.each([
 		'Date,Value date,ISIN,Amount\n2026-03-04,2026-03-04,XS0000000009,0.19',
 		'Date;Symbole;Quantité;Total\n2026-03-04;ABC;2;-50,00',
+		'Date,Symbol,Comment,Amount\n2026-03-04,ABC.US,Open buy,-50.00',
 		'Date,Name of fund,Units,Amount\n2026-03-04,World,2.5,50.00',
 		'Symbol,Day,Quantity,Price,Market\nABC,2026-03-04,2,25.00,X\nDate,Name,Amount\n2026-03-05,Tax,-0.20',
 	])('is refused when it lists trades, or follows a list of them', (file) => {

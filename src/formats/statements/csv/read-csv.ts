@@ -14,7 +14,7 @@ import { settleFees, type Charge } from './fees';
 import { cellsAt } from './find-table';
 import { markSums, settleDirections, settleStatuses, settleSuspects } from './open-words';
 import { readOwnExport } from './own-export';
-import { readDates } from './read-dates';
+import { oddlyDated, readDates } from './read-dates';
 import { readMoney } from './read-money';
 import { rowFaults } from './row-faults';
 import type { CsvFile } from './scan-csv';
@@ -125,7 +125,13 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	yield* stretch(0.7, 1, markUnusable(drafts, options.today));
 	const draftsAt = (some: Iterable<number> = []): Draft[] =>
 		[...some].flatMap((row) => byRow[row] ?? []);
-	const suspects = [...markSums(drafts), ...draftsAt(stillRows(balances, money.values))];
+	const suspects = [
+		...markSums(drafts),
+		...draftsAt([
+			...stillRows(balances, money.values),
+			...oddlyDated(texts('date'), dates.days),
+		]),
+	];
 	// Each of these works on what the one before has left.
 	const questions = [
 		...settleStatuses(drafts, columns.status, header, options),

@@ -73,3 +73,11 @@ export function* readDates(
 		readDateColumn(texts.concat(others, datesIn(file.titles)), options)
 	);
 }
+
+/** A first or last row that alone starts its date with the year is the statement's own summary. */
+export function oddlyDated(texts: string[], days: DateColumn['days']): number[] {
+	const dated = [...texts.keys()].filter((row) => days[row]);
+	const odd = dated.filter((row) => /^\d{4}/.test(texts[row] ?? ''));
+	const isAlone = odd.length === 1 && dated.length > 2;
+	return isAlone && [dated[0], dated.at(-1)].includes(odd[0]) ? odd : [];
+}

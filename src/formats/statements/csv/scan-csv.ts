@@ -38,7 +38,10 @@ function namesTrades(names: string[]): boolean {
 
 /** A bank account that can also hold shares is still a bank account. */
 function isInvestment({ titles, header }: Table, surveys: Survey[]): boolean {
-	const codes = surveys.find(({ name }) => /^(isin|cusip)$/i.test(name));
+	const codes = surveys.find(
+		({ name, holds }) =>
+			/^(isin|cusip)$/i.test(name) || (holds === 'words' && /^(symbol|ticker)$/i.test(name))
+	);
 	if (codes && codes.values.length * 2 > codes.cells.length) return true;
 	const used = surveys.filter(({ holds }) => holds !== 'nothing').map(({ name }) => name);
 	const above = titles

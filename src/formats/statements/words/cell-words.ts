@@ -97,7 +97,8 @@ export const CELL = {
 		pagamento ricevuto, pagamento recebido, betaling ontvangen, bedankt voor uw betaling,
 		betalning mottagen, betaling mottatt`),
 	receipt: vocabulary(`
-		thank you, payment received, refund*, cashback, salary, payroll, wages, deposit, income,
+		thank you, payment received, refund*, cashback, salary, payroll, wages, employer,
+		payment from, deposit, income,
 		interest applied, interest earned, interest paid, devolución, nómina, su pago,
 		remboursement, salaire, dépôt, reçu, merci, besten dank, erhalten, gutschrift, *erstattung, gehalt,
 		lohn, rimborso, stipendio, recebido, recebida, estorno, salário, salaris, terugbetaling,

@@ -85,8 +85,9 @@ export const TEXT_HEADER = {
 		beneficiar*, vendor, recipient, comercio, nombre, bénéficiaire, tiers, commerçant,
 		*empfänger*, *empfaenger*, begünstigter, beguenstigter, esercente, controparte,
 		estabelecimento, favorecido, naam, tegenpartij, tegenrekeninghouder, odbiorc*, kontrahent*,
+		destinat*, ontvanger, begunstigde, účtu příjemce, název příjemce,
 		protiúčtu, protistran*, obchodník*, comerciant, kedvezményezett*, jogosult, δικαιούχος,
-		mottagare, namn, modtager, mottaker, navn, saaja*, alıcı, получатель, контрагент, отримувач, المستفيد,
+		mottagare, namn, modtager, mottaker, navn, *saaja*, alıcı, получатель, контрагент, отримувач, المستفيد,
 		בית העסק, בית עסק, प्राप्तकर्ता, ร้านค้า, ผู้รับ, người nhận, penerima, 名前, 店名, 店舗, 利用先,
 		利用箇所, 取引先, 对方, 对手, 商户, 商店, 가맹점, 이용하신곳, 받는분, 거래처`),
 	/** Who paid, which for money out is the account's own holder. */
