@@ -29,6 +29,7 @@ const sorted = (data: object) =>
 describe.each([
 	['v1-every-field', 50_00],
 	['v1-no-limits-repeats-or-save-first', 15_50],
+	['v1-several-months', 50_00],
 ])('%s', (sample, balanceMinor) => {
 	const at = (file = '') => path.join(import.meta.dirname, sample, file);
 	const read = (file: string) => new Uint8Array(readFileSync(at(file)));
