@@ -33,6 +33,8 @@ const useSystemReader: UseCodeReader = (onRead) => {
 const LOOK_EVERY_MS = 200;
 /** Enough for a join code that fills a third of the picture. More would hold up the keyboard. */
 const SHORT_SIDE = 480;
+/** Looks for a code at half that size, in half the time, and reads it at full size. */
+const SEARCH = { nativeLimit: SHORT_SIDE * 0.75 };
 
 /** Rejects until the preview has started, and whenever it shows no code. */
 async function readPreview(camera: CameraRef): Promise<string> {
@@ -41,7 +43,7 @@ async function readPreview(camera: CameraRef): Promise<string> {
 	const small = await snapshot.resizeAsync(snapshot.width * scale, snapshot.height * scale);
 	const { width, height, buffer } = await small.toRawPixelDataAsync();
 	for (const image of [snapshot, small]) image.dispose();
-	return decodeQR({ width, height, data: new Uint8Array(buffer) });
+	return decodeQR({ width, height, data: new Uint8Array(buffer) }, SEARCH);
 }
 
 const useSnapshotReader: UseCodeReader = (onRead, active) => {
