@@ -224,6 +224,7 @@ describe('a row', () => {
 describe('nothing is asked about', () => {
 	it.each([
 		['a bank’s code, as if it were a fee', 'Objem,Kód banky', '-30000,2010', '-13.6,'],
+		['a Czech payment’s symbols', 'Objem,VS,SS', '-30000,9,224', '-13,,'],
 		['codes that start with a zero', 'Amount,Xq', '-30000,2010', '-9000,0800'],
 		[
 			'a balance that the newest rows lack',
@@ -253,6 +254,24 @@ describe('nothing is asked about', () => {
 		const { asks, amounts } = read(dated(header, ...rows));
 		expect([asks, amounts.length, amounts[0]! < 0]).toEqual([[], rows.length, true]);
 	});
+});
+
+it('does not turn a card’s repayment into spending because it came by direct debit', () => {
+	const rows = ['Im Geschäft,-9.99', 'Entgelt,-2.49', 'Lastschrift,12.48', 'Gutschrift,5.00'];
+	expect(read(dated('Umsatztyp,Betrag', ...rows)).amounts).toEqual([-999, -249, 1248, 500]);
+});
+
+it.each([
+	['Tipo di ordine,Testo', 'Pagamento in Svizzera,Kiosk', 'Trasferimento di conto,Bar'],
+	['Description,Fee description', 'Kiosk,Fee for processing', 'Bar,Fee for technical work'],
+])('describes a payment by its shop under %s', (header, ...rows) => {
+	const file = dated(`${header},Amount`, ...rows.map((row) => `${row},-4.50`));
+	expect(read(file).descriptions).toEqual(['Kiosk', 'Bar']);
+});
+
+it('suggests that a settled amount has its fee inside, so that it isn’t charged twice', () => {
+	const file = dated('Name,Settlement amount,Fee', 'Kiosk,-4.50,0.30');
+	expect(read(file)).toMatchObject({ amounts: [-450], asks: ['fees'] });
 });
 
 it('does not take the summary above a table with no header for a payment', () => {

@@ -36,7 +36,9 @@ export function settleFees(
 	const charges = all.filter(({ draft }) => !draft.skip && draft.amountMinor);
 	const [first] = charges;
 	const proven = first ? provenUse(charges, drafts, table) : 'included';
-	const uses: Use[] = proven ? [proven] : ['extra', 'included'];
+	const isSettled = HEADER.settled.foundIn(table.moneyName);
+	const likely: Use[] = isSettled ? ['included', 'extra'] : ['extra', 'included'];
+	const uses = proven ? [proven] : likely;
 	const chosen = choose(uses, options.answers?.fees);
 	const outcomes = first ? uses.map((use) => amountIf(use, first)) : [];
 	for (const charge of all) {

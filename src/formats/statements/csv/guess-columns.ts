@@ -69,7 +69,7 @@ function isReference(column: Survey): boolean {
 	return (
 		lettersIn(column) < column.values.join('').length * 0.3 ||
 		column.values.every((value) =>
-			/^[\w-]*\d[\w-]*$|^[A-Z]{2}\d\d [A-Z\d ]+$/.test(value.slice(0, 40))
+			/^[\w-]*\d[\w-]*\d[\w-]*$|^[A-Z]{2}\d\d [A-Z\d ]+$/.test(value.slice(0, 40))
 		)
 	);
 }

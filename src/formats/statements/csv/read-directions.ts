@@ -25,7 +25,8 @@ function fromSignsAndWords(
 		return { values: turned(() => (turns.has(1) ? 1 : -1)), form: 'proven' };
 
 	// If most spending has no minus the words decide, and a minus may mark a reversal.
-	if (!isMostlyIn(turned((row) => Number(directions[row] === -1)))) return;
+	const spending = turned((row) => Number((directions[row] ?? amount[row]?.sign) === -1));
+	if (!isMostlyIn(spending)) return;
 	const undirected = rowsWhere(amount, (row) => !directions[row] && cells[row]);
 	const doubted = rowsWhere(amount, (row) => (directions[row] ? amount[row]?.sign : !cells[row]));
 	return {
