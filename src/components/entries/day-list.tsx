@@ -26,6 +26,8 @@ type DayRow = DayHeading | Entry;
 /** FlashList works out a place for every row that it is given, so it gets them a stretch at a time. */
 const STRETCH = 1000;
 const SCREENS_AHEAD = 20;
+/** In points. A phone's own default, half of this, lasts a tenth of a second in a hard fling. */
+const DRAWN_AHEAD = 500;
 const ROOM_AT_END = { paddingBottom: ADD_BUTTON_CLEARANCE };
 /** It would hold the old first row in place, and push a new entry out of sight above it. */
 const NO_ANCHOR = { disabled: true };
@@ -71,6 +73,7 @@ export function DayList({ rows, renderEntry, subject, revealId }: Props): ReactN
 			renderItem={({ item }) => ('id' in item ? renderEntry(item) : <DayBand {...item} />)}
 			onEndReached={() => length < rows.length && setReached(length)}
 			onEndReachedThreshold={SCREENS_AHEAD}
+			drawDistance={DRAWN_AHEAD}
 			maintainVisibleContentPosition={NO_ANCHOR}
 			overrideProps={FIRST_DRAW}
 			contentContainerStyle={ROOM_AT_END}
