@@ -274,6 +274,16 @@ it('suggests that a settled amount has its fee inside, so that it isn’t charge
 	expect(read(file)).toMatchObject({ amounts: [-450], asks: ['fees'] });
 });
 
+it('suggests the payments’ own dates over the first days of their statements', () => {
+	const file = `
+		Date du,Date de transaction,Montant
+		2026-02-01,2026-02-20,-4.50
+		2026-02-01,2026-02-25,-2.00
+		2026-03-01,2026-03-21,-1.00`;
+	const dates = ['2026-02-20', '2026-02-25', '2026-03-21'];
+	expect(read(file)).toMatchObject({ dates, asks: ['columns'] });
+});
+
 it('does not take the summary above a table with no header for a payment', () => {
 	const file = `
 		2026-04-06,Current account,100.00

@@ -26,7 +26,8 @@ function guessDates(surveys: Survey[]): Survey[] {
 		score
 	);
 	if (!date) return [];
-	return [date, ...peers.filter((other) => areFarApart(date, other))];
+	const rivals = peers.filter((other) => areFarApart(date, other));
+	return [date, ...rivals].sort((a, b) => variety(b) - variety(a));
 }
 
 /** The currency column that belongs to the amount rather than to a price abroad. */
