@@ -284,6 +284,11 @@ it('suggests the payments’ own dates over the first days of their statements',
 	expect(read(file)).toMatchObject({ dates, asks: ['columns'] });
 });
 
+it('keeps a first payment whose date is spelt another way', () => {
+	const file = 'Date,Amount\n2026-03-04,-4.50\n25/03/2026,-2.00\n26 Mar 2026,-3.00';
+	expect(read(file)).toMatchObject({ amounts: [-450, -200, -300], asks: [] });
+});
+
 it('does not take the summary above a table with no header for a payment', () => {
 	const file = `
 		2026-04-06,Current account,100.00

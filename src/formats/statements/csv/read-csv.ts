@@ -129,7 +129,7 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 		...markSums(drafts),
 		...draftsAt([
 			...stillRows(balances, money.values),
-			...oddlyDated(texts('date'), dates.days),
+			...(header.length === 0 ? oddlyDated(texts('date'), dates.days) : []),
 		]),
 	];
 	// Each of these works on what the one before has left.

@@ -74,7 +74,7 @@ export function* readDates(
 	);
 }
 
-/** A first or last row that alone starts its date with the year is the statement's own summary. */
+/** With no header, a first or last row that alone starts its date with the year may be a summary. */
 export function oddlyDated(texts: string[], days: DateColumn['days']): number[] {
 	const dated = [...texts.keys()].filter((row) => days[row]);
 	const odd = dated.filter((row) => /^\d{4}/.test(texts[row] ?? ''));
