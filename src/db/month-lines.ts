@@ -1,3 +1,4 @@
+import type { Month } from '@/src/domain/calendar';
 import { buildPage, type MonthPage } from '@/src/domain/notebook/ledger';
 import type { Entry } from '@/src/domain/records';
 import { remembering } from '@/src/work/remembering';
@@ -31,38 +32,55 @@ export function writeMonths(head: object, pages: readonly MonthPage[]): string {
 
 /** Takes the months' lines out of a file's JSON, if it has any. */
 export function splitMonths(text: string): { rest: string; lines: string[] } {
-	const [start, end] = [text.indexOf('\n'), text.lastIndexOf('\n')];
+	// A search for the comma and the line end together would stop at every comma.
+	const [first = '', ...lines] = text.split('\n');
+	const last = lines.pop() ?? '';
 	return {
-		rest: text.slice(0, start) + text.slice(end),
-		lines: start < end ? text.slice(start + 1, end).split(',\n') : [],
+		rest: first + last,
+		lines: lines.map((line) => (line.endsWith(',') ? line.slice(0, -1) : line)),
 	};
 }
 
 /** Pages that parse their line when first read. What a power cut leaves, short or zeroed, throws at once. */
 export function readMonths(months: readonly MonthHeading[], lines: readonly string[]): MonthPage[] {
-	return months.map(({ characters, ...totals }, index) => {
+	return months.map((heading, index) => {
 		const line = lines[index];
-		if (line?.length !== characters || line.includes('\0')) throw new Error('A month is torn');
-		return unreadPage(totals, line);
+		if (line?.length !== heading.characters || line.includes('\0'))
+			throw new Error('A month is torn');
+		return new StoredPage(heading, line);
 	});
 }
 
-function unreadPage(totals: Omit<MonthHeading, 'characters'>, line: string): MonthPage {
-	// The page takes the line's place, which lets the file's text go.
-	let content: string | MonthPage = line;
-	const read = (): MonthPage => {
-		if (typeof content === 'string')
-			content = buildPage(totals.month, JSON.parse(content) as Entry[]);
-		return content;
-	};
-	const lists = {
-		get entries() {
-			return read().entries;
-		},
-		get counts() {
-			return read().counts;
-		},
-	};
-	// Babel turns a spread into a copy, which would call the getters.
-	return Object.assign(lists, totals);
+class StoredPage implements MonthPage {
+	readonly month: Month;
+	readonly size: number;
+	readonly incomeMinor: number;
+	readonly spendMinor: number;
+	readonly netMinor: number;
+
+	constructor(
+		heading: MonthHeading,
+		/** The page takes the line's place, which lets the file's text go. */
+		private content: string | MonthPage
+	) {
+		this.month = heading.month;
+		this.size = heading.size;
+		this.incomeMinor = heading.incomeMinor;
+		this.spendMinor = heading.spendMinor;
+		this.netMinor = heading.netMinor;
+	}
+
+	get entries(): readonly Entry[] {
+		return this.read().entries;
+	}
+
+	get counts(): readonly Entry[] {
+		return this.read().counts;
+	}
+
+	private read(): MonthPage {
+		if (typeof this.content === 'string')
+			this.content = buildPage(this.month, JSON.parse(this.content) as Entry[]);
+		return this.content;
+	}
 }

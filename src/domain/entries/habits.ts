@@ -42,25 +42,26 @@ export function favouriteKey({ type, categoryId, amountMinor, note = '' }: Favou
 
 /** What the teen has typed at least twice lately, most often first, for the "Again" chips. */
 export function favourites({ entries, categories }: Habits, most = 6): Favourite[] {
-	const seen = new Map<string, { favourite: Favourite; times: number }>();
+	const seen = new Map<string, { latest: Entry; shared: boolean; times: number }>();
 	// Oldest first, so that a chip doesn't jump ahead of its equals when it is tapped.
 	for (const entry of recentEntries(entries).reverse()) {
 		if (entry.goalId) continue;
-		const { type, amountMinor, categoryId, note } = entry;
 		const key = favouriteKey(entry);
-		const earlier = seen.get(key);
+		let habit = seen.get(key);
+		if (!habit) seen.set(key, (habit = { latest: entry, shared: true, times: 0 }));
+		habit.latest = entry;
 		// One tap never shares what the teen has kept private before.
-		const shared = entry.shared && (earlier?.favourite.shared ?? true);
-		const favourite = { type, amountMinor, categoryId, note, shared };
-		seen.set(key, { favourite, times: (earlier?.times ?? 0) + 1 });
+		habit.shared &&= entry.shared;
+		habit.times++;
 	}
 	return [...seen.values()]
-		.filter(
-			({ favourite, times }) => times > 1 && !categories.get(favourite.categoryId)?.archived
-		)
+		.filter(({ latest, times }) => times > 1 && !categories.get(latest.categoryId)?.archived)
 		.sort((a, b) => b.times - a.times)
 		.slice(0, most)
-		.map(({ favourite }) => favourite);
+		.map(({ latest, shared }) => {
+			const { type, amountMinor, categoryId, note } = latest;
+			return { type, amountMinor, categoryId, note, shared };
+		});
 }
 
 export function addAgain(favourite: Favourite): Action {
