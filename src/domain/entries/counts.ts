@@ -34,15 +34,20 @@ function balanceBefore(ledger: Ledger, count: Entry): number {
 	);
 }
 
-/** The adjustments that must change for every count to stay true after `touched` changed. */
-export function correctCounts(ledger: Ledger, touched: readonly Entry[]): Entry[] {
+/** The counts among `entries` that a change to `touched` could make untrue. */
+export function countsCovering(entries: readonly Entry[], touched: readonly Entry[]): Entry[] {
 	if (touched.length === 0) return [];
 	const oldest = touched.reduce((a, b) => (newestFirst(a, b) > 0 ? a : b));
+	return entries.filter(
+		(entry) => entry.source === 'adjustment' && newestFirst(entry, oldest) <= 0
+	);
+}
+
+/** The adjustments that must change for every count to stay true after `touched` changed. */
+export function correctCounts(ledger: Ledger, touched: readonly Entry[]): Entry[] {
 	const corrected: Entry[] = [];
 	let shiftMinor = 0;
-	for (const count of ledger.counts
-		.filter((entry) => newestFirst(entry, oldest) <= 0)
-		.reverse()) {
+	for (const count of countsCovering(ledger.counts, touched).reverse()) {
 		const needed = (count.countedMinor ?? 0) - balanceBefore(ledger, count) - shiftMinor;
 		if (needed === signedAmount(count)) continue;
 		shiftMinor += needed - signedAmount(count);

@@ -1,6 +1,6 @@
 import type { Day } from '../calendar';
 import { presetCategory } from '../categories';
-import { correctCounts } from '../entries/counts';
+import { correctCounts, countsCovering } from '../entries/counts';
 import { applyCuts, overdrawn } from '../goals/floor';
 import { carryToGoals } from '../goals/links';
 import type { Id } from '../ids';
@@ -74,7 +74,8 @@ export function settle(before: Notebook, requested: Change, moment: Moment): Set
 	const { entries: put } = change.put ?? {};
 	const { entries: remove } = change.remove ?? {};
 	const edited = touched(before.entries, put, remove);
-	const counts = correctCounts(before.entries.with(put, remove), edited);
+	const isCounted = countsCovering([...before.entries.counts, ...edited], edited).length > 0;
+	const counts = isCounted ? correctCounts(before.entries.with(put, remove), edited) : [];
 	include({ put: { entries: counts } });
 
 	const intended = new Set([...moved, ...edited].map(({ id }) => id));

@@ -39,17 +39,20 @@ export class Table<T extends Row> {
 	}
 
 	with(put: readonly T[] = [], remove: readonly string[] = []): Table<T> {
+		if (put.length + remove.length === 0) return this;
 		const shards = this.shards.slice();
 		const copies: (Map<string, T> | undefined)[] = NO_SHARDS.slice();
 		const writable = (id: string): Map<string, T> => {
 			const index = shardOf(id);
 			return copies[index] ?? (shards[index] = copies[index] = new Map(shards[index]));
 		};
-		for (const id of remove) writable(id).delete(id);
-		for (const row of put) writable(row.id).set(row.id, row);
-		return new Table(
-			shards,
-			shards.reduce((size, shard) => size + (shard?.size ?? 0), 0)
-		);
+		let { size } = this;
+		for (const id of remove) if (writable(id).delete(id)) size--;
+		for (const row of put) {
+			const shard = writable(row.id);
+			const before = shard.size;
+			size += shard.set(row.id, row).size - before;
+		}
+		return new Table(shards, size);
 	}
 }
