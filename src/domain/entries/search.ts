@@ -1,3 +1,5 @@
+import { remembering } from '@/src/work/remembering';
+
 import type { Day, Month } from '../calendar';
 import type { Id } from '../ids';
 import { readAmount } from '../money/amount';
@@ -10,10 +12,10 @@ export type EntryFilter = { month?: Month; categoryId?: Id; type?: EntryType; qu
 const foldedPages = new WeakMap<MonthPage, string[]>();
 
 /** Each entry's note, folded once for as long as its month stays the same. */
-export function foldedNotes(page: MonthPage): readonly string[] {
+export function foldedNotes(page: MonthPage, foldNote = fold): readonly string[] {
 	let notes = foldedPages.get(page);
 	if (!notes) {
-		notes = page.entries.map(({ note }) => (note ? fold(note) : ''));
+		notes = page.entries.map(({ note }) => (note ? foldNote(note) : ''));
 		foldedPages.set(page, notes);
 	}
 	return notes;
@@ -50,11 +52,12 @@ export function findEntries(
 	const [firstWord = '', ...otherWords] = fold(query).split(/\s+/);
 	const [lowest, highest] = amountsMeantBy(query);
 	const foldedNames = new Map(names.map(({ id, name }) => [id, fold(name)]));
+	const foldNote = remembering(fold);
 
 	const found: Entry[] = [];
 	for (const page of ledger.pages) {
 		if (month && page.month !== month) continue;
-		const notes = query ? foldedNotes(page) : undefined;
+		const notes = query ? foldedNotes(page, foldNote) : undefined;
 		let index = -1;
 		for (const entry of page.entries) {
 			index++;
