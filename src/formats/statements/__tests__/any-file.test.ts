@@ -37,6 +37,10 @@ describe('text', () => {
 	])('keeps its letters in %s', (_, bytes) => {
 		expect(read(bytes).descriptions.at(-1)).toBe('Bäckerei');
 	});
+
+	it('keeps its letters in ISO-2022-JP, whose bytes are valid UTF-8 too', () => {
+		expect(read(file('\x1B$B%m!<%=%s\x1B(B')).descriptions).toEqual(['ローソン']);
+	});
 });
 
 const payments = fc
