@@ -1,12 +1,18 @@
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 30_000;
 
+/** The jitter keeps phones that lost the server together from returning together. */
+export function waitMsAfter(retries: number): number {
+	const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** retries);
+	return waitMs * (0.5 + Math.random() / 2);
+}
+
 /** Runs a job one pass at a time, and after a failure again and again, ever more slowly. */
 export class RetryLoop {
 	private latest: Promise<unknown> = Promise.resolve();
 	private waiting: Promise<void> | undefined;
 	private timer: ReturnType<typeof setTimeout> | undefined;
-	private failures = 0;
+	private retries = 0;
 	private stopped = false;
 
 	constructor(private readonly job: () => Promise<void>) {}
@@ -33,17 +39,21 @@ export class RetryLoop {
 		await this.latest;
 	}
 
+	/** Only these lengthen the wait, so it grows with the outage and not with what happens during it. */
+	private retry(): void {
+		this.retries++;
+		this.nudge();
+	}
+
 	private async pass(): Promise<void> {
 		if (this.stopped) return;
 		clearTimeout(this.timer);
 		try {
 			await this.job();
-			this.failures = 0;
+			this.retries = 0;
 		} catch (error) {
-			// The jitter keeps phones that lost the server together from returning together.
-			const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** this.failures++);
 			if (!this.stopped)
-				this.timer = setTimeout(() => this.nudge(), waitMs * (0.5 + Math.random() / 2));
+				this.timer = setTimeout(() => this.retry(), waitMsAfter(this.retries));
 			throw error;
 		}
 	}

@@ -31,3 +31,12 @@ it('runs once more, and only once, for any number of nudges during a pass', asyn
 	await vi.runAllTimersAsync();
 	expect(job).toHaveBeenCalledTimes(2);
 });
+
+it('doesn’t wait half a minute because many changes were made in a short outage', async () => {
+	const job = vi.fn(() => Promise.reject(new Error('offline')));
+	const loop = new RetryLoop(job);
+	for (let changes = 0; changes < 10; changes++) await loop.run().catch(() => undefined);
+	await vi.advanceTimersByTimeAsync(1_000);
+	await loop.stop();
+	expect(job).toHaveBeenCalledTimes(11);
+});
