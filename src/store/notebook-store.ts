@@ -108,7 +108,9 @@ export class NotebookStore {
 			const isForgotten =
 				held &&
 				held.memberId !== current?.membership?.memberId &&
-				(state.status === 'damaged' || held.memberId === restored.membership?.memberId);
+				(state.status === 'damaged' ||
+					held.memberId === restored.membership?.memberId ||
+					held.profileId === restored.profile.id);
 			const seat = isForgotten ? retakeSeat(held) : keepSeatOf(current);
 			return sequence(mend, seat)(restored, moment);
 		});

@@ -2,12 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { localDay, type Day } from '@/src/domain/calendar';
 import type { Services } from '@/src/services/services';
-import { heldSeat } from '@/src/sync/keyring';
 
 import { FamilyStore } from './family-store';
 import { createLocaleStore, type LocaleStore } from './locale-store';
 import { NotebookStore } from './notebook-store';
 import { ReminderKeeper } from './reminder-keeper';
+import { leaveStraySeat } from './stray-seat';
 
 /** The running app without its screens, which is all that the background task has. */
 export type Runtime = {
@@ -38,12 +38,8 @@ export function createRuntime(services: Services): Runtime {
 	};
 }
 
-/**
- * Starts a notebook for use alone, in the language and currency on show, unless there is one. What
- * a vanished notebook had shared is withdrawn.
- */
-export async function ensureNotebook({ services, store, family, locale }: Runtime): Promise<void> {
-	await store.create(locale.getState());
-	if ((await heldSeat(services.secrets)) && store.notebook?.membership === null)
-		await family.run('leave');
+/** Starts a notebook for use alone, in the language and currency on show, unless there is one. */
+export async function ensureNotebook(runtime: Runtime): Promise<void> {
+	await runtime.store.create(runtime.locale.getState());
+	await leaveStraySeat(runtime);
 }

@@ -5,10 +5,13 @@ import type { KeyValueStore } from '@/src/services/key-value';
 
 export type RelativeSeat = Seat & { link: string };
 
+/** `profileId` is that of the notebook that took the seat. */
+type HeldSeat = Membership & { profileId?: Id };
+
 /** What the device's secure storage holds. None of it is in the notebook, or in any backup. */
 type Keyring = {
 	/** The notebook's own seat. It outlasts the notebook's files, and on iOS the app itself. */
-	seat: Seat & Membership;
+	seat: Seat & HeldSeat;
 	relativeSeats: RelativeSeat[];
 	/** The tokens of seats that were left, kept until the server has deleted them. */
 	departures: string[];
@@ -37,6 +40,6 @@ export function writeSecret<Name extends keyof Keyring>(
 }
 
 /** For those who go on without it: secure storage that fails must not lock anyone out of a notebook. */
-export function heldSeat(secrets: KeyValueStore): Promise<Membership | undefined> {
+export function heldSeat(secrets: KeyValueStore): Promise<HeldSeat | undefined> {
 	return readSecret(secrets, 'seat').catch(() => undefined);
 }

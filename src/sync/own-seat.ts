@@ -58,7 +58,8 @@ export class OwnSeat {
 		await notebooks.create(locale());
 		const { token, familyId, memberId } = granted;
 		if ((await readSecret(secrets, 'seat'))?.memberId !== memberId) await this.releaseStray();
-		await writeSecret(secrets, 'seat', { token, familyId, memberId, role });
+		const profileId = notebooks.notebook?.profile.id;
+		await writeSecret(secrets, 'seat', { token, familyId, memberId, role, profileId });
 		await notebooks.commit(record(granted));
 		await this.following.run();
 	}

@@ -16,6 +16,8 @@ import {
 import type { PickedDocument } from '@/src/services/documents';
 import { paced, partOf, type Pause } from '@/src/work/pace';
 
+import type { Runtime } from '../runtime';
+import { leaveStraySeat } from '../stray-seat';
 import type { BackupContext } from './context';
 import { backupOf, dropOutdated, keep, readKept } from './keep';
 
@@ -93,7 +95,7 @@ export async function openKept(
 
 /** Keeps a copy of the notebook, then replaces it in one step. Until that step nothing has changed. */
 export async function restore(
-	context: BackupContext,
+	context: Runtime,
 	{ notebook, photos }: Restorable,
 	pause: Pause
 ): Promise<void> {
@@ -110,5 +112,6 @@ export async function restore(
 	await pause(0.9);
 	for (const [id, photo] of photos) await services.files.create(photoPath(id), photo);
 	await store.restore(notebook);
+	await leaveStraySeat(context);
 	await dropOutdated(context).catch(() => undefined);
 }

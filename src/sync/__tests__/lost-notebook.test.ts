@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { addDays } from '@/src/domain/calendar';
+import type { Notebook } from '@/src/domain/notebook/notebook';
+import { restore } from '@/src/store/backups/jobs';
 import { eraseEverything } from '@/src/store/erase';
 import { ensureNotebook } from '@/src/store/runtime';
 import type { Phone } from '@/test/family/phone';
@@ -29,6 +31,12 @@ async function lose(phone: Phone, how: 'damaged' | 'empty') {
 	for (const path of disk.keys()) disk.set(path, '{"vers');
 	await phone.start({ onboard: false });
 	expect(phone.notebooks.state.getState().status).toBe(how);
+}
+
+async function restoreBackup(phone: Phone, notebook: Notebook) {
+	const backup = { notebook, photos: new Map(), madeAt: phone.now().toISOString() };
+	await restore(phone.runtime, backup, async () => undefined);
+	await settle(phone);
 }
 
 const startAgain = (phone: Phone) => phone.notebooks.recover({ currency: 'EUR', language: 'en' });
@@ -101,6 +109,24 @@ describe('a token that has outlasted the app', () => {
 		await lose(teen, 'empty');
 		await ensureNotebook(teen.runtime);
 		await expect.poll(() => teen.secrets.size).toBe(0);
+		expect(await world.server.dump()).not.toContain(marker);
+	});
+
+	it('doesn’t strand the seat of a teen whose backup is from before joining', async () => {
+		const { teen, beforeJoining, id } = await sharing();
+		await lose(teen, 'empty');
+		await restoreBackup(teen, beforeJoining);
+		expect([
+			teen.notebook.membership?.memberId,
+			teen.state.restoreReview?.newer.entries,
+		]).toEqual([id, 1]);
+	});
+
+	it('keeps neither the token nor the copies under someone else’s backup', async () => {
+		const { teen, marker } = await sharing();
+		await lose(teen, 'empty');
+		await restoreBackup(teen, (await world.phone()).notebook);
+		expect([teen.notebook.membership, teen.secrets.size]).toEqual([null, 0]);
 		expect(await world.server.dump()).not.toContain(marker);
 	});
 
