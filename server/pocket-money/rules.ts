@@ -47,8 +47,10 @@ function extrasToForget(extras: ParentRule[]): ParentRule[] {
 }
 
 function historyThrough(rule: ParentRule): NonNullable<ParentRule['earlier']> {
-	const { id, updatedAt, earlier = [] } = rule;
-	return [...earlier, { ...planOf(rule), id, updatedAt }].slice(-API_LIMITS.earlierRules);
+	const { id, lastPaid, updatedAt, earlier = [] } = rule;
+	return [...earlier, { ...planOf(rule), id, lastPaid, updatedAt }].slice(
+		-API_LIMITS.earlierRules
+	);
 }
 
 /** A child has one rule, which a later one replaces, and extras beside it. */

@@ -105,7 +105,7 @@ export const pocketMoneyRuleSchema = pocketMoneyPlanSchema.extend({
 	origin: z.enum(['own', 'parent', 'extra']),
 	note: field.note.optional(),
 	lastPaid: field.day.optional(),
-	/** A parent's regular rule that stopped only because the notebook lost its seat. */
+	/** Stored notebooks may have it. It has no effect. */
 	interrupted: z.boolean().optional(),
 });
 

@@ -44,7 +44,13 @@ export const parentRuleSchema = pocketMoneyPlanSchema.extend({
 	updatedAt: field.stamp,
 	/** The rules before this one, oldest first, for a phone that was off while they changed. */
 	earlier: z
-		.array(pocketMoneyPlanSchema.extend({ id: field.id, updatedAt: field.stamp }))
+		.array(
+			pocketMoneyPlanSchema.extend({
+				id: field.id,
+				lastPaid: field.day.optional(),
+				updatedAt: field.stamp,
+			})
+		)
 		.optional(),
 });
 

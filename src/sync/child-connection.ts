@@ -9,8 +9,8 @@ import {
 	sendAgain,
 	type Link,
 } from '@/src/domain/family/batches';
-import { followParentRules } from '@/src/domain/family/membership';
 import { makeUpPayments } from '@/src/domain/family/missed-payments';
+import { followParentRules } from '@/src/domain/family/parent-rules';
 import type { Sharing } from '@/src/domain/family/records';
 import {
 	finishRestore,
@@ -141,9 +141,7 @@ export class ChildConnection extends Connection {
 		const shown = notebook.goals.all().filter((goal) => goal.visibleToFamily && !goal.archived);
 		const outdated = this.estimatedOn === today ? [] : shown.map(({ id }) => id);
 		const follow = sequence(followParentRules(rules), sendAgain('goal', outdated));
-		const resume =
-			held &&
-			sequence(narrowTo(held), makeUpPayments(this.seat.memberId, rules, held), follow);
+		const resume = held && sequence(narrowTo(held), makeUpPayments(rules, held), follow);
 		await this.commit((latest, moment) => {
 			const action = latest.sharing?.phase === 'restored' ? resume : follow;
 			return action?.(latest, moment) ?? {};

@@ -1,10 +1,9 @@
-import { localDay, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import type { Id } from '../ids';
 import { sequence, type Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
-import { adoptParentRules, noteInterruption, type ParentRule } from '../schedules/pocket-money';
-import { payOffReplacedRule, postDue } from '../schedules/post-due';
-import { emptyQueue, sendAgain } from './batches';
+import { adoptParentRules } from '../schedules/pocket-money';
+import { emptyQueue } from './batches';
 import { isShared } from './copies';
 import type { History, Membership, Role, Sharing } from './records';
 import { scopeFor } from './scope';
@@ -27,7 +26,7 @@ export function giveUpSeat(how: 'left' | 'lost'): Action {
 		},
 		remove: emptyQueue(notebook),
 	});
-	return sequence(forget, ...(how === 'lost' ? [noteInterruption] : []), adoptParentRules([]));
+	return sequence(forget, adoptParentRules([]));
 }
 
 export const dismissLostSeat: Action = () => ({ set: { lostSeat: null } });
@@ -71,54 +70,6 @@ export function showOnlyGoals(ids: readonly Id[]): Action {
 				.map((goal) => ({ ...goal, visibleToFamily: !goal.visibleToFamily })),
 		},
 	});
-}
-
-type Stamped<Rule> = Rule & { updatedAt: number };
-export type ServerRule = Stamped<ParentRule> & { earlier?: Stamped<Omit<ParentRule, 'origin'>>[] };
-
-export const daySet = ({ updatedAt }: Stamped<object>): Day => localDay(new Date(updatedAt));
-
-/** Pays what was owed before a parent set this rule, by each rule that was in force meanwhile. */
-function catchUpTo(rule: ServerRule): Action {
-	return (notebook, moment) => {
-		const { sharing } = notebook;
-		if (!sharing) return {};
-		const { ruleHeard = 0, phase } = sharing;
-		// What a restored notebook has missed, `makeUpPayments` supplies.
-		const earlier = (phase !== 'restored' && rule.earlier) || [];
-		const missed = earlier
-			// One that was replaced on the day it was set was a slip.
-			.filter((old, place) => daySet(old) < daySet(earlier[place + 1] ?? rule))
-			.filter(({ updatedAt }) => updatedAt > ruleHeard)
-			.map((old): ServerRule => ({ ...old, origin: 'parent' }));
-		return sequence(
-			...missed.flatMap((old) => [
-				payOffReplacedRule(old, daySet(old)),
-				adoptParentRules([old]),
-			]),
-			payOffReplacedRule(rule, daySet(rule)),
-			() =>
-				ruleHeard === rule.updatedAt
-					? {}
-					: { set: { sharing: { ...sharing, ruleHeard: rule.updatedAt } } }
-		)(notebook, moment);
-	};
-}
-
-/** Takes on the parents' rules, pays what is due, and reports any payment that they don't know of. */
-export function followParentRules(rules: readonly ServerRule[]): Action {
-	return (notebook, moment) => {
-		if (!notebook.sharing) return {};
-		const unreported = rules
-			.filter(
-				({ id, lastPaid = '' }) =>
-					(notebook.pocketMoneyRules.get(id)?.lastPaid ?? '') > lastPaid
-			)
-			.map(({ id }) => id);
-		const payOffs = rules.filter(({ origin }) => origin === 'parent').map(catchUpTo);
-		const steps = [adoptParentRules(rules), postDue, sendAgain('payment', unreported)];
-		return sequence(...payOffs, ...steps)(notebook, moment);
-	};
 }
 
 /** Of the members, in order of joining, the grown-ups whose arrival the child hasn't been told of. */

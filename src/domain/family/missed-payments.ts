@@ -1,19 +1,13 @@
-import type { Day } from '../calendar';
+import { addDays, localDay, type Day } from '../calendar';
 import { linkId } from '../goals/links';
-import type { Id } from '../ids';
 import { sequence, type Action } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
 import type { Entry } from '../records';
-import {
-	ownRegularRule,
-	regularRuleId,
-	scheduleOf,
-	type ParentRule,
-} from '../schedules/pocket-money';
-import { paymentId, payOn } from '../schedules/post-due';
+import { adoptParentRules, later, ownRegularRule, scheduleOf } from '../schedules/pocket-money';
+import { paymentId, payOn, staysOwed } from '../schedules/post-due';
 import { dueDates, unpaidDates } from '../schedules/schedule';
 import { isShared } from './copies';
-import { daySet, type ServerRule } from './membership';
+import { daySet, rulesBefore, switchTo, type ServerRule } from './parent-rules';
 import type { Scope } from './records';
 import type { Held } from './shared-notebook';
 
@@ -42,13 +36,16 @@ export function keepPaymentsOf(current: Notebook): Action {
  * Pays the dates that the server knows nothing of. A payment that it holds is the review's to bring
  * back, and one that it held or would hold was deleted, moved or hidden by the teen.
  */
-function payUnknown(rule: ParentRule, dates: Day[], held: Held, lastPaid: Day = ''): Action {
+function payUnknown(rule: ServerRule, dates: Day[], held: Held, lastPaid: Day = ''): Action {
 	return (notebook, moment) => {
+		const { createdAt } = notebook.profile;
+		// A notebook started afresh lacks what the money was spent on too.
+		const began = createdAt > rule.updatedAt ? localDay(new Date(createdAt)) : '';
 		// Another notebook in this seat gave its payments other ids.
 		const shared = held.shared.entries.all().filter(({ source }) => source === 'pocketMoney');
 		const isKnown = (date: Day): boolean =>
 			held.ids.has(paymentId(notebook, rule.id, date)) ||
-			(date <= lastPaid && coversWholeDay(held.scope, date)) ||
+			(date <= lastPaid && (date <= began || coversWholeDay(held.scope, date))) ||
 			shared.some((entry) => entry.date === date && entry.amountMinor === rule.amountMinor);
 		const unknown = dates.filter((date) => !isKnown(date));
 		return payOn(unknown, rule)(notebook, moment);
@@ -60,29 +57,15 @@ function coversWholeDay({ from = '', since }: Scope, date: Day): boolean {
 	return since === undefined ? date >= from : date > from;
 }
 
-/** The regular rule that the backup was following pays until the day that a parent last set one. */
-function payOnOldTerms(ruleId: Id, next: ServerRule, held: Held): Action {
-	return (notebook, moment) => {
-		const old = notebook.pocketMoneyRules.get(ruleId);
-		if (!old || (old.mode !== 'regular' && !old.interrupted)) return {};
-		const dates = unpaidDates(old, moment.today).filter((date) => date < daySet(next));
-		const lastPaid = dates.at(-1) ?? old.lastPaid;
-		const paidOff = { ...old, mode: 'disabled', interrupted: undefined, lastPaid } as const;
-		return sequence(
-			payUnknown({ ...old, origin: 'parent' }, dates, held, next.lastPaid),
-			() => ({ put: { pocketMoneyRules: [paidOff] } })
-		)(notebook, moment);
-	};
-}
-
 /** A backup from before the parent's rule has gone on paying the teen's own, which had ended. */
-function takeBackOwnPayments(next: ServerRule, held: Held): Action {
-	return (notebook) => {
+function endOwnRule(next: ServerRule, held: Held): Action {
+	return (notebook, moment) => {
 		const own = ownRegularRule(notebook);
-		if (own?.mode !== 'regular' || own.createdAt > next.updatedAt) return {};
-		if (!next.lastPaid || next.mode !== 'regular') return {};
+		if (own?.mode !== 'regular' || own.createdAt > next.updatedAt || next.mode === 'disabled')
+			return {};
 		const cameAfter = (date: Day): boolean =>
-			date > daySet(next) || held.ids.has(paymentId(notebook, next.id, date));
+			date > daySet(next) ||
+			(next.mode === 'regular' && held.ids.has(paymentId(notebook, next.id, date)));
 		const mistaken = notebook.entries
 			.all()
 			.filter(
@@ -90,36 +73,45 @@ function takeBackOwnPayments(next: ServerRule, held: Held): Action {
 			)
 			.filter(({ id, date }) => id === paymentId(notebook, own.id, date) && cameAfter(date))
 			.filter(({ id }) => !held.ids.has(id));
-		return { remove: { entries: mistaken.map(({ id }) => id) } };
+		return sequence(
+			() => ({ remove: { entries: mistaken.map(({ id }) => id) } }),
+			switchTo({ ...next, lastPaid: undefined })
+		)(notebook, moment);
 	};
 }
 
-function payOnCurrentTerms(rule: ServerRule, held: Held): Action {
+/** Supplies what one rule paid or owed up to a day, and notes that it has. */
+function makeUp(rule: ServerRule, through: Day | undefined, held: Held, lastPaid?: Day): Action {
 	return (notebook, moment) => {
 		const known = notebook.pocketMoneyRules.get(rule.id);
-		const isNewNotebook = !known && notebook.profile.createdAt > rule.updatedAt;
+		// A phone that was offline may have paid after the stop.
 		const mode = rule.mode === 'disabled' ? 'regular' : rule.mode;
 		const schedule = scheduleOf({ ...rule, mode, lastPaid: known?.lastPaid });
-		// A notebook started afresh lacks what the money was spent on too.
-		if (isNewNotebook || !schedule || !rule.lastPaid) return {};
-		const { skipped } = dueDates(
-			schedule,
-			rule.lastPaid < daySet(rule) ? rule.lastPaid : daySet(rule)
-		);
-		const dates = unpaidDates(schedule, rule.lastPaid).slice(skipped);
-		return payUnknown(rule, dates, held, rule.lastPaid)(notebook, moment);
+		if (!schedule || !through) return {};
+		const { skipped } = dueDates(schedule, through < daySet(rule) ? through : daySet(rule));
+		const dates = unpaidDates(schedule, through).slice(skipped);
+		if (dates.length === 0) return {};
+		return sequence(
+			...(rule.origin === 'parent' ? [endOwnRule(rule, held)] : []),
+			payUnknown(rule, dates, held, lastPaid),
+			adoptParentRules([{ ...rule, mode: 'disabled', lastPaid: dates.at(-1) }])
+		)(notebook, moment);
 	};
 }
 
-/** Works the payments out from the rules. It must come just before the notebook takes those on. */
-export function makeUpPayments(childId: Id, rules: readonly ServerRule[], held: Held): Action {
-	return sequence(
-		...rules
-			.filter(({ origin }) => origin === 'parent')
-			.flatMap((next) => [
-				takeBackOwnPayments(next, held),
-				payOnOldTerms(regularRuleId(childId), next, held),
-			]),
-		...rules.map((rule) => payOnCurrentTerms(rule, held))
-	);
+/**
+ * Works the payments out from each rule in its turn, and leaves them all stopped. It must come just
+ * before the notebook takes the current ones on.
+ */
+export function makeUpPayments(rules: readonly ServerRule[], held: Held): Action {
+	const steps = rules.flatMap((current) => {
+		const turns = [...rulesBefore(current), current];
+		const lastPaid = turns.map((rule) => rule.lastPaid).reduce(later);
+		return turns.map((rule, place) => {
+			const next = turns[place + 1];
+			const owed = next && staysOwed(rule, next) ? addDays(daySet(next), -1) : undefined;
+			return makeUp(rule, later(rule.lastPaid, owed), held, lastPaid);
+		});
+	});
+	return sequence(adoptParentRules([]), ...steps);
 }

@@ -104,13 +104,6 @@ export function adoptParentRules(fromParents: readonly ParentRule[]): Action {
 	};
 }
 
-/** Notes which regular rule of a parent's was running, should the notebook get its seat back. */
-export const noteInterruption: Action = ({ pocketMoneyRules }) => {
-	const rule = currentRule(pocketMoneyRules);
-	if (rule?.origin !== 'parent' || rule.mode !== 'regular') return {};
-	return { put: { pocketMoneyRules: [{ ...rule, interrupted: true }] } };
-};
-
-function later(a: Day | undefined, b: Day | undefined): Day | undefined {
+export function later(a: Day | undefined, b: Day | undefined): Day | undefined {
 	return a === undefined || (b !== undefined && b > a) ? b : a;
 }

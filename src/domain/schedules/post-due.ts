@@ -6,7 +6,14 @@ import { derivedId, type Id } from '../ids';
 import { sumOf } from '../money/amount';
 import { created, sequence, type Action, type Moment } from '../notebook/action';
 import type { Notebook } from '../notebook/notebook';
-import type { Contribution, Entry, PocketMoneyRule, Repeat, SaveFirst } from '../records';
+import type {
+	Contribution,
+	Entry,
+	PocketMoneyPlan,
+	PocketMoneyRule,
+	Repeat,
+	SaveFirst,
+} from '../records';
 import { currentRule, ownRegularRule, planOf, scheduleOf, type ParentRule } from './pocket-money';
 import { dueDates, type Schedule } from './schedule';
 
@@ -155,11 +162,16 @@ export function isPocketMoneyDue({ pocketMoneyRules }: Notebook, today: Day): bo
 		.some((schedule) => schedule && dueDates(schedule, today).dates.length > 0);
 }
 
-/** Pays, on its own terms, what the regular rule owed before the day that a parent replaced it. */
+/** Changing a one-off corrects or cancels it, unless a regular rule follows it. */
+export function staysOwed(old: PocketMoneyPlan, next: PocketMoneyPlan): boolean {
+	return old.mode === 'regular' || (old.mode === 'oneOff' && next.mode === 'regular');
+}
+
+/** Pays, on its own terms, what the rule in force owed before the day that a parent replaced it. */
 export function payOffReplacedRule(next: ParentRule, setOn: Day): Action {
 	return (notebook, moment) => {
 		const old = currentRule(notebook.pocketMoneyRules);
-		if (old?.mode !== 'regular') return {};
+		if (!old || !staysOwed(old, next)) return {};
 		const stays =
 			old.origin === 'own'
 				? !scheduleOf(next)

@@ -23,6 +23,7 @@ async function household(history: History) {
 	const { parent, teen } = await world.family(history);
 	const { id, today: first } = teen;
 	const dayOf = (date: string) => daysBetween(first, date);
+	let isOff = false;
 
 	async function finishReview(phone: Phone) {
 		await settle(phone);
@@ -40,10 +41,19 @@ async function household(history: History) {
 			await parent.run('setPocketMoney', id, { ...weekly, startDate, ...plan });
 			await settle(parent, teen);
 		},
+		async setOwnWeekly(start: number, amountMinor: number) {
+			const weekly = { mode: 'regular', period: 'weekly', amountMinor } as const;
+			await teen.commit(setOwnPocketMoney({ ...weekly, startDate: addDays(first, start) }));
+			await teen.commit(postDue);
+		},
 		async giveExtra(day: number, amountMinor: number) {
 			const date = addDays(first, day);
 			await parent.run('giveExtra', id, { id: randomUUID(), amountMinor, date });
 			await settle(parent, teen);
+		},
+		async switchOff() {
+			isOff = true;
+			await teen.stop();
 		},
 		async liveUntil(day: number) {
 			parent.clockAheadMs = teen.clockAheadMs = day * DAY_MS;
@@ -72,6 +82,7 @@ async function household(history: History) {
 				);
 			}
 			if (which !== 'a new phone') await phone.restore(backup);
+			if (isOff && phone === teen) await teen.start();
 			await finishReview(phone);
 			return phone;
 		},
@@ -128,6 +139,40 @@ describe.each(PHONES)('a backup restored on %s', (which) => {
 		expect(home.paid(await home.restoreOn(which, backup))).toEqual(before);
 	});
 
+	it('has each hidden payment at the amount of its time, after several changes', async () => {
+		const home = await household('all');
+		await home.setWeekly(0, 10_00);
+		const backup = home.teen.notebook;
+		await home.liveUntil(10);
+		await home.setWeekly(0, 12_00);
+		await home.liveUntil(21);
+		await home.setWeekly(0, 12_00, { mode: 'disabled' });
+		await home.liveUntil(30);
+		await home.setWeekly(30, 5_00, { mode: 'oneOff' });
+		await home.setWeekly(30, 6_00, { mode: 'oneOff' });
+		await home.setWeekly(40, 15_00);
+		await home.liveUntil(45);
+		await home.teen.commit(chooseHistory('none'));
+		const before = home.paid(home.teen);
+
+		expect(before.map(([day]) => day)).toEqual([0, 7, 14, 21, 30, 30, 40]);
+		expect(home.paid(await home.restoreOn(which, backup))).toEqual(before);
+	});
+
+	it('gains nothing for the weeks between a stop and a restart that no phone heard of', async () => {
+		const home = await household('all');
+		await home.setWeekly(0, 10_00);
+		const backup = home.teen.notebook;
+		await home.switchOff();
+		await home.liveUntil(10);
+		await home.setWeekly(0, 10_00, { mode: 'disabled' });
+		await home.liveUntil(40);
+		await home.setWeekly(40, 10_00);
+
+		const paid = home.paid(await home.restoreOn(which, backup));
+		expect(paid.map(([day]) => day)).toEqual([0, 7, 40]);
+	});
+
 	it('posts no payment again that the teen deleted or moved', async () => {
 		const home = await household('none');
 		const backup = home.teen.notebook;
@@ -145,17 +190,26 @@ describe.each(PHONES)('a backup restored on %s', (which) => {
 
 	it('isn’t paid twice by the teen’s own rule, which a parent’s has since replaced', async () => {
 		const home = await household('all');
-		const startDate = addDays(home.teen.today, -7);
-		await home.teen.commit(
-			setOwnPocketMoney({ mode: 'regular', period: 'weekly', amountMinor: 8_00, startDate })
-		);
-		await home.teen.commit(postDue);
+		await home.setOwnWeekly(-7, 8_00);
 		const backup = home.teen.notebook;
 		await home.setWeekly(0, 10_00);
 		await home.liveUntil(14);
 
 		const paid = home.paid(await home.restoreOn(which, backup));
 		expect(paid.map(([, amount]) => amount)).toEqual([8_00, 8_00, 10_00, 10_00]);
+	});
+
+	it('isn’t paid by the teen’s own rule between a parent’s first rule and their latest', async () => {
+		const home = await household('all');
+		await home.setOwnWeekly(-2, 8_00);
+		const backup = home.teen.notebook;
+		await home.setWeekly(0, 10_00);
+		await home.liveUntil(20);
+		await home.setWeekly(0, 12_00);
+		await home.liveUntil(21);
+		const before = home.paid(home.teen);
+
+		expect(home.paid(await home.restoreOn(which, backup))).toEqual(before);
 	});
 
 	it('saves first from a missed payment as the old notebook did', async () => {
@@ -191,4 +245,13 @@ it('gives a notebook started afresh no income from before it', async () => {
 	await home.setWeekly(-15, 10_00);
 	const { code } = await parent.run('issueSeatCode', teen.id);
 	expect(home.paid(await world.join(await world.phone(), parent, 'all', code))).toEqual([]);
+});
+
+it('gives a notebook started afresh no old income when the rule changes before it joins', async () => {
+	const { parent, teen, ...home } = await household('none');
+	await home.setWeekly(-15, 10_00);
+	const afresh = await world.phone();
+	await home.setWeekly(-15, 12_00);
+	const { code } = await parent.run('issueSeatCode', teen.id);
+	expect(home.paid(await world.join(afresh, parent, 'all', code))).toEqual([]);
 });

@@ -188,6 +188,18 @@ describe('a phone that is closed for four paydays, and misses several changes', 
 		expect(paid(teen)).toEqual([12_00, 12_00, 12_00, 12_00]);
 	});
 
+	it.each([
+		['loses no one-off that was due before a regular rule followed it', {}, [10_00, 20_00]],
+		['pays a one-off once when its amount is corrected', { mode: 'oneOff' }, [10_00]],
+		['pays no one-off that was turned off before it was posted', { mode: 'disabled' }, []],
+	])('%s', async (_name, change, amounts) => {
+		const teen = await after([
+			[1, { mode: 'oneOff', amountMinor: 20_00 }, 18],
+			[20, change, 'mode' in change ? 18 : 23],
+		]);
+		expect(paid(teen)).toEqual(amounts);
+	});
+
 	it('does not go through them again, which would stop a rule of the teen’s own', async () => {
 		const teen = await after([
 			[4, { amountMinor: 12_00 }],
