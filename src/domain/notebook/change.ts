@@ -37,6 +37,7 @@ export function mergeChanges(...changes: Change[]): Change {
 		const rows = new Map<string, Row>();
 		const removed = new Set<string>();
 		for (const change of changes) {
+			if (!change.put?.[name] && !change.remove?.[name]) continue;
 			for (const id of change.remove?.[name] ?? []) {
 				rows.delete(id);
 				removed.add(id);

@@ -126,6 +126,7 @@ export class Ledger {
 		remove: readonly Id[] = [],
 		heldIn?: ReadonlySet<Month>
 	): Ledger {
+		if (put.length + remove.length === 0) return this;
 		const outdated = new Set<Entry>();
 		if (this.size > 0) {
 			const held = heldIn
