@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+
+import { detect } from './on-demand';
 
 /**
  * The words around the first accent, over and over. chardet takes ten seconds a megabyte without a

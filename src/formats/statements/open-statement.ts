@@ -4,7 +4,7 @@ import { readCsv } from './csv/read-csv';
 import { scanCsv, type CsvFile } from './csv/scan-csv';
 import { decode } from './decode';
 import { isTooBig } from './limits';
-import { scanOfx } from './ofx';
+import { scanOfx } from './on-demand';
 import { scanQif } from './qif';
 import type { ReadOptions, Refusal, Statement } from './statement';
 import { readTagged, type TaggedFile } from './tagged';

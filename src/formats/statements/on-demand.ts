@@ -1,0 +1,3 @@
+// These build large tables as they load, and a CSV file in UTF-8 needs neither.
+export { detect } from 'chardet';
+export { scanOfx } from './ofx';
