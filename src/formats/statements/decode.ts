@@ -1,6 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-
-import { detect } from './on-demand';
+import { detect } from 'chardet';
 
 /**
  * The words around the first accent, over and over. chardet takes ten seconds a megabyte without a
@@ -12,14 +11,9 @@ function sampleOf(bytes: Uint8Array): Uint8Array {
 	return new Uint8Array(2560).map((_, index) => words[index % end] ?? 32);
 }
 
-/** What other encodings leave when read as UTF-8: bad bytes, UTF-16's zeros and ISO 2022's escapes. */
-const MISREAD = ['\uFFFD', '\0', '\x1B'];
-
 /** Nothing if the bytes are in no encoding that text is kept in. */
 export function decode(bytes: Uint8Array): string | undefined {
 	try {
-		const text = legacyHookDecode(bytes, 'utf-8');
-		if (!MISREAD.some((mark) => text.includes(mark))) return text;
 		return legacyHookDecode(bytes, detect(sampleOf(bytes)) ?? undefined);
 	} catch {
 		return undefined;

@@ -1,3 +1,2 @@
-// These build large tables as they load, and a CSV file in UTF-8 needs neither.
-export { detect } from 'chardet';
+// Its parser builds large tables as it loads, which a CSV file needn't wait for.
 export { scanOfx } from './ofx';
