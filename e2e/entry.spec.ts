@@ -60,6 +60,17 @@ test('on a screen of 320 by 568, the keypad does not hide the date or the note',
 		await expect(part).toBeInViewport({ ratio: 1 });
 });
 
+test('Save does not leave a long note’s error hidden behind the keypad', async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await startAlone(page);
+	await button(page, 'Food').click();
+	await tapKeys(page, '4');
+	await field(page, 'Note').fill('a'.repeat(201));
+	await button(page, 'Save').click();
+	await expect(button(page, '4')).toBeVisible();
+	await expect(text(page, /^Too long/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a bill is split from a hardware keyboard, and Enter saves it', async ({ page }) => {
 	await startAlone(page);
 	await button(page, 'Food').click();

@@ -5,7 +5,7 @@ import { postDue } from '@/src/domain/schedules/post-due';
 import { TestNotebook } from '@/test/test-notebook';
 
 import { fixToday, openNotebook } from './support/notebook';
-import { balance, button, choose, openTab, startAlone, text } from './support/steps';
+import { balance, button, choose, field, openTab, startAlone, text } from './support/steps';
 import { expect, test } from './support/test';
 
 const setup = (page: Page) => button(page, /^Pocket money/);
@@ -72,6 +72,25 @@ test('a one-off pays once and then switches itself off', async ({ page }) => {
 
 	await setup(page).click();
 	await expect(page.getByRole('radio', { name: 'Disabled' })).toBeChecked();
+});
+
+test('each refused Save brings its first error into sight, from above or below', async ({
+	page,
+}) => {
+	const teen = new TestNotebook();
+	teen.goal(100_00);
+	await page.setViewportSize({ width: 320, height: 568 });
+	await openNotebook(page, teen.notebook, '/pocket-money');
+	await page.getByRole('switch', { name: 'Save first' }).click();
+	await choose(page, 'A fixed amount');
+	await field(page, 'How much').fill('4.5.0');
+	await button(page, 'Save').click();
+	await expect(text(page, 'Enter an amount')).toBeInViewport({ ratio: 1 });
+	await expect(field(page, 'Amount')).toBeInViewport({ ratio: 1 });
+
+	await field(page, 'Amount').fill('10');
+	await button(page, 'Save').click();
+	await expect(text(page, 'That doesn’t look like an amount')).toBeInViewport({ ratio: 1 });
 });
 
 test('Save first puts a share of each payment into the goal, and stops at the target', async ({

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../ui/icon';
+import { useShownError } from '../ui/shown-errors';
 import { Text } from '../ui/text';
 import { useAnnouncement } from '../ui/use-announcement';
 
@@ -35,9 +36,10 @@ export function Field({
 }
 
 export function FieldError({ text }: { text: string }): ReactNode {
+	const view = useShownError();
 	useAnnouncement(text);
 	return (
-		<View className="max-w-full flex-row items-center gap-1.5">
+		<View ref={view} className="max-w-full flex-row items-center gap-1.5">
 			<Icon glyph={CircleAlert} tone="danger" size={16} />
 			<Text role="alert" variant="caption" weight="medium" tone="danger" className="shrink">
 				{text}

@@ -5,9 +5,9 @@ type Edits<Fields> = {
 	fields: Fields;
 	onChange: (fields: Partial<Fields>) => void;
 	edited: boolean;
-	/** Errors show only once saving has been tried. */
-	submitted: boolean;
-	/** Notes that saving was tried, and hands its argument back. */
+	/** How often there was nothing fit to save. Errors show only after the first time. */
+	refusals: number;
+	/** Hands back what is to be saved, and counts undefined as a refusal. */
 	submit: <Value>(value: Value) => Value;
 };
 
@@ -19,15 +19,15 @@ export function useEdits<Fields extends object>(
 	defaults: (edits: Partial<Fields>) => Fields
 ): Edits<Fields> {
 	const [edits, setEdits] = useState<Partial<Fields>>({});
-	const [submitted, setSubmitted] = useState(false);
+	const [refusals, setRefusals] = useState(0);
 	const fields = { ...defaults(edits), ...edits };
 	return {
 		fields,
 		onChange: (changes) => setEdits((earlier) => ({ ...earlier, ...changes })),
 		edited: !shallow(fields, defaults({})),
-		submitted,
+		refusals,
 		submit: (value) => {
-			setSubmitted(true);
+			if (value === undefined) setRefusals((earlier) => earlier + 1);
 			return value;
 		},
 	};

@@ -20,6 +20,7 @@ export type PocketMoneyFormState = {
 	errors: { amount?: string; date?: string };
 	onChange: (fields: Partial<Fields>) => void;
 	edited: boolean;
+	refusals: number;
 	/** What the fields would pay, once they are complete. */
 	payments?: { schedule: Schedule; amountMinor: number };
 	/** The plan to save. Without one, `errors` now say why. */
@@ -50,7 +51,7 @@ export function usePocketMoneyForm(
 		mode: rule ? (scheduleOf(rule) ? rule.mode : 'disabled') : 'regular',
 		period: rule?.period ?? 'weekly',
 	};
-	const { fields, onChange, edited, submitted, submit } = useEdits<Fields>((edits) => ({
+	const { fields, onChange, edited, refusals, submit } = useEdits<Fields>((edits) => ({
 		...stored,
 		amount: rule ? typedText(rule.amountMinor, decimalMark) : '',
 		date: suggestedDate(rule, { ...stored, ...edits }, today),
@@ -76,9 +77,10 @@ export function usePocketMoneyForm(
 
 	return {
 		fields,
-		errors: submitted ? { amount: amount.error, date: dateError } : {},
+		errors: refusals > 0 ? { amount: amount.error, date: dateError } : {},
 		onChange,
 		edited,
+		refusals,
 		payments: schedule && { schedule, amountMinor: plan.amountMinor },
 		require: () => submit(plan),
 	};

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from './above-keyboard';
 import { FormScroll } from './form-scroll';
+import { ShownErrorsContext, useScrollToError } from './shown-errors';
 
 type Props = {
 	/** A `TabHeader` or `BackHeader`. It doesn't scroll. */
@@ -15,6 +16,8 @@ type Props = {
 	scroll?: boolean;
 	/** On a tab, the tab bar clears the home indicator. */
 	tab?: boolean;
+	/** How often a form has refused to save. Each time, its first error comes into sight. */
+	refusals?: number;
 	/** For the content, such as `gap-4 px-5` on a form. */
 	className?: string;
 	children: ReactNode;
@@ -29,11 +32,15 @@ export function Screen({
 	footer,
 	scroll = true,
 	tab = false,
+	refusals = 0,
 	className,
 	children,
 }: Props): ReactNode {
 	const insets = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(0);
+	const scroller = useRef<ComponentRef<typeof FormScroll>>(null);
+	const content = useRef<View>(null);
+	const errors = useScrollToError(refusals, scroller, content);
 	const bottom = tab ? 0 : insets.bottom;
 	return (
 		<View
@@ -43,11 +50,14 @@ export function Screen({
 			{header}
 			{scroll ? (
 				<FormScroll
+					ref={scroller}
 					bottomOffset={footerHeight + FIELD_CLEARANCE}
 					keyboardShouldPersistTaps="handled"
 					contentContainerStyle={{ flexGrow: 1 }}
 				>
-					<View className={clsx('grow pb-4', className)}>{children}</View>
+					<View ref={content} className={clsx('grow pb-4', className)}>
+						<ShownErrorsContext value={errors}>{children}</ShownErrorsContext>
+					</View>
 				</FormScroll>
 			) : (
 				<View className={clsx('flex-1', className)}>{children}</View>

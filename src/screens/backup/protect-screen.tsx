@@ -26,11 +26,12 @@ export function ProtectScreen(): ReactNode {
 	const { share, start } = useBackupJob();
 	const [password, setPassword] = useState('');
 	const [again, setAgain] = useState('');
-	const [tried, setTried] = useState(false);
+	const [refusals, setRefusals] = useState(0);
 	const againBox = useRef<TextInput>(null);
 	const leave = useLeaveGuard(password !== '');
 
 	const { feel } = runtime.services.device;
+	const tried = refusals > 0;
 	const tooShort = Array.from(password).length < SHORTEST_PASSWORD;
 	const lengthRule = t('backup.password.length', { number: formats.number(SHORTEST_PASSWORD) });
 
@@ -44,8 +45,10 @@ export function ProtectScreen(): ReactNode {
 		showToast({ text, failed: true });
 	};
 	const create = (): void => {
-		setTried(true);
-		if (tooShort || again !== password) return feel('error');
+		if (tooShort || again !== password) {
+			setRefusals(refusals + 1);
+			return feel('error');
+		}
 		start(async (jobs, pause) => {
 			await jobs.shareProtectedFile(runtime, notebook, password, pause);
 			feel('success');
@@ -56,6 +59,7 @@ export function ProtectScreen(): ReactNode {
 
 	return (
 		<Screen
+			refusals={refusals}
 			className="gap-4 px-5"
 			header={<BackHeader title={t('backup.title')} />}
 			footer={<JobButton label={t('backup.protect.action')} share={share} onPress={create} />}

@@ -55,6 +55,7 @@ export function CategoryForm({ stored, entryKind }: Props): ReactNode {
 
 	return (
 		<Screen
+			refusals={form.refusals}
 			header={
 				<BackHeader title={t(stored ? 'categories.edit' : 'common.newCategory')}>
 					{stored && !permanent && (

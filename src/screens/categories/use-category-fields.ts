@@ -22,6 +22,7 @@ type CategoryFields = {
 	fields: Fields;
 	onChange: (fields: Partial<Fields>) => void;
 	edited: boolean;
+	refusals: number;
 	errors: { name?: string; limit?: string };
 	/** What to save. Without it, `errors` now say why. */
 	require: () => CategoryDraft | undefined;
@@ -46,7 +47,7 @@ export function useCategoryFields(
 		kind: stored?.kind ?? newKind,
 		limit: stored?.limitMinor ? typedText(stored.limitMinor, decimalMark) : '',
 	}));
-	const { fields, onChange, edited, submitted, submit } = useEdits<Fields>((edits) => ({
+	const { fields, onChange, edited, refusals, submit } = useEdits<Fields>((edits) => ({
 		...initial,
 		icon: stored?.icon ?? iconFor(edits.name) ?? 'star',
 	}));
@@ -63,7 +64,8 @@ export function useCategoryFields(
 		fields,
 		onChange,
 		edited,
-		errors: submitted ? { name: nameError, limit: amount?.error } : {},
+		refusals,
+		errors: refusals > 0 ? { name: nameError, limit: amount?.error } : {},
 		require: () => {
 			if (nameError) nameBox.current?.focus();
 			if (nameError ?? amount?.error) return submit(undefined);

@@ -46,6 +46,7 @@ function PocketMoneySetup({ child, view }: ChildProps): ReactNode {
 	});
 	return (
 		<Screen
+			refusals={form.refusals}
 			header={
 				<BackHeader title={t('parent.pocketMoney.title', { name: child.displayName })} />
 			}

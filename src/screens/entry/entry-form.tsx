@@ -48,7 +48,6 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 	const { repeat, ...draft } = fields;
 
 	const submit = async (amountMinor: number): Promise<void> => {
-		if (noteError) return;
 		if (await save({ ...draft, amountMinor }, repeat)) leave();
 	};
 
@@ -83,6 +82,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 			tone={fields.type === 'income' ? 'income' : 'ink'}
 			hint={<EntryHint draft={draft} amountMinor={amount.minor} />}
 			typing={typingNote}
+			invalid={noteError !== undefined}
 			action={t('common.save')}
 			onSubmit={submit}
 		>

@@ -70,7 +70,6 @@ export function ContributionForm({ goal, kind, stored }: Props): ReactNode {
 	const leave = useLeaveGuard(corrected || note !== (stored?.note ?? ''));
 
 	const submit = async (amountMinor: number): Promise<void> => {
-		if (noteError) return;
 		const done = stored
 			? t('common.saved')
 			: t(depositing ? 'goals.contribution.added' : 'goals.contribution.withdrawn', {
@@ -126,6 +125,7 @@ export function ContributionForm({ goal, kind, stored }: Props): ReactNode {
 				</>
 			}
 			typing={typingNote}
+			invalid={noteError !== undefined}
 			action={stored ? t('common.save') : action}
 			onSubmit={submit}
 		>

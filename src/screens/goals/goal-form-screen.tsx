@@ -59,6 +59,7 @@ function GoalForm({ stored }: { stored?: Goal }): ReactNode {
 
 	return (
 		<Screen
+			refusals={form.refusals}
 			className="gap-5 px-5"
 			header={<BackHeader title={t(stored ? 'goals.edit' : 'goals.new')} />}
 			footer={<Button label={t('common.save')} onPress={submit} />}

@@ -33,6 +33,7 @@ type GoalForm = GoalFieldsProps & {
 	errors: Partial<Record<'name' | 'target' | 'deadline', string>>;
 	deadlines: DayRange;
 	edited: boolean;
+	refusals: number;
 	/** The goal to save. Without one, `errors` now say why. */
 	require: () => GoalDraft | undefined;
 };
@@ -46,7 +47,7 @@ export function useGoalFields(stored: Goal | undefined): GoalForm {
 	const checks = useChecks();
 	const id = useDraftId(stored?.id);
 	const iconFor = useIconSuggestion();
-	const { fields, onChange, edited, submitted, submit } = useEdits<GoalFields>((edits) => ({
+	const { fields, onChange, edited, refusals, submit } = useEdits<GoalFields>((edits) => ({
 		name: stored?.name ?? '',
 		target: stored ? typedText(stored.targetMinor, decimalMark) : '',
 		hasDeadline: stored?.deadline !== undefined,
@@ -78,9 +79,10 @@ export function useGoalFields(stored: Goal | undefined): GoalForm {
 	return {
 		fields,
 		onChange,
-		errors: submitted ? errors : {},
+		errors: refusals > 0 ? errors : {},
 		deadlines,
 		edited,
+		refusals,
 		require: () => submit(draft),
 	};
 }

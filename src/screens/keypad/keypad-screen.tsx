@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { AmountDisplay } from '@/src/components/keypad/amount-display';
@@ -22,6 +22,8 @@ type Props = {
 	hint?: ReactNode;
 	/** True while a text field has the system's keyboard, which takes the keypad's place. */
 	typing?: boolean;
+	/** True while a field among the children has an error. */
+	invalid?: boolean;
 	action: string;
 	onSubmit: (amountMinor: number) => Promise<unknown>;
 	children?: ReactNode;
@@ -34,6 +36,7 @@ export function KeypadScreen({
 	tone,
 	hint,
 	typing = false,
+	invalid = false,
 	action,
 	onSubmit,
 	children,
@@ -41,14 +44,17 @@ export function KeypadScreen({
 	const { readClipboard } = useServices().device;
 	const roomy = useRoomyScreen();
 	const focused = useIsFocused();
+	const [refusals, setRefusals] = useState(0);
 	useEffect(() => hideToast(), []);
 	const submit = useSingleFlight(async () => {
 		const minor = amount.require();
-		if (minor !== undefined) await onSubmit(minor);
+		if (minor === undefined || invalid) setRefusals(refusals + 1);
+		else await onSubmit(minor);
 	});
 
 	return (
 		<Screen
+			refusals={refusals}
 			header={
 				<>
 					{header}

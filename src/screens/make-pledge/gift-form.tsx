@@ -47,10 +47,9 @@ export function GiftForm({ title, hint, action, stored, onSubmit, undo }: Props)
 				</Text>
 			}
 			typing={typing}
+			invalid={noteError !== undefined}
 			action={action}
-			onSubmit={async (amountMinor) =>
-				!noteError && (await onSubmit({ amountMinor, note })) && leave()
-			}
+			onSubmit={async (amountMinor) => (await onSubmit({ amountMinor, note })) && leave()}
 		>
 			<NoteBox value={note} onChange={setNote} error={noteError} onTyping={setTyping} />
 			<View className="gap-2 px-5 pt-2">

@@ -62,6 +62,7 @@ export function PocketMoneyScreen(): ReactNode {
 
 	return (
 		<Screen
+			refusals={form.refusals + saveFirst.refusals}
 			className="gap-4 px-5 pt-1"
 			header={<BackHeader title={t('common.categories.pocketMoney')} />}
 			footer={

@@ -27,6 +27,7 @@ export type SaveFirstForm = {
 	rule: SaveFirst | undefined;
 	amountError: string | undefined;
 	edited: boolean;
+	refusals: number;
 	/** The action that saves it. Without one, `amountError` now says why. */
 	require: () => Action | undefined;
 };
@@ -40,7 +41,7 @@ export function useSaveFirst(): SaveFirstForm {
 	const stored = notebook.preferences.saveFirst;
 	const goals = rankedGoals(notebook, today);
 
-	const { fields, onChange, edited, submitted, submit } = useEdits<Fields>(() => ({
+	const { fields, onChange, edited, refusals, submit } = useEdits<Fields>(() => ({
 		on: goals.some(({ id }) => id === stored?.goalId),
 		goalId: stored?.goalId,
 		way: stored && 'amountMinor' in stored ? 'fixed' : 'share',
@@ -62,8 +63,9 @@ export function useSaveFirst(): SaveFirstForm {
 		onChange,
 		goal,
 		rule,
-		amountError: submitted ? amount.error : undefined,
+		amountError: refusals > 0 ? amount.error : undefined,
 		edited,
+		refusals,
 		require: () =>
 			submit(
 				wanted && !rule ? undefined : updatePreferences(edited ? { saveFirst: rule } : {})

@@ -27,18 +27,20 @@ export function RelativeJoin({
 	const { family } = useRuntime();
 	const [name, setName] = useState(seatOf ?? '');
 	const [attempt, setAttempt] = useState<{ busy?: boolean; failure?: FamilyFailure }>();
+	const [refusals, setRefusals] = useState(0);
 	const error = useChecks().text(name, { maxLength: LIMITS.displayNameLength, required: true });
 	const failure = attempt?.failure;
 
 	const join = useSingleFlight(async () => {
 		setAttempt({ busy: !error });
-		if (error) return;
+		if (error) return setRefusals(refusals + 1);
 		const result = await family.run('joinAsRelative', token, name.trim());
 		if (!result.ok) setAttempt({ failure: result.failure });
 	});
 
 	return (
 		<Screen
+			refusals={refusals}
 			header={<RelativeHeader />}
 			className="gap-5 px-5 pt-6"
 			footer={<Button label={t('relative.join')} busy={attempt?.busy} onPress={join} />}

@@ -62,6 +62,7 @@ function RepeatForm({ stored }: { stored: Repeat }): ReactNode {
 
 	return (
 		<Screen
+			refusals={form.refusals}
 			className="gap-4 px-5 pt-1"
 			header={
 				<BackHeader title={t('planning.repeats.one')}>

@@ -22,6 +22,7 @@ type RepeatForm = {
 	/** Undefined while a field is wrong. */
 	draft: RepeatDraft | undefined;
 	edited: boolean;
+	refusals: number;
 	/** The draft to save. Without one, `errors` now say why. */
 	require: () => RepeatDraft | undefined;
 };
@@ -29,7 +30,7 @@ type RepeatForm = {
 export function useRepeatFields(stored: Repeat): RepeatForm {
 	const { today, decimalMark } = useFormats();
 	const checks = useChecks();
-	const { fields, onChange, edited, submitted, submit } = useEdits<Fields>(() => ({
+	const { fields, onChange, edited, refusals, submit } = useEdits<Fields>(() => ({
 		amount: typedText(stored.amountMinor, decimalMark),
 		note: stored.note ?? '',
 		next: nextDue(stored, today),
@@ -59,10 +60,11 @@ export function useRepeatFields(stored: Repeat): RepeatForm {
 	return {
 		fields,
 		onChange,
-		errors: submitted ? errors : {},
+		errors: refusals > 0 ? errors : {},
 		dates,
 		draft,
 		edited,
+		refusals,
 		require: () => submit(draft),
 	};
 }

@@ -13,15 +13,24 @@ type Props = {
 	title: string;
 	message: string;
 	footer: ReactNode;
+	refusals?: number;
 	children?: ReactNode;
 };
 
 /** The frame that the question and its endings share. */
-export function SupportPage({ icon, title, message, footer, children }: Props): ReactNode {
+export function SupportPage({
+	icon,
+	title,
+	message,
+	footer,
+	refusals,
+	children,
+}: Props): ReactNode {
 	const { t } = useTranslation();
 	useAnnouncement(title);
 	return (
 		<Screen
+			refusals={refusals}
 			header={<BackHeader title={t('donation.title')} />}
 			footer={footer}
 			className={children ? 'gap-3 px-5' : 'justify-center px-5'}

@@ -33,6 +33,7 @@ export function SupportScreen(): ReactNode {
 	/** A preset's amount, or the text of another. */
 	const [choice, setChoice] = useState<number | string>(suggestedMinor(currency));
 	const [stage, setStage] = useState<Stage>('choosing');
+	const [refusals, setRefusals] = useState(0);
 	const typed = typeof choice === 'string';
 	const { minor, error } = checks.amount(typed ? choice : { minor: choice }, {
 		maxMinor: LARGEST_GIFT * smallAmountMinor(currency),
@@ -45,7 +46,10 @@ export function SupportScreen(): ReactNode {
 		setStage('choosing');
 	};
 	const donate = useSingleFlight(async () => {
-		if (minor === undefined || !donations) return setStage('refused');
+		if (minor === undefined || !donations) {
+			setRefusals(refusals + 1);
+			return setStage('refused');
+		}
 		setStage('waiting');
 		const outcome = await donations.donate({ minor, currency }).catch(() => 'failed' as const);
 		if (outcome === 'paid') device.feel('success');
@@ -77,6 +81,7 @@ export function SupportScreen(): ReactNode {
 			icon={Heart}
 			title={t('donation.headline')}
 			message={t('donation.why')}
+			refusals={refusals}
 			footer={
 				<>
 					<Remark stage={donations ? stage : 'notOpen'} />
