@@ -95,6 +95,25 @@ test('a QIF file asks about its dates and lists the row that it skips', async ({
 	await expect(balance(page)).toHaveText('Balance−€9.00');
 });
 
+test('Show brings the unread rows into sight from under a small screen’s notices', async ({
+	page,
+}) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	const teen = new TestNotebook();
+	teen.spend(450, { date: '2026-03-04' });
+	await openNotebook(page, teen.notebook, '/import');
+	await choose(page, 'march.csv', [
+		'Date,Description,Amount',
+		'2026-03-04,Lunch,-4.50',
+		'2026-03-05,Bus,-2.00',
+		'2026-03-06,Tips,20.00',
+		'2026-03-07,Kiosk,abc',
+	]);
+	await button(page, 'Show').click();
+	await expect(text(page, 'Can’t read the amount')).toBeInViewport({ ratio: 1 });
+	await expect(page.getByRole('radio', { name: 'All 3' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a category is made from the preview, and a later correction is offered to the whole shop', async ({
 	page,
 }) => {

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,6 +32,8 @@ import { SharingSwitch } from './sharing-switch';
 import type { Importer } from './use-import';
 
 const LISTS = ['all', 'duplicates', 'skipped'] as const;
+/** Room above the first row for the chips that name its list, on up to two lines. */
+const CHIPS_HEIGHT = 116;
 
 type Props = {
 	preview: Preview;
@@ -59,6 +61,7 @@ export function PreviewStep({
 	const { t } = useTranslation();
 	const { number } = useFormats();
 	const sheets = useSheets<'category'>();
+	const list = useRef<FlashListRef<ReviewRow | Skipped>>(null);
 	const [sorting, setSorting] = useState<ReviewRow>();
 	const [wanted, setWanted] = useState<(typeof LISTS)[number]>('all');
 	const categories = useNotebook((notebook) => notebook.categories).with(preview.newCategories);
@@ -75,6 +78,15 @@ export function PreviewStep({
 
 	const tick = (changed: ReviewRow[], ticked: boolean): void =>
 		onEdit((all) => changeRows(all, changed, { ticked }));
+
+	function showSkipped(): void {
+		setWanted('skipped');
+		list.current?.scrollToOffset({
+			offset: -CHIPS_HEIGHT,
+			skipFirstItemOffset: false,
+			animated: false,
+		});
+	}
 
 	function askCategory(row: ReviewRow): void {
 		setSorting(row);
@@ -109,11 +121,7 @@ export function PreviewStep({
 					onAnswer={onAnswer}
 				/>
 			))}
-			<PreviewNotices
-				preview={preview}
-				onTick={tick}
-				onShowSkipped={() => setWanted('skipped')}
-			/>
+			<PreviewNotices preview={preview} onTick={tick} onShowSkipped={showSkipped} />
 			{rows.length > 0 && <SharingSwitch rows={rows} shared={shared} onShare={onShare} />}
 			{filled.length > 1 && (
 				<View
@@ -173,6 +181,7 @@ export function PreviewStep({
 			}
 		>
 			<FlashList<ReviewRow | Skipped>
+				ref={list}
 				CellRendererComponent={ListCell}
 				data={lists[shown]}
 				ListHeaderComponent={top}
