@@ -50,14 +50,26 @@ test('income through "+" takes three taps, and a double tap on Save does nothing
 	await expect(page).toHaveURL('/');
 });
 
-test('on a screen of 320 by 568, the keypad does not hide the date or the note', async ({
-	page,
-}) => {
-	await page.setViewportSize({ width: 320, height: 568 });
-	await startAlone(page);
-	await button(page, 'Food').click();
-	for (const part of [button(page, 'Today'), field(page, 'Note'), button(page, 'Save')])
-		await expect(part).toBeInViewport({ ratio: 1 });
+for (const [width, height] of [
+	[320, 568],
+	[360, 640],
+	[375, 647],
+])
+	test(`on a screen of ${width} by ${height}, the keypad does not hide the date or the note`, async ({
+		page,
+	}) => {
+		await page.setViewportSize({ width, height });
+		await startAlone(page);
+		await button(page, 'Food').click();
+		for (const part of [button(page, 'Today'), field(page, 'Note'), button(page, 'Save')])
+			await expect(part).toBeInViewport({ ratio: 1 });
+	});
+
+test('a short screen does not push Spend and Income off centre', async ({ page }) => {
+	await page.setViewportSize({ width: 376, height: 560 });
+	await openNotebook(page, new TestNotebook(today()).notebook, '/entry');
+	const { x, width } = (await page.getByRole('radiogroup', { name: 'Type' }).boundingBox())!;
+	expect(x + width / 2).toBe(188);
 });
 
 test('Save does not leave a long note’s error hidden behind the keypad', async ({ page }) => {

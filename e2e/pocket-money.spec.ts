@@ -74,6 +74,15 @@ test('a one-off pays once and then switches itself off', async ({ page }) => {
 	await expect(page.getByRole('radio', { name: 'Disabled' })).toBeChecked();
 });
 
+test('One-off does not drop to a line of its own at 320 points', async ({ page }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await openNotebook(page, new TestNotebook().notebook, '/pocket-money');
+	const modes = page.getByRole('radiogroup', { name: 'Pocket money' });
+	await modes.waitFor();
+	await page.evaluate(() => document.fonts.ready);
+	await expect(modes).toHaveCSS('height', '44px');
+});
+
 test('each refused Save brings its first error into sight, from above or below', async ({
 	page,
 }) => {

@@ -11,7 +11,7 @@ export function useRoomyScreen(): boolean {
 	return useScreenHeight() >= 780;
 }
 
-/** Whether an entry's parts must shrink to fit above the keypad. */
+/** Whether an entry's parts must shrink to fit above the keypad, and ornaments give way. */
 export function useCrampedScreen(): boolean {
 	return useScreenHeight() < 640;
 }

@@ -2,13 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { useChecks } from '@/src/components/fields/use-checks';
 import { IconButton } from '@/src/components/ui/button';
 import { goBack } from '@/src/components/ui/go-back';
-import { useCrampedScreen } from '@/src/components/ui/screen-height';
+import { useCrampedScreen, useRoomyScreen } from '@/src/components/ui/screen-height';
 import { Segmented } from '@/src/components/ui/segmented';
 import type { Id } from '@/src/domain/ids';
 import { LIMITS } from '@/src/domain/limits';
@@ -31,7 +31,10 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 	const { t } = useTranslation();
 	const save = useSaveEntry(stored);
 	const askToDelete = useDeleteEntry();
+	const roomy = useRoomyScreen();
 	const cramped = useCrampedScreen();
+	// On the smallest screens the switch takes the empty corner: a second line would hide the note.
+	const offCentre = useWindowDimensions().width < 360 && cramped;
 	const { fields, initial, onChange } = useEntryFields(stored, categoryId);
 	// An imported row may be above what can be typed, and must still be editable.
 	const amount = useKeypad(stored?.amountMinor, {
@@ -67,7 +70,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 							onChange={(type) => onChange({ type })}
 						/>
 					</View>
-					<View className={cramped ? undefined : 'w-11'}>
+					<View className={offCentre ? undefined : 'w-11'}>
 						{stored && (
 							<IconButton
 								label={t('common.delete')}
@@ -86,7 +89,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 			action={t('common.save')}
 			onSubmit={submit}
 		>
-			<View className={cramped ? 'gap-1.5' : 'gap-2.5'}>
+			<View className={roomy ? 'gap-2.5' : 'gap-1.5'}>
 				<EntryCategories key={fields.type} fields={fields} onChange={onChange} />
 				<EntryOptions fields={fields} onChange={onChange} stored={stored} />
 				<EntryNote

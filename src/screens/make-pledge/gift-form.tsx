@@ -42,7 +42,7 @@ export function GiftForm({ title, hint, action, stored, onSubmit, undo }: Props)
 			header={<BackHeader title={title} />}
 			amount={amount}
 			hint={
-				<Text tone="soft" align="center">
+				<Text tone="soft" align="center" className="pb-2.5">
 					{hint}
 				</Text>
 			}

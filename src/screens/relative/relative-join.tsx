@@ -8,6 +8,7 @@ import { useChecks } from '@/src/components/fields/use-checks';
 import { Button } from '@/src/components/ui/button';
 import { Disc } from '@/src/components/ui/icon';
 import { Screen } from '@/src/components/ui/screen';
+import { useCrampedScreen } from '@/src/components/ui/screen-height';
 import { Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { LIMITS } from '@/src/domain/limits';
@@ -24,6 +25,7 @@ export function RelativeJoin({
 	seatOf,
 }: InvitationPreview & { token: string }): ReactNode {
 	const { t } = useTranslation();
+	const cramped = useCrampedScreen();
 	const { family } = useRuntime();
 	const [name, setName] = useState(seatOf ?? '');
 	const [attempt, setAttempt] = useState<{ busy?: boolean; failure?: FamilyFailure }>();
@@ -45,7 +47,7 @@ export function RelativeJoin({
 			className="gap-5 px-5 pt-6"
 			footer={<Button label={t('relative.join')} busy={attempt?.busy} onPress={join} />}
 		>
-			<Disc glyph={HandHeart} size={88} />
+			{!cramped && <Disc glyph={HandHeart} size={88} />}
 			<Text role="heading" variant="title">
 				{seatOf === null
 					? t('relative.invited', { name: parents[0] })

@@ -11,6 +11,7 @@ import { GoogleButton } from '@/src/components/sign-in/google-button';
 import { BackHeader } from '@/src/components/ui/header';
 import { Disc, Icon } from '@/src/components/ui/icon';
 import { Screen } from '@/src/components/ui/screen';
+import { useCrampedScreen } from '@/src/components/ui/screen-height';
 import { Loading, Notice } from '@/src/components/ui/states';
 import { Text } from '@/src/components/ui/text';
 import { useRuntime } from '@/src/hooks/use-runtime';
@@ -35,6 +36,7 @@ type Props = {
 
 export function SignInPage({ title, invitation, earlier }: Props): ReactNode {
 	const { t } = useTranslation();
+	const cramped = useCrampedScreen();
 	const runtime = useRuntime();
 	const [state, setState] = useState<SignInOutcome | 'asking' | undefined>(earlier);
 	const busy = state === 'asking' || state === 'signedIn';
@@ -64,7 +66,7 @@ export function SignInPage({ title, invitation, earlier }: Props): ReactNode {
 			}
 		>
 			<View className="items-center gap-2">
-				<Disc glyph={Users} tone="income" size={104} />
+				{!cramped && <Disc glyph={Users} tone="income" size={104} />}
 				<Text role="heading" variant="title" align="center" className="mt-2 max-w-full">
 					{title}
 				</Text>

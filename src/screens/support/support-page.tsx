@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BackHeader } from '@/src/components/ui/header';
 import { Disc, type Glyph } from '@/src/components/ui/icon';
 import { Screen } from '@/src/components/ui/screen';
+import { useCrampedScreen } from '@/src/components/ui/screen-height';
 import { Text } from '@/src/components/ui/text';
 import { useAnnouncement } from '@/src/components/ui/use-announcement';
 
@@ -27,6 +28,7 @@ export function SupportPage({
 	children,
 }: Props): ReactNode {
 	const { t } = useTranslation();
+	const cramped = useCrampedScreen();
 	useAnnouncement(title);
 	return (
 		<Screen
@@ -36,7 +38,7 @@ export function SupportPage({
 			className={children ? 'gap-3 px-5' : 'justify-center px-5'}
 		>
 			<View className="items-center gap-2 pb-4 pt-8">
-				<Disc glyph={icon} size={112} />
+				{!(cramped && children) && <Disc glyph={icon} size={112} />}
 				<Text
 					role="heading"
 					aria-level={2}
