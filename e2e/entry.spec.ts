@@ -1,6 +1,8 @@
 import { addDays, addMonths } from '@/src/domain/calendar';
+import { LANGUAGE_TAGS } from '@/src/i18n/languages';
 import { TestNotebook } from '@/test/test-notebook';
 
+import { showIn } from './support/language';
 import { openNotebook, today } from './support/notebook';
 import {
 	addSpend,
@@ -70,6 +72,23 @@ test('a short screen does not push Spend and Income off centre', async ({ page }
 	await openNotebook(page, new TestNotebook(today()).notebook, '/entry');
 	const { x, width } = (await page.getByRole('radiogroup', { name: 'Type' }).boundingBox())!;
 	expect(x + width / 2).toBe(188);
+});
+
+test('no language puts Spend and Income on two lines, which would hide the note', async ({
+	page,
+}) => {
+	await openNotebook(page, new TestNotebook(today()).notebook, '/entry');
+	await button(page, 'Save').waitFor();
+	for (const width of [320, 360]) {
+		await page.setViewportSize({ width, height: 568 });
+		for (const language of LANGUAGE_TAGS) {
+			await showIn(page, language);
+			await expect(page.getByRole('radiogroup').first(), `${language} at ${width}`).toHaveCSS(
+				'height',
+				'44px'
+			);
+		}
+	}
 });
 
 test('Save does not leave a long note’s error hidden behind the keypad', async ({ page }) => {

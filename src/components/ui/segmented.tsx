@@ -37,7 +37,7 @@ export function Segmented<Value extends string>({
 					>
 						<View
 							className={clsx(
-								'grow justify-center rounded-full px-2.5',
+								'grow justify-center rounded-full px-2',
 								chosen && 'bg-ink'
 							)}
 						>

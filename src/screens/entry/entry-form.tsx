@@ -57,7 +57,7 @@ export function EntryForm({ stored, categoryId }: { stored?: Entry; categoryId?:
 	return (
 		<KeypadScreen
 			header={
-				<View className="flex-row items-center justify-between gap-2 px-2.5 pt-2">
+				<View className="flex-row items-center justify-between gap-1 px-2.5 pt-2">
 					<IconButton label={t('common.close')} icon={X} onPress={goBack} />
 					<View className="max-w-64 flex-1">
 						<Segmented
