@@ -263,6 +263,8 @@ it('does not turn a card’s repayment into spending because it came by direct d
 
 it.each([
 	['Tipo di ordine,Testo', 'Pagamento in Svizzera,Kiosk', 'Trasferimento di conto,Bar'],
+	['Note,Destination', 'Kiosk,', 'Bar,Wallet balance'],
+	['Description,Merchant State', 'Kiosk,CHE', 'Bar,DEU'],
 	['Description,Fee description', 'Kiosk,Fee for processing', 'Bar,Fee for technical work'],
 ])('describes a payment by its shop under %s', (header, ...rows) => {
 	const file = dated(`${header},Amount`, ...rows.map((row) => `${row},-4.50`));
@@ -287,6 +289,11 @@ it('suggests the payments’ own dates over the first days of their statements',
 it('keeps a first payment whose date is spelt another way', () => {
 	const file = 'Date,Amount\n2026-03-04,-4.50\n25/03/2026,-2.00\n26 Mar 2026,-3.00';
 	expect(read(file)).toMatchObject({ amounts: [-450, -200, -300], asks: [] });
+});
+
+it('asks which currency, not whether to keep a row that another currency’s balance ignores', () => {
+	const rows = ['EUR,-5.00,-5.00', 'EUR,5.00,0', 'EUR,-2.00,-2.00', 'EUR,2.00,0', 'USD,-9.00,0'];
+	expect(read(dated('Currency,Amount,Balance', ...rows)).asks).toEqual(['currency']);
 });
 
 it('does not take the summary above a table with no header for a payment', () => {

@@ -128,7 +128,10 @@ export function* readCsv(file: CsvFile, options: ReadOptions): Work<Statement> {
 	const suspects = [
 		...markSums(drafts),
 		...draftsAt([
-			...stillRows(balances, money.values),
+			// Each currency has a balance of its own.
+			...(new Set(currencies.filter(Boolean)).size > 1
+				? []
+				: stillRows(balances, money.values)),
 			...(header.length === 0 ? oddlyDated(texts('date'), dates.days) : []),
 		]),
 	];

@@ -89,11 +89,11 @@ export const TEXT_HEADER = {
 		beneficiar*, vendor, recipient, comercio, nombre, bénéficiaire, tiers, commerçant,
 		*empfänger*, *empfaenger*, begünstigter, beguenstigter, esercente, controparte,
 		estabelecimento, favorecido, naam, tegenpartij, tegenrekeninghouder, odbiorc*, kontrahent*,
-		destinat*, ontvanger, begunstigde, účtu příjemce, název příjemce, protiúčtu, protistran*,
-		obchodník*, comerciant, kedvezményezett*, jogosult, δικαιούχος, mottagare, namn, modtager,
-		mottaker, navn, *saaja*, alıcı, получатель, контрагент, отримувач, المستفيد, בית העסק,
-		בית עסק, प्राप्तकर्ता, ร้านค้า, ผู้รับ, người nhận, penerima, 名前, 店名, 店舗, 利用先,
-		利用箇所, 取引先, 对方, 对手, 商户, 商店, 가맹점, 이용하신곳, 받는분, 거래처`),
+		destinatar*, destinataire, ontvanger, begunstigde, účtu příjemce, název příjemce, protiúčtu,
+		protistran*, obchodník*, comerciant, kedvezményezett*, jogosult, δικαιούχος, mottagare,
+		namn, modtager, mottaker, navn, *saaja*, alıcı, получатель, контрагент, отримувач, المستفيد,
+		בית העסק, בית עסק, प्राप्तकर्ता, ร้านค้า, ผู้รับ, người nhận, penerima, 名前, 店名, 店舗,
+		利用先, 利用箇所, 取引先, 对方, 对手, 商户, 商店, 가맹점, 이용하신곳, 받는분, 거래처`),
 	/** Who paid, which for money out is the account's own holder. */
 	payer: vocabulary(`
 		payer, sender, debtor, source name, remitente, ordenante, émetteur, auftraggeber*,
@@ -113,17 +113,17 @@ export const TEXT_HEADER = {
 	note: vocabulary(`
 		memo*, note, notes, comment*, remark*, message, *text, *tekst, texto, texte, testo, teksti,
 		szöveg, текст, info*, referen*, purpose, reason, label, nota, notas, más datos, notă,
-		notiță, observa*, communication*, motif, notiz*, operazione, mededeling*, notitie, notatka,
-		poznámka, zpráva, megjegyzés, jegyzet, σημείωση, anteckning, meddelande, notat, melding,
-		viesti, muistiinpano, not, заметка, комментарий, примечание, нотатка, примітка, коментар,
-		ملاحظ*, الملاحظ*, הער*, नोट, टिप्पणी, หมายเหตุ, บันทึก, โน้ต, รายการ, ghi chú, catatan,
-		メモ, 備考, 备注, 備註, 附言, 메모`),
+		notiță, observa*, communication*, motif, notiz*, artikelbezeichnung, operazione,
+		mededeling*, notitie, notatka, poznámka, zpráva, megjegyzés, jegyzet, σημείωση, anteckning,
+		meddelande, notat, melding, viesti, muistiinpano, not, заметка, комментарий, примечание,
+		нотатка, примітка, коментар, ملاحظ*, الملاحظ*, הער*, नोट, टिप्पणी, หมายเหตุ, บันทึก, โน้ต,
+		รายการ, ghi chú, catatan, メモ, 備考, 备注, 備註, 附言, 메모`),
 	/** Words that turn a description's header into something else: "Payee account", "Card name". */
 	aside: vocabulary(`
-		id, iban, bic, number, code, account, address, *mail, correo, city, country, *holder,
-		on card, card name, fee, member, user*, bank*, type, status, *konto*, *nummer, adres*,
-		compte, cuenta, rekening, rachun*, numer, číslo, kód, *szám*, címe, *tilinumero, номер,
-		счет*, ช่องทาง, アドレス, 账号, 계좌`),
+		id, iban, bic, number, *code, account, address, *mail, correo, city, state, country,
+		*holder, on card, card name, fee, member, user*, bank*, type, status, *konto*, *nummer,
+		adres*, compte, cuenta, rekening, rachun*, numer, číslo, kód, *szám*, címe, *tilinumero,
+		номер, счет*, ช่องทาง, アドレス, 账号, 계좌`),
 	category: vocabulary(`
 		categor*, kategor*, κατηγορία, luokka, категори*, категорі*, الفئة, فئة, التصنيف, קטגוריה,
 		श्रेणी, कैटेगरी, หมวด, danh mục, カテゴリ, 分類, 分类, 类别, 카테고리, 분류`),
