@@ -54,4 +54,7 @@ test('on a small phone, "+" covers neither of a new notebook’s first steps', a
 	const count = (await button(page, 'Count my money').last().boundingBox())!;
 	const plus = (await button(page, 'Add transaction').boundingBox())!;
 	expect(count.y + count.height).toBeLessThanOrEqual(plus.y);
+
+	await page.setViewportSize({ width: 320, height: 568 });
+	await expect(button(page, 'Add transaction')).toBeHidden();
 });

@@ -66,12 +66,18 @@ function ToastCard({ text, detail, failed, action }: Toast): ReactNode {
 	return (
 		<View
 			className={clsx(
-				'ms-4 min-h-14 flex-row flex-wrap content-center items-center justify-end rounded-button',
+				'ms-5 min-h-14 flex-row flex-wrap content-center items-center justify-end rounded-button',
 				failed ? 'bg-danger' : 'bg-ink',
-				aside && !failed ? 'me-22' : 'me-4'
+				aside && !failed ? 'me-22' : 'me-5'
 			)}
 		>
-			<View className={clsx('max-w-full grow px-4 py-2.5', detail && 'basis-2/3')}>
+			<View
+				className={clsx(
+					'max-w-full grow py-2.5 ps-4',
+					action ? 'pe-1' : 'pe-4',
+					detail && 'basis-2/3'
+				)}
+			>
 				<Text variant="small" weight="medium" tone="canvas">
 					{text}
 				</Text>

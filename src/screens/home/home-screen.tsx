@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/src/components/ui/add-button';
 import { Button, IconButton } from '@/src/components/ui/button';
-import { useRoomyScreen } from '@/src/components/ui/screen-height';
+import { useCrampedScreen, useRoomyScreen } from '@/src/components/ui/screen-height';
 import { EmptyState, Notice } from '@/src/components/ui/states';
 import { dismissSkipped } from '@/src/domain/schedules/post-due';
 import { useFamily } from '@/src/hooks/use-family';
@@ -28,10 +28,12 @@ export function HomeScreen(): ReactNode {
 	const save = useSave();
 	const { top } = useSafeAreaInsets();
 	const roomy = useRoomyScreen();
+	const cramped = useCrampedScreen();
 	const empty = useNotebook(({ entries }) => entries.size === 0);
 	// Under the children's figures, "No entries yet" would seem to be about them.
 	const showsChildren = useFamily(({ children }) => Object.keys(children).length > 0);
 	const skipped = useNotebook(({ skippedPayments }) => skippedPayments);
+	const invites = empty && !showsChildren;
 	const add = (): void => router.navigate('/entry');
 
 	return (
@@ -62,7 +64,7 @@ export function HomeScreen(): ReactNode {
 					<AgainChips />
 					<FamilyNews />
 					<TopGoals inviting={!empty} />
-					{empty && !showsChildren && (
+					{invites && (
 						<EmptyState
 							icon={roomy ? NotebookPen : undefined}
 							title={t('home.empty.title')}
@@ -78,7 +80,8 @@ export function HomeScreen(): ReactNode {
 					)}
 				</View>
 			</ScrollView>
-			<AddButton label={t('entry.add')} onPress={add} />
+			{/* On a short screen it would cover the other Add. */}
+			{!(invites && cramped) && <AddButton label={t('entry.add')} onPress={add} />}
 		</View>
 	);
 }
