@@ -42,9 +42,8 @@ export class Journal {
 			if (depth === 'recent') return await this.open('all');
 			return { status: 'damaged', lastGood: notebook, lostSteps };
 		} catch (error) {
-			return error instanceof NewerFormatError
-				? { status: 'newer' }
-				: { status: 'damaged', lostSteps: 0 };
+			if (error instanceof NewerFormatError) return { status: 'newer' };
+			return depth === 'recent' ? this.open('all') : { status: 'damaged', lostSteps: 0 };
 		}
 	}
 

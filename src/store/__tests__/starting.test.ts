@@ -123,12 +123,16 @@ test('an old month that does not parse is reported without being asked for', asy
 	expect(store.state.getState().status).toBe('damaged');
 });
 
-test('a snapshot with an old month that does not parse loses nothing', async () => {
+test.each([
+	['left alone', []],
+	['changed', [saveEntry({ ...oldest, amountMinor: 8_00 })]],
+])('nothing is lost with a snapshot’s spoilt month that later steps %s', async (_, later) => {
 	const { files, store, paths, spoil } = await phone();
 	while (paths('snapshot').length === 0) {
 		await store.commit(saveEntry({ ...oldest, id: randomUUID(), note: '', date: teen.today }));
 		await store.tidy();
 	}
+	for (const action of later) await store.commit(action);
 	await spoil(paths('snapshot')[0]!, 'Old"st');
 	const reopened = await opened(files);
 	await vi.runAllTimersAsync();
