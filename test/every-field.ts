@@ -116,7 +116,6 @@ export const EVERY_FIELD: NotebookData = {
 			origin: 'own',
 			note: 'Mondays',
 			lastPaid: '2027-01-04',
-			interrupted: false,
 		},
 	],
 	repeats: [

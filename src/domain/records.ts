@@ -105,8 +105,6 @@ export const pocketMoneyRuleSchema = pocketMoneyPlanSchema.extend({
 	origin: z.enum(['own', 'parent', 'extra']),
 	note: field.note.optional(),
 	lastPaid: field.day.optional(),
-	/** Stored notebooks may have it. It has no effect. */
-	interrupted: z.boolean().optional(),
 });
 
 export const repeatSchema = z.object({
