@@ -33,11 +33,16 @@ export function dayName(
 const DAYS_WORTH_NAMING = 92;
 
 /** An estimate is a day while it is near or in its deadline's month. Otherwise a day would be false precision. */
-export function estimateName(formats: Formats, estimate: Day, deadline?: Day): string {
+export function estimateName(
+	formats: Formats,
+	estimate: Day,
+	deadline?: Day,
+	style?: 'short' | 'long'
+): string {
 	const close = deadline !== undefined && monthOf(deadline) === monthOf(estimate);
 	return close || daysBetween(formats.today, estimate) <= DAYS_WORTH_NAMING
-		? formats.day(estimate)
-		: formats.month(monthOf(estimate));
+		? formats.day(estimate, style)
+		: formats.month(monthOf(estimate), style);
 }
 
 /** "€60 of €100". */

@@ -21,3 +21,8 @@ export function Column({ children }: { children: ReactNode }): ReactNode {
 export function useColumnWidth(): number {
 	return Math.min(useWindowDimensions().width, COLUMN_WIDTH);
 }
+
+/** Where what stands side by side fits only when set tighter, with months' names cut short. */
+export function useNarrowScreen(): boolean {
+	return useColumnWidth() < 375;
+}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/src/components/ui/button';
-import { useColumnWidth } from '@/src/components/ui/column';
+import { useNarrowScreen } from '@/src/components/ui/column';
 import { FittedText } from '@/src/components/ui/fitted-text';
 import { Strong, Text } from '@/src/components/ui/text';
 import { Touchable } from '@/src/components/ui/touchable';
@@ -16,11 +16,6 @@ import { useNotebook, useToday } from '@/src/hooks/use-runtime';
 import { useFormats } from '@/src/i18n/formats-context';
 import { dayName } from '@/src/i18n/names';
 import type { Tone } from '@/src/theme/colours';
-
-/** Where the month's figures and the payday fit side by side only when set tighter. */
-function useNarrowScreen(): boolean {
-	return useColumnWidth() < 375;
-}
 
 export function BalanceHeader(): ReactNode {
 	const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GoalRing } from '@/src/components/goals/goal-picture';
+import { useNarrowScreen } from '@/src/components/ui/column';
 import { Disc } from '@/src/components/ui/icon';
 import { Row } from '@/src/components/ui/row';
 import { SectionLabel } from '@/src/components/ui/section';
@@ -60,11 +61,12 @@ function GoalRow({ goal }: { goal: GoalWithProgress }): ReactNode {
 	const { t } = useTranslation();
 	const formats = useFormats();
 	const photoUri = usePhotoUri(goal.photoId);
+	const style = useNarrowScreen() ? 'short' : 'long';
 	const outlook = goal.estimate
 		? t('common.goalProgress.savedAround', {
 				saved: formats.money(goal.savedMinor, { short: true }),
 				target: formats.money(goal.targetMinor, { short: true }),
-				date: estimateName(formats, goal.estimate, goal.deadline),
+				date: estimateName(formats, goal.estimate, goal.deadline, style),
 			})
 		: t(
 				goal.state === 'reached'
